@@ -1,0 +1,13 @@
+import path from 'node:path'
+import { ROOT_DIRECTORY } from '../utils/paths'
+import { runCommand } from '../utils/runCommand'
+import { buildFonts } from './buildFonts'
+import { buildImages } from './buildImages'
+
+const ASSET_DIRECTORY = path.join(ROOT_DIRECTORY, 'mobile/assets')
+
+runCommand(async () => {
+  await buildFonts(path.join(ASSET_DIRECTORY, 'fonts'))
+  await buildImages(path.join(ASSET_DIRECTORY, 'images'))
+  console.log(`Wrote fonts and images to ${ASSET_DIRECTORY}`)
+})
