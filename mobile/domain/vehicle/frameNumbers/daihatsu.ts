@@ -1,0 +1,33 @@
+import type { FrameTable } from './frameTable'
+
+export const DAIHATSU: FrameTable = {
+  make: 'Daihatsu',
+  serialLength: 7,
+  rows: [
+    ['Be-go', 'suv', 1495, 'petrol', 'J200G J210G'],
+    ['Boon', 'hatchback', 996, 'petrol', 'M300S M310S M600S M610S M700S M710S'],
+    ['Boon', 'hatchback', 1297, 'petrol', 'M301S'],
+    ['Coo', 'hatchback', 1297, 'petrol', 'M401S M411S'],
+    ['Coo', 'hatchback', 1495, 'petrol', 'M402S'],
+    ['Copen', 'sedan', 659, 'petrol', 'L880K'],
+    ['Copen', 'sedan', 658, 'petrol', 'LA400K'],
+    ['Hijet', 'van', 658, 'petrol', 'S321V S331V'],
+    ['Hijet', 'van', 659, 'petrol', 'S320V S330V'],
+    ['Mira', 'hatchback', 659, 'petrol', 'L700S L700V L710S L250S L250V L260S'],
+    ['Mira', 'hatchback', 658, 'petrol', 'L275S L275V L285S LA300S LA310S LA350S LA360S'],
+    ['Move', 'hatchback', 659, 'petrol', 'L900S L902S L150S L152S L160S'],
+    ['Move', 'hatchback', 658, 'petrol', 'L175S L185S LA100S LA110S LA150S LA160S'],
+    ['Rocky', 'suv', 996, 'petrol', 'A200S A210S'],
+    ['Rocky', 'suv', 1196, 'petrol', 'A201S'],
+    ['Rocky', 'suv', 1196, 'hybrid', 'A202S'],
+    ['Storia', 'hatchback', 989, 'petrol', 'M100S M110S'],
+    ['Storia', 'hatchback', 1297, 'petrol', 'M101S'],
+    ['Tanto', 'hatchback', 659, 'petrol', 'L350S L360S'],
+    ['Tanto', 'hatchback', 658, 'petrol', 'L375S L385S LA600S LA610S LA650S LA660S'],
+    ['Terios', 'suv', 1295, 'petrol', 'J100G'],
+    ['Terios', 'suv', 1297, 'petrol', 'J102G J122G'],
+    ['Terios Kid', 'suv', 659, 'petrol', 'J111G J131G'],
+    ['YRV', 'hatchback', 989, 'petrol', 'M200G'],
+    ['YRV', 'hatchback', 1297, 'petrol', 'M201G M211G'],
+  ],
+}

@@ -1,0 +1,80 @@
+import type { DecodedVehicle } from '../decodedVehicle'
+import type { BodyType } from '../vehicle'
+import { CHEVROLET } from './chevrolet'
+import { DAIHATSU } from './daihatsu'
+import type { FrameRow } from './frameTable'
+import { HONDA } from './honda'
+import { ISUZU } from './isuzu'
+import { LEXUS } from './lexus'
+import { MAZDA } from './mazda'
+import { MITSUBISHI } from './mitsubishi'
+import { NISSAN } from './nissan'
+import { SUBARU } from './subaru'
+import { SUZUKI } from './suzuki'
+import { TOYOTA_CARS } from './toyotaCars'
+import { TOYOTA_UTILITY_VEHICLES } from './toyotaUtilityVehicles'
+
+export const FRAME_TABLES = [
+  TOYOTA_CARS,
+  TOYOTA_UTILITY_VEHICLES,
+  LEXUS,
+  HONDA,
+  NISSAN,
+  MAZDA,
+  MITSUBISHI,
+  SUBARU,
+  SUZUKI,
+  DAIHATSU,
+  ISUZU,
+  CHEVROLET,
+]
+
+interface FramePrefix {
+  make: string
+  serialLength: number
+  row: FrameRow
+}
+
+/** Toyota's documents add a body letter that the stamped prefix lacks: `ZVW41W` for `ZVW41`. */
+const BODY_SUFFIX = /^([A-Z]{2,4}\d{2,3})[GHKNVW]$/
+
+let prefixIndex: Map<string, FramePrefix[]> | undefined
+
+const buildPrefixIndex = (): Map<string, FramePrefix[]> => {
+  const index = new Map<string, FramePrefix[]>()
+  for (const { make, serialLength, rows } of FRAME_TABLES) {
+    for (const row of rows) {
+      const [, , , , prefixes] = row
+      for (const prefix of prefixes.split(' ')) {
+        index.set(prefix, [...(index.get(prefix) ?? []), { make, serialLength, row }])
+      }
+    }
+  }
+  return index
+}
+
+/** `serialLength` decides between makes that share a prefix: `GD3-1234567` is a Honda and `GD3-123456` a Subaru. */
+export const findFramePrefix = (prefix: string, serialLength: number): FramePrefix | undefined => {
+  prefixIndex ??= buildPrefixIndex()
+  const candidates = prefixIndex.get(prefix) ?? prefixIndex.get(prefix.replace(BODY_SUFFIX, '$1')) ?? []
+  return candidates.length === 1
+    ? candidates[0]
+    : candidates.find((candidate) => candidate.serialLength === serialLength)
+}
+
+/** Decodes a canonical `frameNo`. It states no year, and it implies the right-hand drive of Japan's home market. */
+export const decodeFrameNumber = (frameNo: string): DecodedVehicle => {
+  const [prefix, serial] = frameNo.split('-')
+  const framePrefix = findFramePrefix(prefix, serial.length)
+  if (!framePrefix) {
+    return {}
+  }
+  const [models, bodyType, engineCc, fuel] = framePrefix.row
+  const model = Array.isArray(models) ? undefined : models
+  return { make: framePrefix.make, model, engineCc, fuel, bodyType, steeringSide: 'right' }
+}
+
+export const listFrameNumberModels = (): { make: string; model: string; bodyType: BodyType }[] =>
+  FRAME_TABLES.flatMap(({ make, rows }) =>
+    rows.flatMap(([models, bodyType]) => [models].flat().map((model) => ({ make, model, bodyType }))),
+  )
