@@ -1,25 +1,23 @@
 import type { DecodedVehicle } from '../decodedVehicle'
 import type { BodyType, Fuel } from '../vehicle'
+import { YEAR_CYCLE_LENGTH } from './yearCodes'
 
-/** Alternatives separated by spaces. In each, `.` matches any character and `[A-D]` one of a set. */
+/** Alternatives separated by spaces. In each, `.` matches any character and `[A-D]` one character of a set. */
 type Codes = string
 
-/** Inclusive limits on the decoded model year, for a code that its manufacturer has reused. */
-interface YearRange {
-  from?: number
-  to?: number
-}
+/** The inclusive years in which the codes had this meaning. `lastYear` defaults to the end of one year-code cycle. */
+type Years = [firstYear?: number, lastYear?: number]
 
-type FieldRow = [codes: Codes, fields: DecodedVehicle, years?: YearRange]
-/** `bodyType` is null when the code covers several bodies, or one that `BodyType` lacks, such as an estate. */
-type ModelRow = [codes: Codes, model: string, bodyType: BodyType | null, years?: YearRange]
-/** `engineCc` is null when the code covers several displacements. */
-type EngineRow = [codes: Codes, engineCc: number | null, fuel: Fuel, years?: YearRange]
+/** In a row, null stands for a value that the codes do not determine. */
+type FieldRow = [codes: Codes, fields: DecodedVehicle, ...years: Years]
+type ModelRow = [codes: Codes, model: string | null, bodyType: BodyType | null, ...years: Years]
+type EngineRow = [codes: Codes, engineCc: number, fuel: Fuel, ...years: Years]
 
-interface CodeRule {
+export interface CodeRule {
   pattern: RegExp
   fields: DecodedVehicle
-  years?: YearRange
+  firstYear: number
+  lastYear: number
 }
 
 /** Rules in priority order: the first that matches a VIN applies. */
@@ -27,27 +25,31 @@ export type CodeTable = CodeRule[]
 
 /** `position` is the 1-based VIN position at which each code of `rows` starts. */
 export const createFieldTable = (position: number, rows: FieldRow[]): CodeTable =>
-  rows.map(([codes, fields, years]) => ({
-    pattern: new RegExp(`^.{${position - 1}}(?:${codes.replaceAll(' ', '|')})`),
+  rows.map(([codes, fields, firstYear, lastYear]) => ({
+    pattern: new RegExp(`^.{${position - 1}}(?:${codes.split(' ').join('|')})`),
     fields,
-    years,
+    firstYear: firstYear ?? 0,
+    lastYear: lastYear ?? (firstYear ?? Infinity) + YEAR_CYCLE_LENGTH - 1,
   }))
 
 export const createModelTable = (position: number, rows: ModelRow[]): CodeTable =>
   createFieldTable(
     position,
-    rows.map(([codes, model, bodyType, years]) => [codes, bodyType === null ? { model } : { model, bodyType }, years]),
+    rows.map(([codes, model, bodyType, ...years]) => [
+      codes,
+      { ...(model !== null && { model }), ...(bodyType !== null && { bodyType }) },
+      ...years,
+    ]),
   )
 
 export const createEngineTable = (position: number, rows: EngineRow[]): CodeTable =>
   createFieldTable(
     position,
-    rows.map(([codes, engineCc, fuel, years]) => [codes, engineCc === null ? { fuel } : { engineCc, fuel }, years]),
+    rows.map(([codes, engineCc, fuel, ...years]) => [codes, { engineCc, fuel }, ...years]),
   )
 
-const includesYear = ({ from = 0, to = Infinity }: YearRange, year: number | undefined): boolean =>
-  year !== undefined && year >= from && year <= to
-
-/** A rule with a year range never matches when `year` is undefined. */
-export const findFields = (table: CodeTable, vin: string, year: number | undefined): DecodedVehicle | undefined =>
-  table.find(({ pattern, years }) => pattern.test(vin) && (!years || includesYear(years, year)))?.fields
+export const createSteeringTable = (position: number, codes: { left: Codes; right: Codes }): CodeTable =>
+  createFieldTable(position, [
+    [codes.left, { steeringSide: 'left' }],
+    [codes.right, { steeringSide: 'right' }],
+  ])

@@ -1,26 +1,33 @@
 import type { DecodedVehicle } from '../decodedVehicle'
 import type { BodyType } from '../vehicle'
-import { findFields } from './codeTable'
-import { LADA_FORMATS as VIN_FORMATS } from './makes/lada'
+import { VIN_FORMATS } from './makes'
+import { decodeVinFormat } from './vinFormat'
 
 export interface TypeCodeModel {
   make: string
   model: string
-  /** Absent when the model has several bodies, or one that `BodyType` lacks. */
+  /** Absent when the model has several bodies. */
   bodyType?: BodyType
 }
 
 /** `vin` is 17 upper-case characters. Returns null when it is in none of the known formats. */
 export const decodeTypeCode = (vin: string, currentYear: number): DecodedVehicle | null => {
   const format = VIN_FORMATS.find(({ pattern }) => pattern.test(vin))
-  if (!format) {
-    return null
-  }
-  const year = format.decodeYear?.(vin, currentYear)
-  return Object.assign({ make: format.make, year }, ...format.tables.map((table) => findFields(table, vin, year)))
+  return format ? decodeVinFormat(format, vin, currentYear) : null
 }
 
-export const listTypeCodeModels = (): TypeCodeModel[] =>
-  VIN_FORMATS.flatMap(({ make, tables }) =>
-    tables.flat().flatMap(({ fields: { model, bodyType } }) => (model ? [{ make, model, bodyType }] : [])),
-  )
+/** Lists each model that `decodeTypeCode` can return, once. */
+export const listTypeCodeModels = (): TypeCodeModel[] => {
+  const modelsByName = new Map<string, TypeCodeModel>()
+  for (const { make, tables } of VIN_FORMATS) {
+    for (const { fields } of tables.flat()) {
+      const { model, bodyType } = fields
+      if (model !== undefined) {
+        const name = `${make} ${model}`
+        const hasSeveralBodies = modelsByName.has(name) && modelsByName.get(name)?.bodyType !== bodyType
+        modelsByName.set(name, { make, model, bodyType: hasSeveralBodies ? undefined : bodyType })
+      }
+    }
+  }
+  return [...modelsByName.values()]
+}

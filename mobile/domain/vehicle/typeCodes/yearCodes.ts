@@ -1,16 +1,17 @@
-import type { YearDecoder } from './vinFormat'
-
 const YEAR_CODES = 'ABCDEFGHJKLMNPRSTVWXY123456789'
 const FIRST_CODED_YEAR = 1980
 
-/** The codes repeat every 30 years; returns the most recent year for `code` that is at most `latestYear`. */
-export const decodeYearCode = (code: string, latestYear: number): number | undefined => {
+export const YEAR_CYCLE_LENGTH = YEAR_CODES.length
+
+/** Lists each year up to `latestYear` that `code` can stand for; empty when `code` is not a year code. */
+export const listCodedYears = (code: string, latestYear: number): number[] => {
   const codeIndex = YEAR_CODES.indexOf(code)
   if (codeIndex === -1) {
-    return undefined
+    return []
   }
-  return latestYear - ((latestYear - FIRST_CODED_YEAR - codeIndex) % YEAR_CODES.length)
+  const years: number[] = []
+  for (let year = FIRST_CODED_YEAR + codeIndex; year <= latestYear; year += YEAR_CYCLE_LENGTH) {
+    years.push(year)
+  }
+  return years
 }
-
-/** Reads position 10. A model year can be one ahead of the calendar. */
-export const decodeModelYear: YearDecoder = (vin, currentYear) => decodeYearCode(vin[9], currentYear + 1)
