@@ -29,10 +29,10 @@ export const CAR_SYMBOL = `
 
 export const LOGO = `
   <g fill="none" stroke="white" stroke-linecap="round">
-    <path d="M806 556A296 296 0 1 0 428 806M236 812H788" stroke-width="72"/>
-    <path d="M466 158V296M558 158V296" stroke-width="54"/>
+    <path d="M806 550.4A296 296 0 1 0 512 812M236 812H788" stroke-width="72"/>
+    <path d="M466 154V292M558 154V292" stroke-width="54"/>
   </g>
-  <g transform="translate(1 10)">${scaleFromCenter(CAR_SYMBOL, 0.5)}</g>`
+  <g transform="translate(0 6)">${scaleFromCenter(CAR_SYMBOL, 0.55)}</g>`
 
 export const ICON_BACKGROUND = `
   <linearGradient id="background" x1="0.2" y1="0" x2="0.8" y2="1">
