@@ -10,5 +10,5 @@ export const engineCcSchema = z.int().min(0).max(MAX_ENGINE_CC)
 export const timestampSchema = z.iso.datetime()
 
 /** Reads an integer from a query string. Unlike `z.coerce`, it rejects an empty value instead of reading 0. */
-export const toQueryInteger = (schema: z.ZodInt): z.ZodType<number> =>
+export const toQueryInteger = (schema: z.ZodType<number>): z.ZodType<number> =>
   z.preprocess((value) => (typeof value === 'string' && /^-?\d+$/.test(value) ? Number(value) : value), schema)

@@ -10,7 +10,7 @@ const MAX_PAGE_SIZE = 100
 
 const rangeBoundSchema = toQueryInteger(z.int32().min(0)).optional().describe('Inclusive.')
 
-const listingSortSchema = z
+export const listingSortSchema = z
   .enum(['newest', 'priceAsc', 'priceDesc', 'yearDesc', 'mileageAsc'])
   .meta({ id: 'ListingSort' })
 

@@ -1,0 +1,6 @@
+import type { Dependencies } from '@/dependencies'
+
+import { seedListings } from './seedListings'
+
+/** Run in order at every start of the development server, so each must be idempotent. */
+export const seeds: ((dependencies: Dependencies) => Promise<void>)[] = [seedListings]

@@ -1,0 +1,27 @@
+import compression from 'compression'
+import express, { type Express } from 'express'
+import helmet from 'helmet'
+
+import type { Dependencies } from '@/dependencies'
+import { authenticateInstall } from '@/middlewares/authentication'
+import { createErrorHandler, rejectUnknownRoute } from '@/middlewares/errorHandler'
+import { createInstallRateLimit, createIpRateLimit } from '@/middlewares/rateLimits'
+import { createRequestLog } from '@/middlewares/requestLog'
+import { authenticatedRouteFactories, publicRouteFactories } from '@/routes'
+
+const MAX_BODY_SIZE = '64kb'
+
+export const createApp = (dependencies: Dependencies): Express => {
+  const { config, logger } = dependencies
+  const app = express()
+  app.set('trust proxy', config.TRUSTED_PROXY_COUNT)
+
+  app.use(createRequestLog(logger), helmet(), compression(), createIpRateLimit(config))
+  app.use(publicRouteFactories.map((createRoutes) => createRoutes(dependencies)))
+
+  app.use(authenticateInstall, createInstallRateLimit(config), express.json({ limit: MAX_BODY_SIZE }))
+  app.use(authenticatedRouteFactories.map((createRoutes) => createRoutes(dependencies)))
+
+  app.use(rejectUnknownRoute, createErrorHandler(logger))
+  return app
+}

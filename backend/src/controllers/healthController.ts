@@ -1,0 +1,14 @@
+import type { Controller } from '@/controllers/controller'
+import type { Health } from '@/schemas/healthSchemas'
+import { HttpError } from '@/utils/errors'
+
+export const getHealth: Controller<Health> =
+  ({ database }) =>
+  async (_request, response) => {
+    try {
+      await database.query('SELECT 1')
+    } catch {
+      throw new HttpError('service_unavailable', 'The database is unreachable')
+    }
+    response.json({ status: 'ok' })
+  }

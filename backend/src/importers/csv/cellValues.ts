@@ -1,0 +1,64 @@
+/** Parsers for cells as spreadsheets write them. Each returns undefined for text that it cannot read with certainty. */
+import { parseISO } from 'date-fns/parseISO'
+
+const GEORGIA_UTC_OFFSET = '+04:00'
+
+const GROUPED_NUMBER_PATTERN = /^([1-9]\d{0,2}([ ,.'’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/
+const PLAIN_NUMBER_PATTERN = /^\d+(?:[.,]\d+)?$/
+
+const YEAR_FIRST_PATTERN = /^(?<year>\d{4})[-/.](?<month>\d\d?)[-/.](?<day>\d\d?)(?:,?[T ](?<time>.+))?$/
+const DAY_FIRST_PATTERN = /^(?<day>\d\d?)\.(?<month>\d\d?)\.(?<year>\d{4})(?:,? (?<time>.+))?$/
+const TIME_PATTERN = /^(?<hour>\d\d?)(?<rest>:\d\d(?::\d\d(?:\.\d+)?)?) ?(?<offset>Z|[+-]\d\d(?::?\d\d)?)?$/
+
+// Excel writes booleans in the language of its interface.
+const TRUE_WORDS = ['true', 'yes', 'y', 't', '1', 'истина', 'да', 'კი', 'დიახ']
+const FALSE_WORDS = ['false', 'no', 'n', 'f', '0', 'ложь', 'нет', 'არა']
+
+/**
+ * Reads a non-negative number with either decimal mark and any digit grouping. "9.300" and "9,300" are both 9300,
+ * so this does not suit a quantity that has three decimal places.
+ */
+export const parseNumber = (text: string): number | undefined => {
+  const [, groupedDigits, , fraction = '0'] = GROUPED_NUMBER_PATTERN.exec(text) ?? []
+  if (groupedDigits) {
+    return Number(`${groupedDigits.replace(/\D/g, '')}.${fraction}`)
+  }
+  return PLAIN_NUMBER_PATTERN.test(text) ? Number(text.replace(',', '.')) : undefined
+}
+
+export const parseInteger = (text: string): number | undefined => {
+  const value = parseNumber(text)
+  return Number.isInteger(value) ? value : undefined
+}
+
+export const parseBoolean = (text: string): boolean | undefined => {
+  const word = text.toLowerCase()
+  if (TRUE_WORDS.includes(word)) {
+    return true
+  }
+  return FALSE_WORDS.includes(word) ? false : undefined
+}
+
+/**
+ * Reads "2026-01-31" or "31.01.2026" with an optional 24-hour time, in Georgian time unless an offset is given.
+ * "01/02/2026" is refused, because the order of its day and month is unknown. So is a date before 1970.
+ */
+export const parseTimestamp = (text: string): Date | undefined => {
+  const {
+    year,
+    month,
+    day,
+    time = '00:00',
+  } = (YEAR_FIRST_PATTERN.exec(text) ?? DAY_FIRST_PATTERN.exec(text))?.groups ?? {}
+  const { hour, rest, offset = GEORGIA_UTC_OFFSET } = TIME_PATTERN.exec(time)?.groups ?? {}
+  if (!month || !day || !hour) {
+    return undefined
+  }
+  const isoDate = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`
+  const timestamp = parseISO(`${isoDate}T${hour.padStart(2, '0')}${rest}${offset}`)
+  return timestamp.getTime() >= 0 ? timestamp : undefined
+}
+
+/** Accepts http and https only, because the app opens the address. */
+export const parseWebUrl = (text: string): string | undefined =>
+  /^https?:\/\//i.test(text) && URL.canParse(text) ? new URL(text).href : undefined

@@ -1,0 +1,155 @@
+import { hash } from 'node:crypto'
+
+import { getMakeKey, getModelKey } from '@/domain/names'
+import { CURRENCIES, type Currency, isPlaceholderPrice } from '@/domain/valuationPool'
+import {
+  type Fuel,
+  FUELS,
+  MAX_ENGINE_CC,
+  MAX_NAME_LENGTH,
+  MAX_PRICE_GEL,
+  MAX_YEAR,
+  MIN_YEAR,
+  type SteeringSide,
+} from '@/domain/vehicle'
+import type { CsvRow } from '@/importers/csv/CsvRow'
+import type { CsvImporter } from '@/importers/csv/importCsv'
+import type { StagedValue } from '@/importers/csv/stagingTable'
+import {
+  LISTINGS_DATASET,
+  mergeStagedListings,
+  STAGED_LISTING_COLUMNS,
+  type StagedListingColumn,
+} from '@/models/ListingImport'
+import { OperatorError } from '@/utils/errors'
+
+const MAX_ID_BYTES = 100
+const MAX_MILEAGE_KM = 2_000_000
+const UUID_DIGIT_COUNT = 32
+
+export const LISTING_CSV_COLUMNS = {
+  required: [
+    'id',
+    'make',
+    'model',
+    'year',
+    'engineCc',
+    'fuel',
+    'mileageKm',
+    'price',
+    'currency',
+    'customsCleared',
+    'rightHandDrive',
+  ],
+  optional: ['postedAt', 'url'],
+} as const
+
+const FUEL_ALIASES = new Map<string, Fuel>([
+  ['gasoline', 'petrol'],
+  ['plug-in hybrid', 'hybrid'],
+])
+
+const readId = (row: CsvRow): string => {
+  const id = row.getText('id') ?? row.rejectCell('id', 'is empty')
+  if (/^\d(?:[.,]\d+)?E\+\d+$/i.test(id)) {
+    row.rejectCell('id', 'was rounded by a spreadsheet; format the column as text')
+  }
+  return Buffer.byteLength(id) <= MAX_ID_BYTES ? id : row.rejectCell('id', `is longer than ${MAX_ID_BYTES} bytes`)
+}
+
+const readName = (row: CsvRow, column: 'make' | 'model'): string => {
+  const name = row.getText(column) ?? row.rejectCell(column, 'is empty')
+  if (!/[\p{L}\d]/u.test(name)) {
+    row.rejectCell(column, 'has no letter or digit')
+  }
+  return name.length <= MAX_NAME_LENGTH ? name : row.rejectCell(column, `is longer than ${MAX_NAME_LENGTH} characters`)
+}
+
+const readYear = (row: CsvRow): number => {
+  const year = row.getInteger('year') ?? row.rejectCell('year', 'is empty')
+  return year >= MIN_YEAR && year <= MAX_YEAR ? year : row.rejectCell('year', `is outside ${MIN_YEAR} to ${MAX_YEAR}`)
+}
+
+/** A fuel that the app does not have, such as hydrogen, is stored as unknown. */
+const readFuel = (row: CsvRow): Fuel | null => {
+  const name = row.getText('fuel')?.toLowerCase() ?? ''
+  return FUELS.find((fuel) => fuel === name) ?? FUEL_ALIASES.get(name) ?? null
+}
+
+/** Returns 0 for an electric car, for which sellers enter a token size such as 50 or 100. */
+const readEngineCc = (row: CsvRow, fuel: Fuel | null): number => {
+  const engineCc = fuel === 'electric' ? 0 : (row.getInteger('engineCc') ?? 0)
+  return engineCc <= MAX_ENGINE_CC ? engineCc : row.rejectCell('engineCc', `exceeds ${MAX_ENGINE_CC}`)
+}
+
+const readSteeringSide = (row: CsvRow): SteeringSide | null => {
+  const isRightHandDrive = row.getBoolean('rightHandDrive')
+  if (isRightHandDrive === null) {
+    return null
+  }
+  return isRightHandDrive ? 'right' : 'left'
+}
+
+const readPrice = (
+  row: CsvRow,
+  usdRate: number | undefined,
+): { price: number; currency: Currency; priceGel: number } => {
+  const price = row.getNumber('price') ?? row.rejectCell('price', 'is empty')
+  const currencyCode = row.getText('currency')?.toUpperCase()
+  const currency = CURRENCIES.find((code) => code === currencyCode) ?? row.rejectCell('currency', 'is not GEL or USD')
+  if (isPlaceholderPrice(price, currency)) {
+    row.rejectCell('price', 'is a placeholder')
+  }
+  const rate = currency === 'USD' ? usdRate : 1
+  if (rate === undefined) {
+    throw new OperatorError(`Line ${row.line} has a USD price. Pass --usd-rate <GEL per USD> or set LISTINGS_USD_RATE.`)
+  }
+  const priceGel = Math.round(price * rate)
+  if (priceGel > MAX_PRICE_GEL) {
+    row.rejectCell('price', `exceeds ${MAX_PRICE_GEL} GEL`)
+  }
+  return { price, currency, priceGel }
+}
+
+const parseListingRow = (row: CsvRow, usdRate: number | undefined): Record<StagedListingColumn, StagedValue> => {
+  const id = readId(row)
+  const make = readName(row, 'make')
+  const model = readName(row, 'model')
+  const makeKey = getMakeKey(make)
+  const year = readYear(row)
+  const fuel = readFuel(row)
+  const engineCc = readEngineCc(row, fuel)
+  const mileageKm = Math.round(row.getNumber('mileageKm') ?? 0)
+  const { price, currency, priceGel } = readPrice(row, usdRate)
+  // The asking price rather than priceGel, so that a repost is still recognised after the rate changes.
+  const repostKey = [makeKey, model.toLowerCase(), year, engineCc, fuel, mileageKm, price, currency].join('|')
+
+  return {
+    id,
+    make,
+    model,
+    make_key: makeKey,
+    model_key: getModelKey(makeKey, model),
+    year,
+    engine_cc: engineCc,
+    fuel,
+    // Sellers who withhold the mileage enter 0 or an impossible figure.
+    mileage_km: mileageKm > 0 && mileageKm <= MAX_MILEAGE_KM ? mileageKm : null,
+    price_gel: priceGel,
+    customs_cleared: row.getBoolean('customsCleared'),
+    steering_side: readSteeringSide(row),
+    url: row.getWebUrl('url'),
+    fingerprint: hash('sha256', repostKey).slice(0, UUID_DIGIT_COUNT),
+    posted_at: row.getTimestamp('postedAt'),
+  }
+}
+
+/** `usdRate` is GEL per USD. Without it, a USD price cancels the import. */
+export const createListingImporter = (usdRate?: number): CsvImporter => ({
+  dataset: LISTINGS_DATASET,
+  tables: ['listings', 'listing_price_counts'],
+  csvColumns: LISTING_CSV_COLUMNS,
+  stagedColumns: STAGED_LISTING_COLUMNS,
+  parseRow: (row) => parseListingRow(row, usdRate),
+  mergeStagedRows: mergeStagedListings,
+})

@@ -1,0 +1,7 @@
+import type { Dependencies } from '@/dependencies'
+import { runListingFeed } from '@/tasks/listingFeed'
+
+/** Runs for the life of the server. It logs its own failures, and resolves soon after `signal` aborts. */
+type BackgroundTask = (dependencies: Dependencies, signal: AbortSignal) => Promise<void>
+
+export const backgroundTasks: BackgroundTask[] = [runListingFeed]
