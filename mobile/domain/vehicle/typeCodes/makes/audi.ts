@@ -1,6 +1,7 @@
 import { createEngineTable, createModelTable } from '../codeTable'
 import type { VinFormat } from '../vinFormat'
 
+/** Positions 7–8 are the type. An S version shares its base model's type and decodes as that model. */
 const MODELS = createModelTable(7, [
   ['89 8A 8C', '80', null, 1986],
   ['44 4A', '100', null, 1982, 1994],
@@ -24,13 +25,24 @@ const MODELS = createModelTable(7, [
   ['F1', 'Q8', 'suv', 2018],
   ['GE', 'e-tron', 'suv', 2018],
   ['8N 8J FV', 'TT', null, 1998],
+])
+
+/** The RS versions have the same types under Audi Sport's manufacturer code. */
+const SPORT_MODELS = createModelTable(7, [
+  ['8P 8V GY', 'RS3', null, 2011],
+  ['8D 8E 8K F4', 'RS4', null, 2000],
+  ['8F 8T F5', 'RS5', null, 2010],
+  ['4B 4F', 'RS6', null, 2002],
+  ['8U F3', 'RS Q3', 'suv', 2013],
+  ['F1', 'RS Q8', 'suv', 2019],
   ['42 FX', 'R8', null, 2006],
 ])
 
 export const AUDI_FORMATS: VinFormat[] = [
+  { make: 'Audi', pattern: /^WUAZZZ/, yearPosition: 10, tables: [SPORT_MODELS] },
   {
     make: 'Audi',
-    pattern: /^(WAU|WUA|TRU)ZZZ|^XW8ZZZ[48]/,
+    pattern: /^(WAU|TRU)ZZZ|^XW8ZZZ[48]/,
     yearPosition: 10,
     tables: [MODELS, createEngineTable(7, [['FZ GE', 0, 'electric']])],
   },

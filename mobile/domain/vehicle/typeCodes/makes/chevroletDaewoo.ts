@@ -25,6 +25,6 @@ const DAEWOO_MODELS = createModelTable(1, [
 
 export const CHEVROLET_DAEWOO_FORMATS: VinFormat[] = [
   // Korean-market cars kept Daewoo's manufacturer codes after the make became Chevrolet in 2011 (year code B).
-  { make: 'Chevrolet', pattern: /^KL1|^KL[AY].{6}[B-L]/, yearPosition: 10, tables: [CHEVROLET_MODELS] },
+  { make: 'Chevrolet', pattern: /^KL1|^Y6D[NS]|^KL[AY].{6}[B-L]/, yearPosition: 10, tables: [CHEVROLET_MODELS] },
   { make: 'Daewoo', pattern: /^KL[AY].{6}[R-Y1-9]|^SUP|^XWB[34]/, yearPosition: 10, tables: [DAEWOO_MODELS] },
 ]

@@ -30,7 +30,10 @@ const MODELS = createModelTable(4, [
   ['2XXERK', 'Puma', 'suv', 2019],
 ])
 
-/** Position 10 repeats the body. The year in position 11 is the year of production, not a model year. */
+/**
+ * Position 10 repeats the body. The year in position 11 is the year of production, not a model year. Type SK is
+ * excluded, because Volkswagen builds it with another layout.
+ */
 export const FORD_FORMATS: VinFormat[] = [
-  { make: 'Ford', pattern: /^(WF0|SFA|VS6|NM0|TW2|X9F|Z6F).XX/, yearPosition: 11, tables: [MODELS] },
+  { make: 'Ford', pattern: /^(WF0|SFA|VS6|NM0|TW2|X9F|Z6F).XX(?!SK)/, yearPosition: 11, tables: [MODELS] },
 ]

@@ -32,8 +32,9 @@ const MODELS = createModelTable(4, [
   ['H', 'Carens', 'van', 2009],
   ['J', 'Soul', 'hatchback', 2008],
   ['K[TUW] R P......[5A]', 'Sorento', 'suv', 2009],
+  ['K[MN]', 'Mohave', 'suv', 2008],
   ['P', 'Sportage', 'suv', 2009],
-  ['L.4', 'Cadenza', 'sedan', 2010],
+  ['L[B-N]4', 'Cadenza', 'sedan', 2010],
   ['M N', 'Carnival', 'van', 2009],
 ])
 
@@ -45,6 +46,7 @@ const ENGINES = createEngineTable(4, [
   ['KU..4 P[GH]..B..[5A] M[BC]..A', 2199, 'diesel'],
   ['JC..1', 2497, 'diesel'],
   ['P[MNR]..A', 1999, 'petrol'],
+  ['G[MN]..[58] G[S-U]..6', 1999, 'lpg'],
   ['C[A-E]..C', 1580, 'hybrid'],
   ['C[A-E]..G C[0-9]8', 0, 'electric'],
 ])

@@ -1,11 +1,9 @@
-import { type CodeTable, createSteeringTable } from '../codeTable'
+import type { CodeTable } from '../codeTable'
 import type { VinFormat } from '../vinFormat'
 
-const STEERING_SIDES = createSteeringTable(9, { left: '[A-DP]', right: '[LMR]' })
-
 /**
- * Creates the two layouts that Hyundai and Kia share. In Korea and Europe, position 9 is a letter for the steering side
- * and gearbox. A market that requires a check digit there has its own engine codes, so only `models` applies to it.
+ * Creates the two layouts that Hyundai and Kia share. In Korea and Europe, position 9 is a letter for the drive and
+ * gearbox. A market that requires a check digit there has its own engine codes, so only `models` applies to it.
  */
 export const createKoreanFormats = (
   make: string,
@@ -15,9 +13,9 @@ export const createKoreanFormats = (
 ): VinFormat[] => [
   {
     make,
-    pattern: new RegExp(`^(?=.{8}[A-W])${pattern.source}`),
+    pattern: new RegExp(`^(?=.{8}[A-W])(?:${pattern.source})`),
     yearPosition: 10,
-    tables: [models, engines, STEERING_SIDES],
+    tables: [models, engines],
   },
   { make, pattern, yearPosition: 10, tables: [models] },
 ]

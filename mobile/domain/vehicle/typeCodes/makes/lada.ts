@@ -20,7 +20,7 @@ const MODELS = createModelTable(4, [
   ['2115', '2115', 'sedan', 1997],
   ['21214', 'Niva', 'suv', 2000],
   ['21213 2131', 'Niva', 'suv', 1993],
-  ['2121[01]', 'Niva', 'suv', 1980],
+  ['2121[0-2]', 'Niva', 'suv', 1980],
   ['111[789]', 'Kalina', null, 2004],
   ['219[24]', 'Kalina', 'hatchback', 2013, 2018],
   ['219', 'Granta', null, 2011],

@@ -18,6 +18,7 @@ const MODELS = createModelTable(3, [
 
 const ENGINES = createEngineTable(5, [
   ['B2.2', 2231, 'diesel'],
+  ['V0.W', 4461, 'diesel'],
   ['K2.2', 2499, 'petrol'],
   ['F3.U H9.S', 2995, 'petrol'],
   ['K3.U K1.A', 3456, 'petrol'],

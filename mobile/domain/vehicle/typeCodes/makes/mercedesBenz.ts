@@ -38,6 +38,7 @@ const MODELS = createModelTable(4, [
   ['294 295', 'EQE', null],
   ['296 297', 'EQS', null],
   ['470', 'X-Class', 'pickup'],
+  ['251', 'R-Class', 'van'],
   ['414', 'Vaneo', 'van'],
   ['415', 'Citan', 'van'],
   ['6382 4478', 'V-Class', 'van'],

@@ -28,6 +28,7 @@ const PLATFORM_MODELS = createModelTable(5, [
   ['SB.07 XC.97', 'Tigra', 'hatchback', 1997],
   ['SB SD XC XE', 'Corsa', 'hatchback', 1997],
   ['HA HB', 'Agila', 'hatchback', 2000],
+  ['6B', 'Frontera', 'suv', 1998],
   ['MA', 'Adam', 'hatchback', 2012],
 ])
 

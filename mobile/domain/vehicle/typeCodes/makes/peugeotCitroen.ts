@@ -6,7 +6,7 @@ const PEUGEOT_MODELS = createModelTable(1, [
   ['VF31', '106', 'hatchback'],
   ['VF3P[MN]', '107', 'hatchback'],
   ['VF3PS', '108', 'hatchback'],
-  ['VF32', '206', null],
+  ['VF32[A-Z]', '206', null],
   ['VF3W', '207', 'hatchback'],
   ['VF3CU VR3U[DKS]', '2008', 'suv'],
   ['VF3C VR3U[BHP]', '208', 'hatchback'],
@@ -16,10 +16,10 @@ const PEUGEOT_MODELS = createModelTable(1, [
   ['VF30U', '3008', 'suv'],
   ['VF30[AE]', '5008', 'van'],
   ['VF38[BC]', '406', 'sedan'],
-  ['VF36', '407', null],
+  ['VF36[CDEJ]', '407', null],
   ['VF38D', '508', 'sedan'],
   ['VF3[5G] VF37J VR3E', 'Partner', 'van'],
-  ['VF3[BVX]', 'Expert', 'van'],
+  ['VF3[BX] VF3V[A-F]', 'Expert', 'van'],
   ['VF3[YZ]', 'Boxer', 'van'],
 ])
 
@@ -36,7 +36,7 @@ const CITROEN_MODELS = createModelTable(1, [
   ['VF7CH', 'Xsara Picasso', 'van'],
   ['VF7N[0-2]', 'Xsara', 'hatchback'],
   ['VF7[GM7] VR7E', 'Berlingo', 'van'],
-  ['VF7[BVX]', 'Jumpy', 'van'],
+  ['VF7[BX] VF7V[A-F]', 'Jumpy', 'van'],
   ['VF7[YZ]', 'Jumper', 'van'],
 ])
 

@@ -6,9 +6,9 @@ import type { VinFormat } from '../vinFormat'
  * body type. The CC and the last Beetle differ from the Passat and Jetta only in their serial number ranges.
  */
 const MODELS = createModelTable(7, [
-  // Plant M built type 1K as the Jetta, and from 2008 also as the Golf estate.
+  // Plant M built type 1K as the Jetta, and from 2008 also as the Golf estate, with serial numbers from 200000.
   ['1K..M', 'Jetta', 'sedan', 2005, 2007],
-  ['1K..M', null, null, 2008, 2010],
+  ['1K..M[01]', 'Jetta', 'sedan', 2008, 2011],
   ['19 1G', 'Golf', 'hatchback', 1983],
   ['1E 1H 1J', 'Golf', null, 1991],
   ['1K 5K 5M AU CD', 'Golf', 'hatchback', 2003],
