@@ -14,16 +14,14 @@ const groupRulesBySchema = (vpicPatterns: VpicPattern[]): Map<number, SchemaRule
   const rulesBySchemaId = new Map<number, SchemaRule[]>()
   const preferredSources = new Map<string, string>()
   for (const vpicPattern of vpicPatterns) {
-    const rule = convertPattern(vpicPattern)
-    if (!rule) {
-      continue
-    }
     const { schemaId, elementId, isInherited } = vpicPattern
-    const ruleKey = `${schemaId} ${rule.pattern} ${rule.field}`
     const source = `${elementId} ${isInherited}`
-    if ((preferredSources.get(ruleKey) ?? source) === source) {
-      preferredSources.set(ruleKey, source)
-      rulesBySchemaId.set(schemaId, [...(rulesBySchemaId.get(schemaId) ?? []), rule])
+    for (const rule of convertPattern(vpicPattern)) {
+      const ruleKey = `${schemaId} ${rule.pattern} ${rule.field}`
+      if ((preferredSources.get(ruleKey) ?? source) === source) {
+        preferredSources.set(ruleKey, source)
+        rulesBySchemaId.set(schemaId, [...(rulesBySchemaId.get(schemaId) ?? []), rule])
+      }
     }
   }
   return rulesBySchemaId

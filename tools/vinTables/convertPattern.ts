@@ -1,8 +1,14 @@
-import { RULE_FIELDS, type SchemaRule, splitPattern } from '../../mobile/domain/vehicle/identifier/schemaRules'
+import {
+  RULE_FIELDS,
+  type RuleField,
+  type SchemaRule,
+  splitPattern,
+} from '../../mobile/domain/vehicle/identifier/schemaRules'
 import { BODY_TYPES, type BodyType, type Fuel, FUELS } from '../../mobile/domain/vehicle/vehicle'
+import { parseEngineDescription } from './parseEngineDescription'
 import { ELEMENTS, type VpicPattern } from './vpicQueries'
 
-const VIN_CHARACTERS = [...'0123456789ABCDEFGHJKLMNPRSTUVWXYZ']
+export const VIN_CHARACTERS = [...'0123456789ABCDEFGHJKLMNPRSTUVWXYZ']
 const CHECK_DIGIT_OFFSET = 5
 /** Smaller values in the source are cubic inches or placeholders. */
 const MIN_ENGINE_CC = 600
@@ -25,10 +31,6 @@ const BODY_STYLE_IDS: Record<BodyType, number[]> = {
   pickup: [60, 119],
 }
 
-/** Many hybrids have no second fuel in the source, only an engine description. FXE and FXS are Toyota's codes. */
-const HYBRID_ENGINE = /hybrid|\b[PF]?HEV\b|-FX[ES]\b/i
-const MILD_OR_OPTIONAL_HYBRID = /mild|48 ?V|\b(non|not|no|except|if|or)\b/i
-
 const expandCharacterSet = (token: string): string =>
   token.startsWith('[')
     ? `[${VIN_CHARACTERS.filter((character) => new RegExp(token).test(character)).join('')}]`
@@ -38,38 +40,53 @@ const expandCharacterSet = (token: string): string =>
 export const convertKeys = (keys: string): string =>
   splitPattern(keys).toSpliced(CHECK_DIGIT_OFFSET, 1).map(expandCharacterSet).join('').replace(/\*+$/, '')
 
-const convertValue = ({ elementId, attribute }: VpicPattern): Omit<SchemaRule, 'pattern'> | null => {
+type FieldValue = Omit<SchemaRule, 'pattern'>
+
+const convertDisplacement = (engineCc: number): FieldValue[] =>
+  engineCc >= MIN_ENGINE_CC ? [{ field: RULE_FIELDS.engineCc, value: Math.round(engineCc) }] : []
+
+const convertFuel = (field: RuleField, fuel: Fuel | undefined): FieldValue[] =>
+  fuel ? [{ field, value: FUELS.indexOf(fuel) }] : []
+
+const findFuel = (fuelTypeId: number): Fuel | undefined =>
+  FUELS.find((fuel) => FUEL_TYPE_IDS[fuel]?.includes(fuelTypeId))
+
+const convertBodyStyle = (bodyStyleId: number): FieldValue[] => {
+  const bodyTypeIndex = BODY_TYPES.findIndex((bodyType) => BODY_STYLE_IDS[bodyType].includes(bodyStyleId))
+  return bodyTypeIndex >= 0 ? [{ field: RULE_FIELDS.bodyType, value: bodyTypeIndex }] : []
+}
+
+const convertEngineDescription = (description: string): FieldValue[] => {
+  const { engineCc, isHybrid } = parseEngineDescription(description)
+  return [
+    ...convertDisplacement(engineCc ?? 0),
+    ...convertFuel(RULE_FIELDS.secondaryFuel, isHybrid ? 'hybrid' : undefined),
+  ]
+}
+
+const convertAttribute = ({ elementId, attribute }: VpicPattern): FieldValue[] => {
   const value = Number(attribute)
   switch (elementId) {
     case ELEMENTS.model:
-      return { field: RULE_FIELDS.model, value }
+      return [{ field: RULE_FIELDS.model, value }]
     case ELEMENTS.displacementCc:
-    case ELEMENTS.displacementLitres: {
-      const engineCc = Math.round(elementId === ELEMENTS.displacementCc ? value : value * 1000)
-      return engineCc >= MIN_ENGINE_CC ? { field: RULE_FIELDS.engineCc, value: engineCc } : null
-    }
+      return convertDisplacement(value)
+    case ELEMENTS.displacementLitres:
+      return convertDisplacement(value * 1000)
     case ELEMENTS.primaryFuel:
-    case ELEMENTS.secondaryFuel: {
-      const field = elementId === ELEMENTS.primaryFuel ? RULE_FIELDS.primaryFuel : RULE_FIELDS.secondaryFuel
-      const fuelIndex = FUELS.findIndex((fuel) => FUEL_TYPE_IDS[fuel]?.includes(value))
-      return fuelIndex >= 0 ? { field, value: fuelIndex } : null
-    }
-    case ELEMENTS.bodyClass: {
-      const bodyTypeIndex = BODY_TYPES.findIndex((bodyType) => BODY_STYLE_IDS[bodyType].includes(value))
-      return bodyTypeIndex >= 0 ? { field: RULE_FIELDS.bodyType, value: bodyTypeIndex } : null
-    }
+      return convertFuel(RULE_FIELDS.primaryFuel, findFuel(value))
+    case ELEMENTS.secondaryFuel:
+      return convertFuel(RULE_FIELDS.secondaryFuel, findFuel(value))
+    case ELEMENTS.bodyClass:
+      return convertBodyStyle(value)
     case ELEMENTS.engineModel:
-    case ELEMENTS.otherEngineInfo: {
-      const isHybrid = HYBRID_ENGINE.test(attribute) && !MILD_OR_OPTIONAL_HYBRID.test(attribute)
-      return isHybrid ? { field: RULE_FIELDS.secondaryFuel, value: FUELS.indexOf('hybrid') } : null
-    }
+    case ELEMENTS.otherEngineInfo:
+      return convertEngineDescription(attribute)
     default:
-      return null
+      return []
   }
 }
 
-/** Returns null for a value that the app does not use. The value of a model rule is still vPIC's model id. */
-export const convertPattern = (vpicPattern: VpicPattern): SchemaRule | null => {
-  const fieldValue = convertValue(vpicPattern)
-  return fieldValue && { pattern: convertKeys(vpicPattern.keys), ...fieldValue }
-}
+/** Returns no rule for a value that the app does not use. The value of a model rule is still vPIC's model id. */
+export const convertPattern = (vpicPattern: VpicPattern): SchemaRule[] =>
+  convertAttribute(vpicPattern).map((fieldValue) => ({ pattern: convertKeys(vpicPattern.keys), ...fieldValue }))

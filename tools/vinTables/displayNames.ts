@@ -40,8 +40,8 @@ const MODEL_NAMES: Record<string, string | undefined> = {
 }
 
 const SCION_PREFIX = 'Scion '
-/** "Giulia (952)", "Prius Prime (PHEV)", "750i, Alpina B7", "960 Series". */
-const QUALIFIER = /( \(.*\)|, .*|(?<=\d{3}) Series)$/
+/** "Giulia (952)", "Prius Prime (PHEV)", "750i, Alpina B7", "960 Series", "GLC-Class". */
+const QUALIFIER = /( \(.*\)|, .*|(?<=\d{3}) Series|(?<=[A-Z]{2})-Class)$/
 const UPPER_CASE_WORD = /\b(?=[A-Z]*[AEIOUY])[A-Z]{4,}\b/g
 
 /** Converts vPIC's names to those on the car's badges. vPIC lists Scion's models under Toyota. */

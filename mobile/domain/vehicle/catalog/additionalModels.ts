@@ -35,8 +35,13 @@ export const ADDITIONAL_MODELS: Record<string, Partial<Record<BodyType, string>>
   Rover: { sedan: '45, 75', hatchback: '25, 200' },
   Smart: { hatchback: 'Forfour' },
   SsangYong: { suv: 'Actyon, Korando, Kyron, Musso, Rexton, Tivoli', van: 'Rodius' },
+  Toyota: {
+    sedan: 'Chaser, Corolla Axio, Cresta, Verossa',
+    hatchback: 'Allex, Corolla Runx, Succeed',
+    van: 'Vellfire',
+  },
   UAZ: { suv: '469, Hunter, Patriot', van: '452' },
-  Volkswagen: { suv: 'ID.6' },
+  Volkswagen: { sedan: 'Bora, Vento', suv: 'ID.6' },
   ZAZ: { sedan: '965, 968', hatchback: 'Tavria' },
   Zeekr: { sedan: '007', hatchback: '001', suv: '7X, X' },
 }

@@ -16,7 +16,8 @@ interface CatalogEntry extends CatalogModel {
 }
 
 /** vPIC names that are not one model: body variants, fleet versions and groups such as "325/325e". */
-const NON_MODEL_NAME = /[/']|chassis|cutaway|incomplete|hearse|limo|coach|armou?red|vehicle|conventional|truck|control/i
+const NON_MODEL_NAME =
+  /[/']|chassis|cutaway|incomplete|hearse|limo|coach|armou?red|vehicle|conventional|truck|control| ton$|mkii/i
 
 const listVpicModels = (tables: VinTables): CatalogEntry[] => {
   const makes = new Set([...COMMON_MAKES, ...OTHER_VPIC_MAKES])

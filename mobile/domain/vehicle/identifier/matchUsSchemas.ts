@@ -1,16 +1,16 @@
-import { findMatchingRules, RULE_FIELDS, type SchemaRule, splitPattern } from './schemaRules'
+import { findMatchingRules, hasModelRules, RULE_FIELDS, type SchemaRule, splitPattern } from './schemaRules'
 import type { VinManufacturer, VinTables } from './vinTables'
 
 export interface SchemaMatch {
   year: number
-  /** The rules of one schema that match the VIN. At least one names a model. */
+  /** The rules that match the VIN. At least one names a model. */
   rules: SchemaRule[]
   /** How many of positions 4 to 8 those rules constrain. */
   explainedPositionCount: number
 }
 
-const YEAR_CODES = 'ABCDEFGHJKLMNPRSTVWXY123456789'
-const FIRST_CODED_YEAR = 1980
+export const YEAR_CODES = 'ABCDEFGHJKLMNPRSTVWXY123456789'
+export const FIRST_CODED_YEAR = 1980
 const DESCRIPTOR_OFFSETS = [0, 1, 2, 3, 4]
 
 export const findManufacturer = (vin: string, tables: VinTables): VinManufacturer | undefined =>
@@ -36,18 +36,39 @@ const countExplainedPositions = (rules: SchemaRule[]): number => {
   return DESCRIPTOR_OFFSETS.filter((offset) => patterns.some((tokens) => (tokens[offset] ?? '*') !== '*')).length
 }
 
-/** Returns the schemas that name a model for `vin`, the one that explains most of it first. */
-export const matchUsSchemas = (vin: string, tables: VinTables, currentYear: number): SchemaMatch[] => {
+const isModelRule = ({ field }: SchemaRule): boolean => field === RULE_FIELDS.model
+
+/**
+ * Takes the rules of the schema that names a model and explains most of `vin`. Fields that it lacks come from the
+ * schemas without models, in which General Motors and Chrysler list the engines and bodies of a whole range.
+ */
+const matchSchemas = (vin: string, schemas: string[]): SchemaRule[] | undefined => {
+  const [modelSchemaRules] = schemas
+    .filter(hasModelRules)
+    .map((schema) => findMatchingRules(schema, vin))
+    .filter((rules) => rules.some(isModelRule))
+    .sort((left, right) => countExplainedPositions(right) - countExplainedPositions(left))
+  if (!modelSchemaRules) {
+    return undefined
+  }
+  const sharedRules = schemas
+    .filter((schema) => !hasModelRules(schema))
+    .flatMap((schema) => findMatchingRules(schema, vin))
+    .filter(({ field }) => !modelSchemaRules.some((rule) => rule.field === field))
+  return [...modelSchemaRules, ...sharedRules]
+}
+
+/** Returns null when no schema of the VIN's manufacturer and model year names a model for `vin`. */
+export const matchUsSchemas = (vin: string, tables: VinTables, currentYear: number): SchemaMatch | null => {
   const references = findManufacturer(vin, tables)?.schemas ?? []
   for (const year of listModelYearCandidates(vin, currentYear)) {
-    const matches = references
+    const schemas = references
       .filter(([yearFrom, yearTo]) => yearFrom <= year && year <= yearTo)
-      .map(([, , schemaIndex]) => findMatchingRules(tables.schemas[schemaIndex], vin))
-      .filter((rules) => rules.some(({ field }) => field === RULE_FIELDS.model))
-      .map((rules) => ({ year, rules, explainedPositionCount: countExplainedPositions(rules) }))
-    if (matches.length > 0) {
-      return matches.sort((left, right) => right.explainedPositionCount - left.explainedPositionCount)
+      .map(([, , schemaIndex]) => tables.schemas[schemaIndex])
+    const rules = matchSchemas(vin, schemas)
+    if (rules) {
+      return { year, rules, explainedPositionCount: countExplainedPositions(rules) }
     }
   }
-  return []
+  return null
 }

@@ -59,6 +59,10 @@ const parseRule = (ruleText: string): SchemaRule[] => {
   return values.map((value) => ({ pattern, field: value[0] as RuleField, value: Number(value.slice(1)) }))
 }
 
+export const hasModelRules = (schema: string): boolean => schema.includes(` ${RULE_FIELDS.model}`)
+
+export const parseRules = (schema: string): SchemaRule[] => schema.split(';').flatMap(parseRule)
+
 /** Returns the rules of the serialized `schema` that match `vin`, in their stored order. */
 export const findMatchingRules = (schema: string, vin: string): SchemaRule[] => {
   const descriptor = vin.slice(3, 8) + vin.slice(9)

@@ -1,3 +1,6 @@
+import { findManufacturer } from './matchUsSchemas'
+import type { VinTables } from './vinTables'
+
 /** WMIs outside North America, by make. These take precedence over vPIC, which lacks most of them. */
 const WMIS_BY_MAKE: Record<string, string> = {
   'Alfa Romeo': 'ZAR ZAS',
@@ -31,7 +34,7 @@ const WMIS_BY_MAKE: Record<string, string> = {
   Lancia: 'ZLA',
   'Land Rover': 'SAL',
   Leapmotor: 'LFZ',
-  Lexus: 'JTH JTJ',
+  Lexus: 'JT6 JT8 JTH JTJ',
   Mahindra: 'MA1',
   Mazda: 'JM0 JM6 JM7 JMZ MM0 MM6 MM7 MM8 MP2',
   'Mercedes-Benz': 'LE4 VSA W1K W1N W1V WDB WDC WDD WDF',
@@ -53,7 +56,7 @@ const WMIS_BY_MAKE: Record<string, string> = {
   Subaru: 'JF1 JF2',
   Suzuki: 'JS2 JS3 JSA MA3 MBH MMS TSM VSE',
   Tesla: 'LRW XP7',
-  Toyota: '6T1 AHT JT1 JT7 JTD JTE JTF JTM JTN JTP LFM LVG MHF MR0 MR1 MR2 NMT SB1 VNK XW7',
+  Toyota: '6T1 AHT JT1 JT2 JT3 JT4 JT7 JTD JTE JTF JTM JTN JTP LFM LVG MHF MR0 MR1 MR2 NMT SB1 VNK XW7',
   UAZ: 'XTT',
   Volkswagen: '8AW 9BW AAV WV1 WV2 WV3 WV4 WVG WVW',
   Volvo: 'LVY LYV XLB YV1 YV4',
@@ -61,5 +64,15 @@ const WMIS_BY_MAKE: Record<string, string> = {
   ZAZ: 'XTE Y6D',
 }
 
-export const findWmiMake = (vin: string): string | undefined =>
-  Object.keys(WMIS_BY_MAKE).find((make) => WMIS_BY_MAKE[make].includes(vin.slice(0, 3)))
+/** WMIs of several makes, of which vPIC lists only the one sold in the US. */
+const SHARED_WMIS = ['6G1', 'L6T', 'LSG', 'LVP']
+
+export const findWmiMake = (vin: string, tables: VinTables): string | undefined => {
+  const wmi = vin.slice(0, 3)
+  if (SHARED_WMIS.includes(wmi)) {
+    return undefined
+  }
+  return (
+    Object.keys(WMIS_BY_MAKE).find((make) => WMIS_BY_MAKE[make].includes(wmi)) ?? findManufacturer(vin, tables)?.make
+  )
+}
