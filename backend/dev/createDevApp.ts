@@ -6,7 +6,7 @@ import type { Controller } from '@/controllers/controller'
 import type { Dependencies } from '@/dependencies'
 import { countListings } from '@/domain/priceDistribution'
 import { LISTINGS_DATASET } from '@/models/ListingImport'
-import { findPriceDistribution } from '@/models/ListingPrice'
+import { findSummaryDistribution } from '@/models/ListingPrice'
 
 import { hasImportedData } from './seeds/importSamples'
 
@@ -20,7 +20,7 @@ const getDevStatus: Controller<DevStatus> =
   async (_request, response) => {
     response.json({
       listingSource: (await hasImportedData(database, LISTINGS_DATASET)) ? 'imported' : 'samples',
-      listingCount: countListings(await findPriceDistribution(database, {}, getCurrentTime())),
+      listingCount: countListings(await findSummaryDistribution(database, {}, getCurrentTime())),
     })
   }
 

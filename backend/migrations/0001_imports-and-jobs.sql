@@ -7,6 +7,9 @@ CREATE TABLE dataset_imports (
   imported_at timestamptz NOT NULL
 );
 
+-- Numbers the partitions of tables that an import replaces whole; see src/models/TableGeneration.ts.
+CREATE SEQUENCE table_generation AS integer;
+
 -- The schedule that all server instances share.
 CREATE TABLE scheduled_jobs (
   name text PRIMARY KEY,
@@ -16,3 +19,4 @@ CREATE TABLE scheduled_jobs (
 -- Down Migration
 
 DROP TABLE scheduled_jobs, dataset_imports;
+DROP SEQUENCE table_generation;

@@ -3,8 +3,9 @@
 CREATE TYPE fuel AS ENUM ('petrol', 'diesel', 'hybrid', 'electric', 'lpg', 'cng');
 CREATE TYPE steering_side AS ENUM ('left', 'right');
 
+-- Has one partition, which every import replaces.
 CREATE TABLE listings (
-  id text COLLATE "C" PRIMARY KEY,
+  id text COLLATE "C" NOT NULL,
   make text NOT NULL,
   model text NOT NULL,
   make_key text COLLATE "C" NOT NULL,
@@ -24,11 +25,13 @@ CREATE TABLE listings (
   last_seen_at timestamptz NOT NULL,
   is_awaiting_customs boolean NOT NULL GENERATED ALWAYS AS (customs_cleared IS FALSE) STORED,
   -- An unknown mileage sorts last.
-  mileage_sort_key integer NOT NULL GENERATED ALWAYS AS (coalesce(mileage_km, 2147483647)) STORED
-);
+  mileage_sort_key integer NOT NULL GENERATED ALWAYS AS (coalesce(mileage_km, 2147483647)) STORED,
+  generation integer NOT NULL DEFAULT currval('table_generation'),
+  PRIMARY KEY (id, generation)
+) PARTITION BY LIST (generation);
 
--- Covers valuations, and searches that name a model.
-CREATE INDEX listings_model_index ON listings (model_key, make_key, year, engine_cc, is_awaiting_customs)
+-- Covers valuations, and searches that name a model or a rare make.
+CREATE INDEX listings_model_index ON listings (make_key, model_key, year, engine_cc, is_awaiting_customs)
   INCLUDE (price_gel, last_seen_at, fuel, steering_side, posted_at, mileage_sort_key, id);
 
 -- One index a sort order. Each carries the filter columns, so a search skips non-matching rows without reading them.
@@ -41,7 +44,6 @@ CREATE INDEX listings_year_index ON listings
 CREATE INDEX listings_mileage_index ON listings
   (mileage_sort_key, id, make_key, year, price_gel, engine_cc, fuel, steering_side, is_awaiting_customs, last_seen_at);
 
-CREATE INDEX listings_make_index ON listings (make_key, fuel, year);
 CREATE INDEX listings_last_seen_at_index ON listings (last_seen_at);
 
 -- Rollup of listings for the summary of a broad search. Every import rebuilds it.
@@ -54,9 +56,11 @@ CREATE TABLE listing_price_counts (
   fuel fuel,
   steering_side steering_side,
   is_awaiting_customs boolean NOT NULL,
+  -- Rounded down to a multiple of PRICE_BAND_GEL.
   price_gel integer NOT NULL,
-  listing_count integer NOT NULL
-);
+  listing_count integer NOT NULL,
+  generation integer NOT NULL DEFAULT currval('table_generation')
+) PARTITION BY LIST (generation);
 
 CREATE INDEX listing_price_counts_index ON listing_price_counts (make_key, engine_cc, year);
 

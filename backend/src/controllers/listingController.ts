@@ -1,7 +1,7 @@
 import type { Controller } from '@/controllers/controller'
 import { buildHistogram, countListings, getMedian } from '@/domain/priceDistribution'
 import { findListingPage } from '@/models/Listing'
-import { findPriceDistribution } from '@/models/ListingPrice'
+import { findSummaryDistribution } from '@/models/ListingPrice'
 import {
   listingFiltersSchema,
   type ListingPage,
@@ -21,7 +21,7 @@ export const getListingSummary: Controller<ListingSummary> =
   ({ database, getCurrentTime }) =>
   async (request, response) => {
     const filters = parseRequest(listingFiltersSchema, request.query)
-    const distribution = await findPriceDistribution(database, filters, getCurrentTime())
+    const distribution = await findSummaryDistribution(database, filters, getCurrentTime())
     response.json({
       listingCount: countListings(distribution),
       medianGel: getMedian(distribution),

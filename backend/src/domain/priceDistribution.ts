@@ -1,8 +1,10 @@
 const MIN_LISTING_COUNT = 3
 const PRICE_SAMPLE_SIZE = 24
 const HISTOGRAM_BIN_COUNT = 11
-const HISTOGRAM_ROUNDING_GEL = 500
 const OUTLIER_FENCE_RATIO = 1.5
+
+/** Histogram bins start at multiples of this, so rounding a price down to one never changes its bin. */
+export const PRICE_BAND_GEL = 100
 
 /** Distinct prices in ascending order, each with the number of listings that ask it. */
 export type PriceDistribution = [priceGel: number, listingCount: number][]
@@ -15,6 +17,8 @@ export interface PriceHistogram {
 
 export const countListings = (distribution: PriceDistribution): number =>
   distribution.reduce((total, [, listingCount]) => total + listingCount, 0)
+
+export const getBandStart = (priceGel: number): number => Math.floor(priceGel / PRICE_BAND_GEL) * PRICE_BAND_GEL
 
 /** `rank` is a zero-based index into the sorted prices of all listings. */
 const getPriceAtRank = (distribution: PriceDistribution, rank: number): number => {
@@ -42,6 +46,12 @@ export const getQuantile = (distribution: PriceDistribution, fraction: number): 
 
 export const getMedian = (distribution: PriceDistribution): number | null => getQuantile(distribution, 0.5)
 
+/** Returns the two prices whose mean is the median; they are equal for an odd count. Empty for no listings. */
+export const getMiddlePrices = (distribution: PriceDistribution): number[] => {
+  const rank = (countListings(distribution) - 1) / 2
+  return rank < 0 ? [] : [getPriceAtRank(distribution, Math.floor(rank)), getPriceAtRank(distribution, Math.ceil(rank))]
+}
+
 /** Returns the prices at up to 24 evenly spaced ranks, including the lowest and the highest. */
 export const samplePrices = (distribution: PriceDistribution): number[] => {
   const listingCount = countListings(distribution)
@@ -63,14 +73,14 @@ export const buildHistogram = (distribution: PriceDistribution): PriceHistogram 
     getPriceAtRank(distribution, countListings(distribution) - 1),
     upperQuartileGel + fenceGel,
   )
-  const fromGel = Math.floor(lowestGel / HISTOGRAM_ROUNDING_GEL) * HISTOGRAM_ROUNDING_GEL
-  const rangeGel = Math.max(Math.ceil((highestGel - fromGel) / HISTOGRAM_ROUNDING_GEL), 1) * HISTOGRAM_ROUNDING_GEL
+  const fromGel = getBandStart(lowestGel)
+  const binWidthGel = getBandStart((highestGel - fromGel) / HISTOGRAM_BIN_COUNT) + PRICE_BAND_GEL
 
   const counts = new Array<number>(HISTOGRAM_BIN_COUNT).fill(0)
   for (const [priceGel, listingCount] of distribution) {
-    const unboundedIndex = Math.floor(((priceGel - fromGel) * HISTOGRAM_BIN_COUNT) / rangeGel)
+    const unboundedIndex = Math.floor((priceGel - fromGel) / binWidthGel)
     const binIndex = Math.min(Math.max(unboundedIndex, 0), HISTOGRAM_BIN_COUNT - 1)
     counts[binIndex] = (counts[binIndex] ?? 0) + listingCount
   }
-  return { fromGel, toGel: fromGel + rangeGel, counts }
+  return { fromGel, toGel: fromGel + binWidthGel * HISTOGRAM_BIN_COUNT, counts }
 }

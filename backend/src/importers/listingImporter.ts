@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto'
 
-import { getMakeKey, getModelKey } from '@/domain/names'
+import { createNameResolver, type NameResolver } from '@/domain/names'
 import { CURRENCIES, type Currency, isPlaceholderPrice } from '@/domain/valuationPool'
 import {
   type Fuel,
@@ -16,6 +16,7 @@ import type { CsvRow } from '@/importers/csv/CsvRow'
 import type { CsvImporter } from '@/importers/csv/importCsv'
 import type { StagedValue } from '@/importers/csv/stagingTable'
 import {
+  LISTING_TABLES,
   LISTINGS_DATASET,
   mergeStagedListings,
   STAGED_LISTING_COLUMNS,
@@ -24,6 +25,7 @@ import {
 import { OperatorError } from '@/utils/errors'
 
 const MAX_ID_BYTES = 100
+const MIN_ENGINE_CC = 20
 const MAX_MILEAGE_KM = 2_000_000
 const UUID_DIGIT_COUNT = 32
 
@@ -78,8 +80,11 @@ const readFuel = (row: CsvRow): Fuel | null => {
 
 /** Returns 0 for an electric car, for which sellers enter a token size such as 50 or 100. */
 const readEngineCc = (row: CsvRow, fuel: Fuel | null): number => {
-  const engineCc = fuel === 'electric' ? 0 : (row.getInteger('engineCc') ?? 0)
-  return engineCc <= MAX_ENGINE_CC ? engineCc : row.rejectCell('engineCc', `exceeds ${MAX_ENGINE_CC}`)
+  const engineCc = fuel === 'electric' ? 0 : (row.getNumber('engineCc') ?? 0)
+  if (engineCc > 0 && engineCc < MIN_ENGINE_CC) {
+    row.rejectCell('engineCc', 'is in litres; expected cubic centimetres')
+  }
+  return engineCc <= MAX_ENGINE_CC ? Math.round(engineCc) : row.rejectCell('engineCc', `exceeds ${MAX_ENGINE_CC}`)
 }
 
 const readSteeringSide = (row: CsvRow): SteeringSide | null => {
@@ -111,11 +116,15 @@ const readPrice = (
   return { price, currency, priceGel }
 }
 
-const parseListingRow = (row: CsvRow, usdRate: number | undefined): Record<StagedListingColumn, StagedValue> => {
+const parseListingRow = (
+  row: CsvRow,
+  usdRate: number | undefined,
+  resolveNames: NameResolver,
+): Record<StagedListingColumn, StagedValue> => {
   const id = readId(row)
   const make = readName(row, 'make')
   const model = readName(row, 'model')
-  const makeKey = getMakeKey(make)
+  const { makeKey, modelKey } = resolveNames(make, model)
   const year = readYear(row)
   const fuel = readFuel(row)
   const engineCc = readEngineCc(row, fuel)
@@ -129,7 +138,7 @@ const parseListingRow = (row: CsvRow, usdRate: number | undefined): Record<Stage
     make,
     model,
     make_key: makeKey,
-    model_key: getModelKey(makeKey, model),
+    model_key: modelKey,
     year,
     engine_cc: engineCc,
     fuel,
@@ -145,11 +154,14 @@ const parseListingRow = (row: CsvRow, usdRate: number | undefined): Record<Stage
 }
 
 /** `usdRate` is GEL per USD. Without it, a USD price cancels the import. */
-export const createListingImporter = (usdRate?: number): CsvImporter => ({
-  dataset: LISTINGS_DATASET,
-  tables: ['listings', 'listing_price_counts'],
-  csvColumns: LISTING_CSV_COLUMNS,
-  stagedColumns: STAGED_LISTING_COLUMNS,
-  parseRow: (row) => parseListingRow(row, usdRate),
-  mergeStagedRows: mergeStagedListings,
-})
+export const createListingImporter = (usdRate?: number): CsvImporter => {
+  const resolveNames = createNameResolver()
+  return {
+    dataset: LISTINGS_DATASET,
+    tables: LISTING_TABLES,
+    csvColumns: LISTING_CSV_COLUMNS,
+    stagedColumns: STAGED_LISTING_COLUMNS,
+    parseRow: (row) => parseListingRow(row, usdRate, resolveNames),
+    mergeStagedRows: mergeStagedListings,
+  }
+}

@@ -1,10 +1,12 @@
 /** Merges the temporary table `staged_rows`, which holds one import's valid rows, into `listings`. */
 import { getExpiryCutoff } from '@/domain/valuationPool'
 import type { SkippedRow } from '@/importers/csv/ImportReport'
-import { rebuildPriceCounts } from '@/models/ListingPrice'
+import { fillPriceCounts } from '@/models/ListingPrice'
+import { createGeneration, getPartitionName, publishGeneration } from '@/models/TableGeneration'
 import type { Queryable } from '@/utils/database'
 
 export const LISTINGS_DATASET = 'listings'
+export const LISTING_TABLES = ['listing_price_counts', 'listings']
 
 export const STAGED_LISTING_COLUMNS = {
   id: 'text COLLATE "C"',
@@ -26,6 +28,9 @@ export const STAGED_LISTING_COLUMNS = {
 
 export type StagedListingColumn = keyof typeof STAGED_LISTING_COLUMNS
 
+const UNCHANGED_COLUMNS = Object.keys(STAGED_LISTING_COLUMNS).filter((column) => column !== 'posted_at')
+const WRITTEN_COLUMN_LIST = [...UNCHANGED_COLUMNS, 'posted_at', 'last_seen_at'].join(', ')
+
 /** Keeps the last row of each id. */
 const discardRepeatedIds = async (transaction: Queryable): Promise<SkippedRow[]> => {
   const { rows } = await transaction.query<SkippedRow>(
@@ -37,7 +42,7 @@ const discardRepeatedIds = async (transaction: Queryable): Promise<SkippedRow[]>
   return rows
 }
 
-/** Keeps the most recently posted row of each fingerprint, and deletes the stored versions of the others. */
+/** Keeps the most recently posted row of each fingerprint. */
 const discardReposts = async (transaction: Queryable): Promise<SkippedRow[]> => {
   const { rows } = await transaction.query<SkippedRow>(
     `WITH ranked AS (
@@ -45,41 +50,46 @@ const discardReposts = async (transaction: Queryable): Promise<SkippedRow[]> => 
        FROM staged_rows
      ), reposts AS (
        DELETE FROM staged_rows WHERE line IN (SELECT line FROM ranked WHERE rank > 1) RETURNING line, id
-     ), stored_reposts AS (
-       DELETE FROM listings WHERE id IN (SELECT id FROM reposts)
      )
      SELECT line, 'repost of another row' AS reason, id AS value FROM reposts ORDER BY line`,
   )
   return rows
 }
 
-const deleteSupersededListings = async (transaction: Queryable): Promise<void> => {
+/** Copies the stored listings that have not expired and that the file neither updates nor reposts. */
+const copyUnseenListings = async (transaction: Queryable, partition: string, importedAt: Date): Promise<void> => {
   await transaction.query(
-    `DELETE FROM listings USING staged_rows AS staged
-     WHERE listings.fingerprint = staged.fingerprint AND listings.id <> staged.id`,
+    `INSERT INTO ${partition} (${WRITTEN_COLUMN_LIST})
+     SELECT ${WRITTEN_COLUMN_LIST} FROM listings
+     WHERE last_seen_at > $1
+       AND NOT EXISTS (SELECT FROM staged_rows AS staged WHERE staged.id = listings.id)
+       AND NOT EXISTS (SELECT FROM staged_rows AS staged WHERE staged.fingerprint = listings.fingerprint)`,
+    [getExpiryCutoff(importedAt)],
   )
 }
 
 /** A row without `posted_at` keeps the time of its first import. No listing is dated after `importedAt`. */
-const upsertListings = async (transaction: Queryable, importedAt: Date): Promise<void> => {
-  const copiedColumns = Object.keys(STAGED_LISTING_COLUMNS).filter((column) => column !== 'posted_at')
-  const writtenColumns = [...copiedColumns, 'posted_at', 'last_seen_at']
+const copyStagedListings = async (transaction: Queryable, partition: string, importedAt: Date): Promise<void> => {
   await transaction.query(
-    `INSERT INTO listings (${writtenColumns.join(', ')})
-     SELECT ${copiedColumns.map((column) => `staged.${column}`).join(', ')},
-            least(coalesce(staged.posted_at, stored.posted_at), $1), $1
-     FROM staged_rows AS staged LEFT JOIN listings AS stored USING (id)
-     ON CONFLICT (id) DO UPDATE SET ${writtenColumns.map((column) => `${column} = excluded.${column}`).join(', ')}`,
+    `INSERT INTO ${partition} (${WRITTEN_COLUMN_LIST})
+     SELECT ${UNCHANGED_COLUMNS.map((column) => `staged.${column}`).join(', ')},
+            least(coalesce(staged.posted_at, listings.posted_at), $1), $1
+     FROM staged_rows AS staged LEFT JOIN listings USING (id)`,
     [importedAt],
   )
 }
 
 export const mergeStagedListings = async (transaction: Queryable, importedAt: Date): Promise<SkippedRow[]> => {
+  const generation = await createGeneration(transaction, LISTING_TABLES)
+  const listingPartition = getPartitionName('listings', generation)
+
+  // Before rows are discarded, so that a stored listing does not survive when its new version is a repost.
+  await copyUnseenListings(transaction, listingPartition, importedAt)
   const repeatedRows = await discardRepeatedIds(transaction)
   const repostRows = await discardReposts(transaction)
-  await deleteSupersededListings(transaction)
-  await upsertListings(transaction, importedAt)
-  await transaction.query('DELETE FROM listings WHERE last_seen_at <= $1', [getExpiryCutoff(importedAt)])
-  await rebuildPriceCounts(transaction)
+  await copyStagedListings(transaction, listingPartition, importedAt)
+  await fillPriceCounts(transaction, getPartitionName('listing_price_counts', generation), listingPartition)
+
+  await publishGeneration(transaction, LISTING_TABLES, generation)
   return [...repeatedRows, ...repostRows]
 }

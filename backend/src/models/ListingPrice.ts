@@ -1,20 +1,48 @@
-import type { PriceDistribution } from '@/domain/priceDistribution'
+import { hash } from 'node:crypto'
+
+import { getBandStart, getMiddlePrices, PRICE_BAND_GEL, type PriceDistribution } from '@/domain/priceDistribution'
 import { getExpiryCutoff } from '@/domain/valuationPool'
+import { MAX_PRICE_GEL } from '@/domain/vehicle'
 import { buildFilterCondition } from '@/models/ListingFilter'
 import type { ListingFilters } from '@/schemas/listingSchemas'
 import type { Queryable } from '@/utils/database'
 import { SqlParameters } from '@/utils/SqlParameters'
 
-/** Builds a query whose (price_gel, listing_count) rows add up to the current listings that match `filters`. */
-const buildPriceRowsQuery = (filters: ListingFilters, now: Date, parameters: SqlParameters): string => {
-  const condition = buildFilterCondition(filters, parameters)
-  const cutoff = parameters.addValue(getExpiryCutoff(now))
-  if (filters.model !== undefined) {
-    return `SELECT price_gel, 1 AS listing_count FROM listings WHERE ${condition} AND last_seen_at > ${cutoff}`
-  }
+const BAND_START_SQL = `price_gel - price_gel % ${PRICE_BAND_GEL}`
 
-  // A search without a model can match most of the table, so it reads the rollup and subtracts the listings that
-  // have expired since the last import built it.
+const getBandEnd = (priceGel: number): number => getBandStart(priceGel) + PRICE_BAND_GEL - 1
+
+/** Reads the exact price of every current listing that matches `filters`. */
+export const findPriceDistribution = async (
+  database: Queryable,
+  filters: ListingFilters,
+  now: Date,
+): Promise<PriceDistribution> => {
+  const parameters = new SqlParameters()
+  const condition = buildFilterCondition(filters, parameters)
+  const text = `SELECT price_gel, count(*)::integer FROM listings
+                WHERE ${condition} AND last_seen_at > ${parameters.addValue(getExpiryCutoff(now))}
+                GROUP BY price_gel ORDER BY price_gel`
+  const { rows } = await database.query<PriceDistribution[number]>({
+    // With a make and a model the best plan is always the model index, so the statement is worth preparing.
+    name: filters.make && filters.model ? hash('sha256', text, 'base64') : undefined,
+    text,
+    values: parameters.values,
+    rowMode: 'array',
+  })
+  return rows
+}
+
+/** Counts whole price bands from the rollup, less the listings that have expired since an import built it. */
+const findBandDistribution = async (
+  database: Queryable,
+  filters: ListingFilters,
+  now: Date,
+): Promise<PriceDistribution> => {
+  const parameters = new SqlParameters()
+  const priceFrom = filters.priceFrom === undefined ? undefined : getBandStart(filters.priceFrom)
+  const priceTo = filters.priceTo === undefined ? undefined : getBandEnd(Math.min(filters.priceTo, MAX_PRICE_GEL))
+  const condition = buildFilterCondition({ ...filters, priceFrom, priceTo }, parameters)
   const rollupConditions = [condition]
   if (filters.make === undefined) {
     rollupConditions.push('make_key IS NULL')
@@ -22,37 +50,64 @@ const buildPriceRowsQuery = (filters: ListingFilters, now: Date, parameters: Sql
   if (filters.ccFrom === undefined && filters.ccTo === undefined) {
     rollupConditions.push('engine_cc IS NULL')
   }
-  return `SELECT price_gel, listing_count FROM listing_price_counts WHERE ${rollupConditions.join(' AND ')}
-          UNION ALL
-          SELECT price_gel, -1 FROM listings WHERE ${condition} AND last_seen_at <= ${cutoff}`
-}
-
-export const findPriceDistribution = async (
-  database: Queryable,
-  filters: ListingFilters,
-  now: Date,
-): Promise<PriceDistribution> => {
-  const parameters = new SqlParameters()
   const { rows } = await database.query<PriceDistribution[number]>({
     text: `SELECT price_gel, sum(listing_count)::integer
-           FROM (${buildPriceRowsQuery(filters, now, parameters)}) AS price_rows
-           GROUP BY price_gel HAVING sum(listing_count) > 0
-           ORDER BY price_gel`,
+           FROM (
+             SELECT price_gel, listing_count FROM listing_price_counts WHERE ${rollupConditions.join(' AND ')}
+             UNION ALL
+             SELECT ${BAND_START_SQL}, -1 FROM listings
+             WHERE ${condition} AND last_seen_at <= ${parameters.addValue(getExpiryCutoff(now))}
+           ) AS bands
+           GROUP BY price_gel HAVING sum(listing_count) > 0 ORDER BY price_gel`,
     values: parameters.values,
     rowMode: 'array',
   })
   return rows
 }
 
-/** Must run in every transaction that changes `listings`. */
-export const rebuildPriceCounts = async (transaction: Queryable): Promise<void> => {
-  await transaction.query('DELETE FROM listing_price_counts')
+/**
+ * Returns a distribution whose count, median and histogram are exact. A search without a model can match most of the
+ * table, so it is counted by price band, and exact prices are read only for the bands that decide those figures.
+ */
+export const findSummaryDistribution = async (
+  database: Queryable,
+  filters: ListingFilters,
+  now: Date,
+): Promise<PriceDistribution> => {
+  if (filters.model !== undefined) {
+    return findPriceDistribution(database, filters, now)
+  }
+  let distribution = await findBandDistribution(database, filters, now)
+
+  const refineBands = async (pricesGel: number[]): Promise<void> => {
+    for (const bandStart of new Set(pricesGel.filter((priceGel) => priceGel <= MAX_PRICE_GEL).map(getBandStart))) {
+      const priceFrom = Math.max(bandStart, filters.priceFrom ?? 0)
+      const priceTo = Math.min(getBandEnd(bandStart), filters.priceTo ?? Infinity)
+      distribution = [
+        ...distribution.filter(([priceGel]) => priceGel < bandStart),
+        ...(await findPriceDistribution(database, { ...filters, priceFrom, priceTo }, now)),
+        ...distribution.filter(([priceGel]) => priceGel > getBandEnd(bandStart)),
+      ]
+    }
+  }
+
+  await refineBands([filters.priceFrom, filters.priceTo].filter((priceGel) => priceGel !== undefined))
+  await refineBands(getMiddlePrices(distribution))
+  return distribution
+}
+
+/** Fills a new partition of the rollup from a new partition of `listings`. */
+export const fillPriceCounts = async (
+  transaction: Queryable,
+  rollupPartition: string,
+  listingPartition: string,
+): Promise<void> => {
   await transaction.query(
-    `INSERT INTO listing_price_counts
+    `INSERT INTO ${rollupPartition}
        (make_key, engine_cc, year, fuel, steering_side, is_awaiting_customs, price_gel, listing_count)
-     SELECT make_key, engine_cc, year, fuel, steering_side, is_awaiting_customs, price_gel, count(*)
-     FROM listings
-     GROUP BY CUBE (make_key, engine_cc), year, fuel, steering_side, is_awaiting_customs, price_gel
+     SELECT make_key, engine_cc, year, fuel, steering_side, is_awaiting_customs, ${BAND_START_SQL} AS band, count(*)
+     FROM ${listingPartition}
+     GROUP BY CUBE (make_key, engine_cc), year, fuel, steering_side, is_awaiting_customs, band
      ORDER BY make_key, engine_cc, year`,
   )
 }

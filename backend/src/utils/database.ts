@@ -24,6 +24,8 @@ export const createDatabasePool = (config: Config, logger: Logger): Pool => {
     max: config.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
+    // Compiling a broad search takes longer than running it.
+    options: '-c jit=off',
   })
   // An 'error' event without a listener ends the process. The pool emits it for idle connections only.
   const logLostConnection = (error: Error): void => {

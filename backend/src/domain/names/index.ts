@@ -16,6 +16,7 @@ const splitWords = (name: string): string[] => {
   const words =
     foldText(name)
       .replace(ENGINE_SIZE_SUFFIX_PATTERN, '')
+      .replace('+', ' plus ')
       .match(/\p{L}+|\d+/gu) ?? []
   return words.map((word) => LATIN_WORDS.get(word) ?? word)
 }
@@ -46,6 +47,28 @@ export const getModelKey = (makeKey: string, model: string): string => {
     }
   }
   return name.replace(SUFFIX_PATTERN, '').replaceAll(' ', '')
+}
+
+export interface NameKeys {
+  makeKey: string
+  modelKey: string
+}
+
+export type NameResolver = (make: string, model: string) => NameKeys
+
+/** Returns a caching resolver for an import, whose rows repeat a few thousand names. */
+export const createNameResolver = (): NameResolver => {
+  const keysByName = new Map<string, NameKeys>()
+  return (make, model) => {
+    const name = `${make}\n${model}`
+    let keys = keysByName.get(name)
+    if (!keys) {
+      const makeKey = getMakeKey(make)
+      keys = { makeKey, modelKey: getModelKey(makeKey, model) }
+      keysByName.set(name, keys)
+    }
+    return keys
+  }
 }
 
 /** Returns every key that `model` can have when its make is unknown. */

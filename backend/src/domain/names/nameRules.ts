@@ -71,6 +71,7 @@ export const FAMILY_RULES = new Map(
       [/^(?:k 3|forte)\b/, 'cerato'],
       [/^morning\b/, 'picanto'],
       [/^sedona\b/, 'carnival'],
+      [/^soul\b/, 'soul'],
     ],
     lada: [
       [/^(?:2121\d*|niva|4 x 4)\b/, 'niva'],
@@ -110,6 +111,7 @@ export const FAMILY_RULES = new Map(
       [/\b(outback|tribeca)\b/, '$1'],
       [/^(forester|legacy)\b/, '$1'],
     ],
+    suzuki: [[/^wagon r\b/, 'wagon r']],
     toyota: [
       [/\b(matrix|prado)\b/, '$1'],
       [/^(land cruiser|rav 4)\b/, '$1'],

@@ -1,5 +1,5 @@
 /** Parsers for cells as spreadsheets write them. Each returns undefined for text that it cannot read with certainty. */
-import { parseISO } from 'date-fns/parseISO'
+import { isExists } from 'date-fns/isExists'
 
 const GEORGIA_UTC_OFFSET = '+04:00'
 
@@ -51,14 +51,15 @@ export const parseTimestamp = (text: string): Date | undefined => {
     time = '00:00',
   } = (YEAR_FIRST_PATTERN.exec(text) ?? DAY_FIRST_PATTERN.exec(text))?.groups ?? {}
   const { hour, rest, offset = GEORGIA_UTC_OFFSET } = TIME_PATTERN.exec(time)?.groups ?? {}
-  if (!month || !day || !hour) {
+  if (!month || !day || !hour || !isExists(Number(year), Number(month) - 1, Number(day))) {
     return undefined
   }
   const isoDate = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`
-  const timestamp = parseISO(`${isoDate}T${hour.padStart(2, '0')}${rest}${offset}`)
+  const isoOffset = offset.replace(/^[+-]\d\d$/, '$&:00')
+  const timestamp = new Date(`${isoDate}T${hour.padStart(2, '0')}${rest}${isoOffset}`)
   return timestamp.getTime() >= 0 ? timestamp : undefined
 }
 
 /** Accepts http and https only, because the app opens the address. */
 export const parseWebUrl = (text: string): string | undefined =>
-  /^https?:\/\//i.test(text) && URL.canParse(text) ? new URL(text).href : undefined
+  /^https?:\/\/\S+$/.test(text) && URL.canParse(text) ? text : undefined

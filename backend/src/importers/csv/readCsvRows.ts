@@ -1,6 +1,6 @@
 import { pipeline } from 'node:stream'
 
-import { CsvError, type Info, parse } from 'csv-parse'
+import { CsvError, parse } from 'csv-parse'
 
 import { CsvRow } from '@/importers/csv/CsvRow'
 import { type CsvColumns, type CsvRowLayout, findHeader, getRowLayout } from '@/importers/csv/header'
@@ -40,23 +40,21 @@ async function* prependText(text: string, chunks: AsyncIterable<string>): AsyncG
   yield* chunks
 }
 
-const parseRecords = (
-  text: AsyncIterable<string>,
-  delimiter: string,
-): AsyncIterable<{ record: string[]; info: Info }> => {
+const parseRecords = (text: AsyncIterable<string>, delimiter: string): AsyncIterable<string[]> => {
   const parser = parse({
     delimiter,
     record_delimiter: ['\r\n', '\n', '\r'],
-    info: true,
     max_record_size: MAX_RECORD_LENGTH,
     relax_column_count: true,
     relax_quotes: true,
-    skip_empty_lines: true,
-    skip_records_with_empty_values: true,
   })
   // A failure of either stream surfaces when the parser is iterated.
   return pipeline(text, parser, () => undefined)
 }
+
+/** A quoted cell can span lines. csv-parse's `info` option also counts them, but slows parsing by half. */
+const countLines = (cells: string[]): number =>
+  cells.reduce((lineCount, cell) => lineCount + (cell.match(/\n/g)?.length ?? 0), 1)
 
 /** Streams the non-empty rows below the header. Throws an OperatorError if the file as a whole is unreadable. */
 export async function* readCsvRows(input: ByteSource, columns: CsvColumns): AsyncGenerator<CsvRow> {
@@ -68,12 +66,15 @@ export async function* readCsvRows(input: ByteSource, columns: CsvColumns): Asyn
     const text = prependText('\n'.repeat(header.line - 1) + leadingText.slice(header.offset), chunks)
 
     let layout: CsvRowLayout | undefined
-    for await (const { record, info } of parseRecords(text, header.delimiter)) {
-      if (layout) {
-        yield new CsvRow(info.lines, record, layout)
-      } else {
-        layout = getRowLayout(record, columns)
+    let line = 1
+    for await (const cells of parseRecords(text, header.delimiter)) {
+      const isEmpty = cells.every((cell) => cell.trim() === '')
+      if (!isEmpty && layout) {
+        yield new CsvRow(line, cells, layout)
+      } else if (!isEmpty) {
+        layout = getRowLayout(cells, columns)
       }
+      line += countLines(cells)
     }
   } catch (error) {
     if (error instanceof CsvError) {

@@ -1,0 +1,157 @@
+import { PRIUS } from '../support/fixtures'
+import { setUpBackend } from '../support/testBackend'
+
+const { client, importListings, getListings, advanceClock } = setUpBackend()
+
+const getValuation = async (overrides = {}) =>
+  (await client.get('/valuation', { ...PRIUS, ...overrides }).expect(200)).body
+
+describe('GET /valuation', () => {
+  it('returns the statistics of the matching listings', async () => {
+    await importListings([{ price: 21_000 }, { price: 15_000 }, { price: 17_000 }])
+    advanceClock({ hours: 1 })
+
+    expect(await getValuation()).toEqual({
+      medianGel: 17_000,
+      listingCount: 3,
+      computedAt: '2027-01-08T09:00:00.000Z',
+      lowerQuartileGel: 16_000,
+      upperQuartileGel: 19_000,
+      priceSampleGel: [15_000, 17_000, 21_000],
+      dataUpdatedAt: '2027-01-08T08:00:00.000Z',
+      isDataStale: false,
+      filters: { yearFrom: 2013, yearTo: 2015, ccFrom: 1620, ccTo: 1980 },
+    })
+  })
+
+  it('has no median for fewer than 3 listings', async () => {
+    await importListings([{}, {}])
+
+    expect(await getValuation()).toMatchObject({ medianGel: null, lowerQuartileGel: null, listingCount: 2 })
+  })
+
+  it.each([
+    { year: 2013 },
+    { year: 2015 },
+    { engineCc: 1620 },
+    { engineCc: 1980 },
+    { customsCleared: '' },
+    { rightHandDrive: true },
+  ])('counts a listing with %j', async (listing) => {
+    await importListings([listing])
+
+    expect(await getValuation()).toMatchObject({ listingCount: 1 })
+  })
+
+  it.each([
+    { year: 2012 },
+    { year: 2016 },
+    { engineCc: 1619 },
+    { engineCc: 1981 },
+    { customsCleared: false },
+    { model: 'Prius C' },
+    { make: 'Honda' },
+  ])('does not count a listing with %j', async (listing) => {
+    await importListings([listing])
+
+    expect(await getValuation()).toMatchObject({ listingCount: 0 })
+  })
+
+  it.each([{ fuel: 'electric' }, { cc: undefined }, { cc: 0 }])('skips the engine filter for %p', async (vehicle) => {
+    await importListings([{ engineCc: 0 }, { engineCc: 3000 }])
+
+    expect(await getValuation(vehicle)).toMatchObject({ listingCount: 2, filters: { ccFrom: null, ccTo: null } })
+  })
+
+  it('matches variants to their model family', async () => {
+    await importListings(['E 200', 'E 250 4MATIC', 'C 200'].map((model) => ({ make: 'Mercedes-Benz', model })))
+
+    expect(await getValuation({ make: 'mercedes', model: 'E-Class' })).toMatchObject({ listingCount: 2 })
+  })
+
+  it.each([
+    [29, 2],
+    [30, 1],
+  ])('after %i days without one of two listings counts %i', async (dayCount, listingCount) => {
+    await importListings([{}, {}])
+    advanceClock({ hours: 24 })
+    await importListings([{}])
+    advanceClock({ hours: (dayCount - 1) * 24 })
+
+    expect(await getValuation()).toMatchObject({ listingCount })
+  })
+
+  it('keeps the value and reports the date when the feed stalls', async () => {
+    await importListings([{}, {}, {}])
+    advanceClock({ days: 4 })
+
+    expect(await getValuation()).toMatchObject({
+      medianGel: 17_500,
+      isDataStale: true,
+      dataUpdatedAt: '2027-01-08T08:00:00.000Z',
+    })
+  })
+
+  it('reports stale data before the first import', async () => {
+    expect(await getValuation()).toMatchObject({ medianGel: null, isDataStale: true, dataUpdatedAt: null })
+  })
+
+  it('returns filters that select its pool from /listings', async () => {
+    await importListings([
+      { price: 15_000 },
+      { price: 16_000, customsCleared: '' },
+      { customsCleared: false },
+      { year: 2010 },
+      { engineCc: 1500 },
+    ])
+    const { filters, priceSampleGel } = await getValuation()
+
+    const listings = await getListings({
+      make: 'Toyota',
+      model: 'Prius',
+      ...filters,
+      customsCleared: true,
+      sort: 'priceAsc',
+    })
+
+    expect(listings.map(({ priceGel }) => priceGel)).toEqual(priceSampleGel)
+  })
+
+  it.each([
+    ['make', undefined],
+    ['model', ' '],
+    ['year', '2014.5'],
+    ['year', ''],
+    ['cc', -1],
+    ['fuel', 'steam'],
+  ])('rejects %s=%p and names the parameter', async (parameter, value) => {
+    const { body } = await client.get('/valuation', { ...PRIUS, [parameter]: value }).expect(400)
+
+    expect(body.error).toEqual({ code: 'invalid_request', message: expect.stringContaining(`${parameter}:`) })
+  })
+})
+
+describe('POST /valuation/batch', () => {
+  it('returns valuations in request order', async () => {
+    await importListings([{}, {}, {}, { model: 'Camry' }])
+
+    const { body } = await client.post('/valuation/batch', { vehicles: [{ ...PRIUS, model: 'Camry' }, PRIUS] })
+
+    expect(body.valuations).toMatchObject([{ listingCount: 1 }, { listingCount: 3 }])
+  })
+
+  it.each([
+    [100, 200],
+    [101, 400],
+  ])('answers %i vehicles with status %i', async (vehicleCount, expectedStatus) => {
+    const { status } = await client.post('/valuation/batch', { vehicles: Array(vehicleCount).fill(PRIUS) })
+
+    expect(status).toBe(expectedStatus)
+  })
+
+  it('names the index of an invalid vehicle', async () => {
+    const { body } = await client.post('/valuation/batch', { vehicles: [PRIUS, { ...PRIUS, year: 14 }] })
+
+    expect(body.error.message).toContain('vehicles.1.year')
+  })
+})

@@ -1,0 +1,5 @@
+import '../../dev/loadEnvironment'
+
+import fc from 'fast-check'
+
+fc.configureGlobal({ seed: 2027 })
