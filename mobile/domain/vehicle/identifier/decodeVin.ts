@@ -6,46 +6,61 @@ import { readSchemaMatch } from './readSchemaMatch'
 import type { VinTables } from './vinTables'
 import { findWmiMake } from './wmiMakes'
 
-/** Filler characters, a Mercedes-Benz type number, or a letter in the position of the check digit. */
-const NON_US_LAYOUT = /^(...ZZZ|WF0.XX|(WD[BCDF]|W1[KNV]|WME)\d{6}|.{8}[^\dX])/
+interface UsDecoding {
+  vehicle: DecodedVehicle
+  /** False when a type-code table, if it names a model, is the better source. */
+  isConclusive: boolean
+}
+
+/** Filler characters, a Mercedes-Benz type number, or an overseas WMI with a letter as its check digit. */
+const NON_US_LAYOUT = /^(...ZZZ|WF0.XX|(WD[BCDF]|W1[KNV]|WME)\d{6}|[^1-57].{7}[^\dX])/
 const NORTH_AMERICAN_WMI = /^([1-5]|7[F-Z])/
 const MIN_EXPLAINED_POSITION_COUNT = 3
 
-/**
- * Manufacturers outside North America use one WMI for several layouts, and a vPIC pattern of one or two characters
- * also matches the others by accident. So their VINs need a longer match, or one that includes the engine and body.
- */
-const decodeUsVin = (vin: string, tables: VinTables, currentYear: number): DecodedVehicle | null => {
-  const match = matchUsSchemas(vin, tables, currentYear)
+const decodeUsVin = (
+  { vin, hasValidCheckDigit }: VinIdentifier,
+  tables: VinTables,
+  currentYear: number,
+): UsDecoding | null => {
+  const match = NON_US_LAYOUT.test(vin) ? null : matchUsSchemas(vin, tables, currentYear)
   if (!match) {
     return null
   }
   const vehicle = readSchemaMatch(match, tables)
-  const [likelyYear] = listModelYearCandidates(vin, currentYear)
+  if (NORTH_AMERICAN_WMI.test(vin)) {
+    return { vehicle, isConclusive: true }
+  }
+
+  // Other manufacturers use one WMI for several layouts, which a pattern of one or two characters matches by accident.
   const isLongMatch = match.explainedPositionCount >= MIN_EXPLAINED_POSITION_COUNT
-  const isCompleteMatch =
-    vehicle.year === likelyYear && vehicle.engineCc !== undefined && vehicle.bodyType !== undefined
-  return NORTH_AMERICAN_WMI.test(vin) || isLongMatch || isCompleteMatch ? vehicle : null
+  const [likelyYear] = listModelYearCandidates(vin, currentYear)
+  const hasYearAndBody = vehicle.year === likelyYear && vehicle.bodyType !== undefined
+  if (isLongMatch || (hasYearAndBody && vehicle.engineCc !== undefined)) {
+    return { vehicle, isConclusive: hasValidCheckDigit }
+  }
+  return hasYearAndBody && hasValidCheckDigit ? { vehicle, isConclusive: false } : null
 }
 
-/** Chooses between vPIC and the type-code tables. Fields of the two are never mixed, as only one layout applies. */
-export const decodeVin = (
+/** Position 10 is certain to be the year only in a well-formed North American VIN. */
+const decodeWmi = (
   { vin, hasValidCheckDigit }: VinIdentifier,
   tables: VinTables,
   currentYear: number,
 ): DecodedVehicle => {
-  const isNorthAmerican = NORTH_AMERICAN_WMI.test(vin)
-  const usVehicle = NON_US_LAYOUT.test(vin) ? null : decodeUsVin(vin, tables, currentYear)
-  if (usVehicle?.model && (hasValidCheckDigit || isNorthAmerican)) {
-    return usVehicle
-  }
+  const make = findWmiMake(vin, tables)
+  const hasYear = make !== undefined && hasValidCheckDigit && NORTH_AMERICAN_WMI.test(vin)
+  return hasYear ? { make, year: listModelYearCandidates(vin, currentYear)[0] } : { make }
+}
 
-  const typeCodeVehicle = decodeTypeCode(vin, currentYear)
+/** Chooses between vPIC and the type-code tables. Fields of the two are never mixed, as only one layout applies. */
+export const decodeVin = (identifier: VinIdentifier, tables: VinTables, currentYear: number): DecodedVehicle => {
+  const usDecoding = decodeUsVin(identifier, tables, currentYear)
+  if (usDecoding?.isConclusive && usDecoding.vehicle.model) {
+    return usDecoding.vehicle
+  }
+  const typeCodeVehicle = decodeTypeCode(identifier.vin, currentYear)
   if (typeCodeVehicle?.model) {
     return typeCodeVehicle
   }
-
-  const make = findWmiMake(vin, tables)
-  const year = make && isNorthAmerican && hasValidCheckDigit ? listModelYearCandidates(vin, currentYear)[0] : undefined
-  return usVehicle ?? typeCodeVehicle ?? { make, year }
+  return usDecoding?.vehicle ?? typeCodeVehicle ?? decodeWmi(identifier, tables, currentYear)
 }

@@ -39,12 +39,21 @@ describe('decodeIdentifier with a US-market VIN', () => {
   })
 
   it.each([
-    ['4T1BF1FK0DU', 'Camry', 2013],
-    ['JTDKN3DU0A0', 'Prius', 2010],
-    ['WDDHF5KB0EA', 'E-Class', 2014],
-    ['WBA3A5C50DF', '328i', 2013],
-  ])('decodes %s despite a wrong check digit', (prefix, model, year) => {
-    expect(decodeText(completeVin(prefix, false))).toMatchObject({ model, year })
+    ['JTDKN3DU0E1000000', 'Prius', 2014, 1800, 'hybrid'],
+    ['WDDHF5KB1EA000000', 'E-Class', 2014, 3500, 'petrol'],
+    ['WBA3A5C51DF000000', '328i', 2013, 2000, 'petrol'],
+    ['4T1BF1FKBDU000000', 'Camry', 2013, 2500, 'petrol'],
+  ])('decodes %s despite its wrong check digit', (vin, model, year, engineCc, fuel) => {
+    expect(decodeIdentifier({ kind: 'vin', vin, hasValidCheckDigit: false }, tables, 2027)).toMatchObject({
+      model,
+      year,
+      engineCc,
+      fuel,
+    })
+  })
+
+  it('accepts a short match without an engine when the check digit is valid', () => {
+    expect(decodeText(completeVin('JT3HT05J0X0'))).toMatchObject({ model: 'Land Cruiser', year: 1999 })
   })
 
   it('returns the make and year of an unknown model', () => {

@@ -101,7 +101,7 @@ describe('parseIdentifier with a frame number', () => {
 
   it('splits every known prefix from its serial number without a separator', () => {
     const frameNumbers = FRAME_TABLES.flatMap(({ serialLength, rows }) =>
-      rows.flatMap((row) => row[4].split(' ').map((prefix) => `${prefix}-${'0123456'.slice(0, serialLength)}`)),
+      rows.flatMap((row) => row[4].split(' ').map((prefix) => `${prefix}-${'3123456'.slice(0, serialLength)}`)),
     )
 
     expect(frameNumbers.filter((frameNo) => parseIdentifier(frameNo.replace('-', '')).frameNo !== frameNo)).toEqual([])
