@@ -1,0 +1,67 @@
+const { version } = require('../package.json')
+const permissionTexts = require('../lang/native/en.json').ios
+
+const APP_ID = 'ge.carvalue.navigator'
+const BRAND_COLOR = '#C2490A'
+
+/**
+ * Returns the Expo configuration that the production and development entry points share.
+ *
+ * @param {string} root Relative path from the Expo project to `mobile/`.
+ * @returns {import('expo/config').ExpoConfig}
+ */
+const createAppConfig = (root) => ({
+  name: 'Car Value',
+  slug: 'car-value-navigator',
+  scheme: 'carvalue',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: `${root}/assets/images/icon.png`,
+  locales: Object.fromEntries(['ka', 'en', 'ru'].map((language) => [language, `${root}/lang/native/${language}.json`])),
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: `${root}/assets/images/adaptive-icon.png`,
+      monochromeImage: `${root}/assets/images/monochrome-icon.png`,
+      backgroundColor: BRAND_COLOR,
+    },
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    [
+      'expo-camera',
+      {
+        cameraPermission: permissionTexts.NSCameraUsageDescription,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    'expo-iap',
+    'expo-localization',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: `${root}/assets/images/splash-icon.png`,
+        imageWidth: 200,
+        backgroundColor: BRAND_COLOR,
+        dark: { backgroundColor: '#121316' },
+      },
+    ],
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+  ],
+})
+
+module.exports = { createAppConfig }

@@ -1,0 +1,66 @@
+import type { SqlValue } from '@/adapters/sqlite/SqlConnection'
+import type { Vehicle, VehicleDetails } from '@/domain/vehicle/vehicle'
+import type { Database } from './Database'
+
+type VehicleRow = Omit<Vehicle, 'isPrimary'> & { isPrimary: number }
+
+const DETAIL_COLUMNS: (keyof VehicleDetails)[] = [
+  'vin',
+  'frameNo',
+  'make',
+  'model',
+  'year',
+  'engineCc',
+  'fuel',
+  'mileage',
+  'mileageUnit',
+  'steeringSide',
+  'bodyType',
+]
+const COLUMN_LIST = DETAIL_COLUMNS.join(', ')
+const PLACEHOLDER_LIST = DETAIL_COLUMNS.map(() => '?').join(', ')
+
+const toParameters = (details: VehicleDetails): SqlValue[] => DETAIL_COLUMNS.map((column) => details[column])
+
+/** Lists the primary vehicle first, then the newest. */
+export const listVehicles = async (database: Database): Promise<Vehicle[]> => {
+  const rows = await database.selectRows<VehicleRow>('SELECT * FROM vehicles ORDER BY isPrimary DESC, rowid DESC')
+  return rows.map((row) => ({ ...row, isPrimary: row.isPrimary === 1 }))
+}
+
+/** The first vehicle of a garage becomes the primary one. */
+export const insertVehicle = (
+  database: Database,
+  id: string,
+  details: VehicleDetails,
+  createdAt: Date,
+): Promise<void> =>
+  database.runStatement(
+    `INSERT INTO vehicles (id, createdAt, isPrimary, ${COLUMN_LIST})
+     VALUES (?, ?, NOT EXISTS (SELECT 1 FROM vehicles), ${PLACEHOLDER_LIST})`,
+    [id, createdAt.toISOString(), ...toParameters(details)],
+  )
+
+export const updateVehicle = (database: Database, id: string, details: VehicleDetails): Promise<void> =>
+  database.runStatement(`UPDATE vehicles SET (${COLUMN_LIST}) = (${PLACEHOLDER_LIST}) WHERE id = ?`, [
+    ...toParameters(details),
+    id,
+  ])
+
+export const setPrimaryVehicle = (database: Database, id: string): Promise<void> =>
+  database.runTransaction(async (transaction) => {
+    await transaction.runStatement(
+      'UPDATE vehicles SET isPrimary = 0 WHERE EXISTS (SELECT 1 FROM vehicles WHERE id = ?)',
+      [id],
+    )
+    await transaction.runStatement('UPDATE vehicles SET isPrimary = 1 WHERE id = ?', [id])
+  })
+
+/** Deleting the primary vehicle promotes the oldest remaining one. */
+export const deleteVehicle = (database: Database, id: string): Promise<void> =>
+  database.runTransaction(async (transaction) => {
+    await transaction.runStatement('DELETE FROM vehicles WHERE id = ?', [id])
+    await transaction.runStatement(
+      'UPDATE vehicles SET isPrimary = 1 WHERE id = (SELECT id FROM vehicles ORDER BY isPrimary DESC, rowid LIMIT 1)',
+    )
+  })

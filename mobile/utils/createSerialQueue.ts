@@ -1,0 +1,11 @@
+export type SerialQueue = <Result>(task: () => Promise<Result>) => Promise<Result>
+
+/** Returns a function that runs each task after the previous one has settled. */
+export const createSerialQueue = (): SerialQueue => {
+  let lastTask: Promise<unknown> = Promise.resolve()
+  return (task) => {
+    const result = lastTask.then(task)
+    lastTask = result.catch(() => undefined)
+    return result
+  }
+}
