@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { CONTROL_HEIGHT, SPACING, type Tone } from '@/config/theme.config'
+import { useColors } from '@/hooks/useColors'
+import AppText from './AppText'
+import Icon, { type IconName } from './Icon'
+import IconBadge from './IconBadge'
+import LockMark from './LockMark'
+import Touchable from './Touchable'
+
+interface ListRowProps {
+  title: string
+  subtitle?: string
+  icon?: IconName
+  tone?: Tone
+  /** Replaces the chevron of a pressable row. */
+  trailing?: ReactNode
+  isLocked?: boolean
+  onPress?: () => void
+}
+
+const ListRow = ({ title, subtitle, icon, tone, trailing, isLocked, onPress }: ListRowProps): ReactElement => {
+  const colors = useColors()
+  const rowStyle = [styles.row, { borderColor: colors.outline }]
+  const content = (
+    <>
+      {icon && <IconBadge icon={icon} tone={tone} />}
+      <View style={styles.texts}>
+        <AppText variant="bodyStrong">{title}</AppText>
+        {!!subtitle && (
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {isLocked && <LockMark />}
+      {trailing ?? (onPress && <Icon name="chevron-right" color="textSecondary" />)}
+    </>
+  )
+  return onPress ? (
+    <Touchable onPress={onPress} style={rowStyle}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={rowStyle}>{content}</View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: CONTROL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+    borderTopWidth: 1,
+  },
+  texts: { flex: 1 },
+})
+
+export default ListRow

@@ -1,0 +1,82 @@
+import { useState, type ReactElement } from 'react'
+import AppText from '@/components/AppText'
+import SearchField from '@/components/forms/SearchField'
+import IconButton from '@/components/IconButton'
+import CardList from '@/components/layout/CardList'
+import ScreenFrame from '@/components/layout/ScreenFrame'
+import ScrollScreen from '@/components/layout/ScrollScreen'
+import EmptyGarageCard from '@/components/states/EmptyGarageCard'
+import SwipeToDelete from '@/components/SwipeToDelete'
+import { useStores } from '@/context/RuntimeContext'
+import { searchVehicles } from '@/domain/vehicle/searchVehicles'
+import type { Vehicle } from '@/domain/vehicle/vehicle'
+import { useAddVehicle } from '@/hooks/useAddVehicle'
+import { useLocale } from '@/hooks/useLocale'
+import { useVehicles } from '@/hooks/useVehicles'
+import { refreshGarageValues } from '@/stores/workflows/refreshGarageValues'
+import DeleteVehicleDialog from './DeleteVehicleDialog'
+import GarageSummary from './GarageSummary'
+import VehicleCard from './VehicleCard'
+
+const GarageScreen = (): ReactElement => {
+  const { t } = useLocale()
+  const stores = useStores()
+  const vehicles = useVehicles()
+  const addVehicle = useAddVehicle()
+  /** Null while the search field is hidden. */
+  const [query, setQuery] = useState<string | null>(null)
+  const [vehicleToDelete, setVehicleToDelete] = useState<Vehicle | null>(null)
+
+  if (vehicles.length === 0) {
+    return (
+      <ScrollScreen title={t('garage.title')}>
+        <EmptyGarageCard />
+      </ScrollScreen>
+    )
+  }
+
+  const matchingVehicles = searchVehicles(vehicles, query ?? '')
+  const actions = (
+    <>
+      {query !== null && (
+        <IconButton icon="close" label={t('common.close')} color="onAppBar" onPress={() => setQuery(null)} />
+      )}
+      {query === null && vehicles.length > 1 && (
+        <IconButton icon="magnify" label={t('garage.search')} color="onAppBar" onPress={() => setQuery('')} />
+      )}
+      <IconButton icon="plus" label={t('garage.addVehicle')} color="onAppBar" onPress={addVehicle} />
+    </>
+  )
+
+  return (
+    <ScreenFrame title={t('garage.title')} actions={actions}>
+      <CardList
+        data={matchingVehicles}
+        keyExtractor={({ id }) => id}
+        header={
+          query === null ? (
+            <GarageSummary />
+          ) : (
+            <SearchField autoFocus label={t('garage.search')} value={query} onChangeText={setQuery} />
+          )
+        }
+        footer={
+          matchingVehicles.length === 0 && (
+            <AppText color="textSecondary" isCentered>
+              {t('common.noMatches')}
+            </AppText>
+          )
+        }
+        renderCard={(vehicle) => (
+          <SwipeToDelete onDelete={() => setVehicleToDelete(vehicle)}>
+            <VehicleCard vehicle={vehicle} />
+          </SwipeToDelete>
+        )}
+        onRefresh={() => refreshGarageValues(stores, 0)}
+      />
+      {vehicleToDelete && <DeleteVehicleDialog vehicle={vehicleToDelete} onClose={() => setVehicleToDelete(null)} />}
+    </ScreenFrame>
+  )
+}
+
+export default GarageScreen

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import ActionButton from '@/components/ActionButton'
+import AppText from '@/components/AppText'
+import Banner from '@/components/Banner'
+import IconButton from '@/components/IconButton'
+import TextButton from '@/components/TextButton'
+import { SPACING } from '@/config/theme.config'
+import { useColors } from '@/hooks/useColors'
+import { useLocale } from '@/hooks/useLocale'
+import type { ScreenProps } from '@/navigation/routeTypes'
+import PaywallPitch from './PaywallPitch'
+import PlanPicker from './PlanPicker'
+import { useManageSubscription } from './useManageSubscription'
+import { usePaywall } from './usePaywall'
+
+const PaywallScreen = ({ navigation, route }: ScreenProps<'Paywall'>): ReactElement => {
+  const colors = useColors()
+  const { t } = useLocale()
+  const insets = useSafeAreaInsets()
+  const paywall = usePaywall()
+  const manageSubscription = useManageSubscription()
+  const { selectedOffer: offer, isBusy } = paywall
+
+  return (
+    <View style={[styles.screen, { backgroundColor: colors.background, paddingBottom: insets.bottom }]}>
+      <View style={[styles.bar, { backgroundColor: colors.appBar, paddingTop: insets.top }]}>
+        <IconButton icon="close" label={t('common.close')} color="onAppBar" onPress={navigation.goBack} />
+      </View>
+      <ScrollView>
+        <PaywallPitch heading={t(`paywall.${route.params?.feature ?? 'general'}`)} />
+        <View style={styles.content}>
+          <PlanPicker paywall={paywall} />
+          <View style={styles.links}>
+            <TextButton label={t('paywall.restore')} isDisabled={isBusy} onPress={paywall.restorePurchases} />
+            <TextButton label={t('paywall.manage')} onPress={manageSubscription} />
+            <TextButton
+              label={t('legal.terms')}
+              color="textSecondary"
+              onPress={() => navigation.navigate('Legal', { page: 'terms' })}
+            />
+            <TextButton
+              label={t('legal.privacy')}
+              color="textSecondary"
+              onPress={() => navigation.navigate('Legal', { page: 'privacy' })}
+            />
+          </View>
+        </View>
+      </ScrollView>
+      {offer && (
+        <View style={styles.footer}>
+          {paywall.isPending && <Banner tone="info" icon="clock-outline" message={t('paywall.pending')} />}
+          <ActionButton
+            label={t(offer.trialDayCount ? 'paywall.startTrial' : 'common.subscribe')}
+            isBusy={isBusy}
+            onPress={() => paywall.purchasePlan(offer.plan)}
+          />
+          <AppText variant="caption" color="textSecondary" isCentered>
+            {t('paywall.renewal', { price: t(`paywall.${offer.plan}Price`, { price: offer.displayPrice }) })}
+          </AppText>
+        </View>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  bar: { paddingHorizontal: 6 },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACING.xl },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+})
+
+export default PaywallScreen

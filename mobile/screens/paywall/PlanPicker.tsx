@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import AppText from '@/components/AppText'
+import Card from '@/components/Card'
+import Icon from '@/components/Icon'
+import FailureCard from '@/components/states/FailureCard'
+import SkeletonCard from '@/components/states/SkeletonCard'
+import StatusChip from '@/components/StatusChip'
+import { SPACING } from '@/config/theme.config'
+import { getYearlySavingPercent } from '@/domain/entitlement/entitlement'
+import { useColors } from '@/hooks/useColors'
+import { useLocale } from '@/hooks/useLocale'
+import { isFailureStatus } from '@/stores/requestStatus'
+import type { PaywallControls } from './usePaywall'
+
+interface PlanPickerProps {
+  paywall: PaywallControls
+}
+
+const PlanPicker = ({
+  paywall: { offers, plansStatus, selectedOffer, loadPlans, selectPlan },
+}: PlanPickerProps): ReactElement => {
+  const colors = useColors()
+  const { t } = useLocale()
+
+  if (isFailureStatus(plansStatus)) {
+    return <FailureCard status={plansStatus} offlineMessage={t('paywall.offlineMessage')} onRetry={loadPlans} />
+  }
+  if (plansStatus !== 'ready') {
+    return (
+      <>
+        <SkeletonCard />
+        <SkeletonCard />
+      </>
+    )
+  }
+
+  const monthlyPrice = offers.find(({ plan }) => plan === 'monthly')?.price ?? 0
+  return (
+    <View role="radiogroup" aria-label={t('settings.subscription')} style={styles.plans}>
+      {offers.map(({ plan, price, displayPrice, trialDayCount }) => {
+        const isSelected = plan === selectedOffer?.plan
+        const priceText = t(`paywall.${plan}Price`, { price: displayPrice })
+        const savingPercent = plan === 'yearly' ? getYearlySavingPercent(price, monthlyPrice) : 0
+        return (
+          <Card
+            key={plan}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => selectPlan(plan)}
+            style={[styles.plan, isSelected && { borderColor: colors.primary }]}
+          >
+            <Icon
+              name={isSelected ? 'check-circle' : 'circle-outline'}
+              color={isSelected ? 'primary' : 'textSecondary'}
+            />
+            <View style={styles.texts}>
+              <AppText variant="bodyStrong">{t(`paywall.${plan}`)}</AppText>
+              <AppText variant="caption" color="textSecondary">
+                {trialDayCount ? t('paywall.trial', { count: trialDayCount, price: priceText }) : priceText}
+              </AppText>
+            </View>
+            {savingPercent > 0 && <StatusChip tone="success" label={t('paywall.saving', { percent: savingPercent })} />}
+          </Card>
+        )
+      })}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  plans: { gap: SPACING.sm },
+  plan: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, borderWidth: 2, paddingVertical: SPACING.md },
+  texts: { flex: 1 },
+})
+
+export default PlanPicker

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react'
+import ScrollScreen from '@/components/layout/ScrollScreen'
+import { useLocale } from '@/hooks/useLocale'
+import AboutSection from './AboutSection'
+import PreferencesSection from './PreferencesSection'
+import SubscriptionSection from './SubscriptionSection'
+
+const SettingsScreen = (): ReactElement => {
+  const { t } = useLocale()
+  return (
+    <ScrollScreen title={t('settings.title')}>
+      <SubscriptionSection />
+      <PreferencesSection />
+      <AboutSection />
+    </ScrollScreen>
+  )
+}
+
+export default SettingsScreen

@@ -1,0 +1,147 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import App from '@/App'
+import { createRuntime } from '@/runtime/createRuntime'
+import { createFakes } from '../fakes'
+import { actAndFlush, openScreen, pressButton, renderApp, typeText } from '../support/renderApp'
+import { PRIUS, serveValuation } from '../support/samples'
+import { flushPromises } from '../support/startRuntime'
+
+describe('startup', () => {
+  it('renders Home without loading the VIN tables', async () => {
+    const { fakes } = await renderApp({ vehicles: [PRIUS] })
+
+    expect(screen.getByText('Toyota Prius')).toBeOnTheScreen()
+    expect(fakes.loadVinTables).not.toHaveBeenCalled()
+  })
+
+  it('recovers when the database opens on the second attempt', async () => {
+    const fakes = createFakes()
+    const openSqlConnection = jest.fn().mockRejectedValue(new Error('Disk full'))
+    render(<App runtime={createRuntime({ ...fakes, openSqlConnection })} />)
+    await act(flushPromises)
+
+    openSqlConnection.mockImplementation(fakes.openSqlConnection)
+    await pressButton('Try again')
+
+    expect(screen.getByText('Add your first vehicle')).toBeOnTheScreen()
+  })
+})
+
+describe('vehicle form', () => {
+  const openDecodedForm = async () => {
+    const context = await renderApp()
+    await openScreen('VehicleForm')
+    await typeText('VIN or frame number', 'JTDKN3DU0E1000000')
+    await pressButton('Decode')
+    return context
+  }
+
+  it('saves once on a double tap', async () => {
+    const { stores } = await openDecodedForm()
+    const saveButton = screen.getByRole('button', { name: 'Save vehicle' })
+
+    await actAndFlush(() => {
+      fireEvent.press(saveButton)
+      fireEvent.press(saveButton)
+    })
+
+    expect(stores.garage.getState().vehicles).toHaveLength(1)
+  })
+
+  it('shows a failed save and keeps the input', async () => {
+    const { fakes } = await openDecodedForm()
+    jest.spyOn(await fakes.openSqlConnection(), 'runAsync').mockRejectedValue(new Error('Disk full'))
+
+    await pressButton('Save vehicle')
+
+    expect(screen.getByText(/^Could not save/)).toBeOnTheScreen()
+    expect(screen.getByDisplayValue('JTDKN3DU0E1000000')).toBeOnTheScreen()
+  })
+
+  it('asks before discarding input', async () => {
+    await openDecodedForm()
+
+    await pressButton('Back')
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen()
+  })
+
+  it('decodes the corrected VIN for one typed with O', async () => {
+    await renderApp()
+    await openScreen('VehicleForm')
+    await typeText('VIN or frame number', 'JTDKN3DUOE1OOOOOO')
+
+    await pressButton('Use this VIN')
+
+    expect(screen.getByText('Toyota Prius')).toBeOnTheScreen()
+  })
+
+  it('decodes the VIN among the fields of a scanned code', async () => {
+    await renderApp()
+    await openScreen('VehicleForm')
+    await pressButton('Scan the VIN barcode')
+    await act(flushPromises)
+
+    await actAndFlush(() => fireEvent(screen.getByTestId('camera'), 'scan', 'JTDKN3DU0E1000000,2014,1F7'))
+
+    expect(screen.getByText('Toyota Prius')).toBeOnTheScreen()
+  })
+})
+
+describe('value card', () => {
+  const refreshValue = async (changes) => {
+    const { fakes, vehicleIds } = await renderApp({ vehicles: [PRIUS] })
+    await openScreen('VehicleDetail', { vehicleId: vehicleIds[0] })
+    serveValuation(fakes.server, changes)
+    await pressButton('Refresh the value')
+    await act(flushPromises)
+  }
+
+  it('shows the change since an earlier valuation', async () => {
+    await refreshValue({ medianGel: 17_800, computedAt: '2027-01-20T09:00:00.000Z' })
+
+    expect(screen.getByText('+300 ₾ since 8 Jan')).toBeOnTheScreen()
+  })
+
+  it('keeps the value and shows the date of the data when the feed has stalled', async () => {
+    await refreshValue({ medianGel: null, isDataStale: true, dataUpdatedAt: '2026-12-01T12:00:00.000Z' })
+
+    expect(screen.getByText('17,500 ₾')).toBeOnTheScreen()
+    expect(screen.getByText('Listings were last updated on 1 December 2026.')).toBeOnTheScreen()
+  })
+})
+
+describe('paywall', () => {
+  const openPaywall = async () => {
+    const { fakes } = await renderApp()
+    await openScreen('Paywall')
+    await act(flushPromises)
+    return fakes.billing
+  }
+
+  it('explains a pending payment', async () => {
+    const billing = await openPaywall()
+    billing.purchasePlan.mockResolvedValue('pending')
+
+    await pressButton('Start free trial')
+
+    expect(screen.getByText(/^The payment is waiting/)).toBeOnTheScreen()
+  })
+
+  it('reports a refused purchase', async () => {
+    const billing = await openPaywall()
+    billing.purchasePlan.mockRejectedValue(new Error('Card declined'))
+
+    await pressButton('Start free trial')
+
+    expect(screen.getByText(/^The store did not complete/)).toBeOnTheScreen()
+  })
+
+  it('says when there is nothing to restore', async () => {
+    await openPaywall()
+
+    await pressButton('Restore purchases')
+
+    expect(screen.getByText('This store account has no active subscription.')).toBeOnTheScreen()
+  })
+})
