@@ -1,0 +1,110 @@
+import { expect, test } from '../support/fixtures'
+
+test('acceptance 1: a fresh install prompts for a vehicle, and a VIN is decoded and saved offline', async ({ app }) => {
+  await app.startApp({ isOnline: false })
+  await expect(app.getText('Add your first vehicle')).toBeVisible()
+
+  await app.pressButton('Add vehicle')
+  await app.getField('VIN or frame number').fill('jtdkn3du0e1000000')
+  await app.pressButton('Decode')
+  await app.pressButton('Save vehicle')
+  await app.getText('Delete vehicle').waitFor()
+  await app.restartApp()
+
+  await expect(app.getText('Toyota Prius')).toBeVisible()
+})
+
+test('acceptance 2: a free user with one vehicle who taps Add sees the Paywall', async ({ app }) => {
+  await app.startApp({ vehicleCount: 1 })
+
+  await app.openTab('Garage')
+  await app.pressButton('Add vehicle')
+
+  await expect(app.getText('Keep every car in your garage')).toBeVisible()
+})
+
+test('acceptance 3: a vehicle with 12 matching listings shows their median, count and time', async ({ app }) => {
+  await app.startApp({ vehicleCount: 1 })
+
+  await expect(app.getButton('Toyota Prius')).toContainText(/17,500\s₾12 listings\s· today\s\d\d:\d\d/)
+})
+
+test('acceptance 11: after expiry 3 vehicles stay visible, and editing an extra one opens the Paywall', async ({
+  app,
+}) => {
+  await app.startApp({ subscription: 'active', vehicleCount: 3 })
+
+  await app.setControls('billing', { subscription: 'expired' })
+  await app.openTab('Garage')
+  await expect(app.getButton(/Prius|Forester|E-Class/)).toHaveCount(3)
+  await app.pressButton('Subaru Forester')
+  await app.pressButton(/^Edit$/)
+
+  await expect(app.getText('Keep every car in your garage')).toBeVisible()
+})
+
+test('a purchase continues to the feature that was tapped', async ({ app }) => {
+  await app.startApp({ vehicleCount: 1 })
+  await app.pressButton('Toyota Prius')
+  await app.pressButton('See these listings')
+
+  await app.pressButton('Start free trial')
+
+  await expect(app.getText('Median 17,500 ₾')).toBeVisible()
+})
+
+test('the cached value shows after an offline restart', async ({ app }) => {
+  await app.startApp({ vehicleCount: 1 })
+  await app.getText('17,500 ₾').waitFor()
+
+  await app.setOnline(false)
+  await app.restartApp()
+
+  await expect(app.getText('17,500 ₾')).toBeVisible()
+})
+
+test('a model that is not listed can be entered manually', async ({ app, page }) => {
+  await app.startApp()
+  await app.pressButton('Add vehicle')
+  await app.selectOption('Enter details')
+  await app.pressButton('Make')
+  await app.selectOption('Toyota')
+  await page.getByRole('dialog').waitFor({ state: 'hidden' })
+  await app.pressButton('Model')
+  await page.getByRole('searchbox').fill('Prototype X')
+  await app.selectOption('Use “Prototype X”')
+  await app.pressButton('Year')
+  await app.selectOption('2020')
+  await app.pressButton('Fuel')
+  await app.selectOption('Petrol')
+  await app.getField('Engine').fill('1,8')
+
+  await app.pressButton('Save vehicle')
+
+  await expect(app.getText('Not enough listings')).toBeVisible()
+})
+
+test('a swipe and a confirmation delete a vehicle', async ({ app, page }) => {
+  await app.startApp({ subscription: 'active', vehicleCount: 2 })
+  await app.openTab('Garage')
+  await app.getButton('Subaru Forester').hover({ position: { x: 300, y: 40 } })
+  const cardBox = await app.getButton('Subaru Forester').boundingBox()
+
+  await page.mouse.down()
+  await page.mouse.move(60, cardBox.y + 40, { steps: 10 })
+  await page.mouse.up()
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click()
+
+  await expect(app.getText(/^1 vehicle/)).toBeVisible()
+})
+
+test('the chosen language survives a restart', async ({ app }) => {
+  await app.startApp()
+  await app.pressButton('Settings')
+  await app.selectOption('ქართული')
+  await app.getText('ენა').first().waitFor()
+
+  await app.restartApp()
+
+  await expect(app.getText('დაამატეთ პირველი მანქანა')).toBeVisible()
+})

@@ -1,0 +1,73 @@
+import type { AppDriver } from '../support/AppDriver'
+import { defineScene } from '../support/defineScene'
+
+const PRIUS_VALUE = /^17.500.₾$/
+
+const openFirstVehicle = (app: AppDriver) => app.openScreen('VehicleDetail', { vehicleId: app.vehicleIds[0] })
+
+defineScene('home-empty', (app) => app.startApp())
+
+defineScene('home', async (app) => {
+  await app.startApp({ vehicleCount: 1 })
+  await app.getText(PRIUS_VALUE).waitFor()
+})
+
+defineScene('garage-empty', async (app, t) => {
+  await app.startApp()
+  await app.openTab(t('garage.title'))
+})
+
+defineScene('garage', async (app, t) => {
+  await app.startApp({ subscription: 'active', vehicleCount: 5 })
+  await app.openTab(t('garage.title'))
+  await app.getText(PRIUS_VALUE).first().waitFor()
+})
+
+defineScene('garage-read-only', async (app, t) => {
+  await app.startApp({ subscription: 'active', vehicleCount: 3 })
+  await app.getText(PRIUS_VALUE).waitFor()
+  await app.setControls('billing', { subscription: 'expired' })
+  await app.openTab(t('garage.title'))
+})
+
+defineScene('vehicle-detail', async (app) => {
+  await app.startApp({ vehicleCount: 1 })
+  await openFirstVehicle(app)
+  await app.getText(PRIUS_VALUE).first().waitFor()
+})
+
+defineScene('vehicle-detail-loading', async (app) => {
+  await app.page.route('**/valuation/batch', () => undefined)
+  await app.startApp({ vehicleCount: 1 })
+  await openFirstVehicle(app)
+})
+
+defineScene('vehicle-detail-offline', async (app) => {
+  await app.startApp({ vehicleCount: 1 })
+  await app.getText(PRIUS_VALUE).waitFor()
+  await app.setOnline(false)
+  await openFirstVehicle(app)
+})
+
+defineScene('vehicle-detail-error', async (app, t) => {
+  await app.page.route('**/valuation/batch', (route) => route.fulfill({ body: 'not JSON' }))
+  await app.startApp({ vehicleCount: 1 })
+  await openFirstVehicle(app)
+  await app.getText(t('common.requestFailed')).waitFor()
+})
+
+defineScene('vehicle-detail-not-enough', async (app, t) => {
+  await app.startApp({ vehicleCount: 1 })
+  await app.page.evaluate(() => {
+    const { vehicles, updateVehicle } = testHandle.runtime.stores.garage.getState()
+    return updateVehicle(vehicles[0].id, { ...vehicles[0], year: 1970 })
+  })
+  await openFirstVehicle(app)
+  await app.getText(t('valuation.viewModelListings')).waitFor()
+})
+
+defineScene('vehicle-delete', async (app, t) => {
+  await app.startApp({ vehicleCount: 1 })
+  await openFirstVehicle(app)
+  await app.pressButton(t('garage.deleteVehicle'))
+})

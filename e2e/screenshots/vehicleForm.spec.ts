@@ -1,0 +1,39 @@
+import type { AppDriver, StartOptions } from '../support/AppDriver'
+import { defineScene } from '../support/defineScene'
+
+const openForm = async (app: AppDriver, options?: StartOptions) => {
+  await app.startApp(options)
+  await app.openScreen('VehicleForm')
+}
+
+defineScene('vehicle-form', (app) => openForm(app))
+
+defineScene('vehicle-form-decoded', async (app, t) => {
+  await openForm(app)
+  await app.getField(t('vehicleForm.identifier')).fill('JTDKN3DU0E1000000')
+  await app.pressButton(t('vehicleForm.decode'))
+  await app.getField(t('vehicle.mileage')).fill('162 000')
+})
+
+defineScene('vehicle-form-errors', async (app, t) => {
+  await openForm(app)
+  await app.getField(t('vehicleForm.identifier')).fill('JTDKN3DUOE1000000')
+  await app.selectOption(t('vehicleForm.enterDetails'))
+  await app.pressButton(t('vehicleForm.save'))
+})
+
+defineScene('vehicle-form-make-picker', async (app, t) => {
+  await openForm(app)
+  await app.selectOption(t('vehicleForm.enterDetails'))
+  await app.pressButton(t('vehicle.make'))
+})
+
+defineScene('vehicle-form-scanner', async (app, t) => {
+  await openForm(app)
+  await app.pressButton(t('vehicleForm.scanBarcode'))
+})
+
+defineScene('vehicle-form-camera-denied', async (app, t) => {
+  await openForm(app, { controls: { permissions: { camera: 'denied' } } })
+  await app.pressButton(t('vehicleForm.scanBarcode'))
+})

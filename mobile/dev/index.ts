@@ -1,0 +1,19 @@
+import { registerRootComponent } from 'expo'
+import { createElement } from 'react'
+import { Platform } from 'react-native'
+import { createRuntime } from '@/runtime/createRuntime'
+import type { AppDependencies } from '@/runtime/dependencies'
+import DevApp from './DevApp'
+import { withDevControls } from './standIns/withDevControls'
+import { exposeTestHandle } from './testHandle'
+
+// Required conditionally, because the phone's adapters call native code when they are imported.
+const dependencies: AppDependencies =
+  Platform.OS === 'web'
+    ? require('./browser').createBrowserDependencies()
+    : require('./phone').createPhoneDependencies()
+
+const runtime = createRuntime(withDevControls(dependencies))
+exposeTestHandle(runtime)
+
+registerRootComponent(() => createElement(DevApp, { runtime }))

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react'
+import { ScrollView, StyleSheet } from 'react-native'
+import SectionHeader from '@/components/SectionHeader'
+import { SPACING } from '@/config/theme.config'
+import DeviceSection from './DeviceSection'
+import GarageSection from './GarageSection'
+import SubscriptionSection from './SubscriptionSection'
+
+interface DeveloperPanelProps {
+  onClose?: () => void
+}
+
+const DeveloperPanel = ({ onClose }: DeveloperPanelProps): ReactElement => (
+  <ScrollView role="complementary" aria-label="Developer panel" contentContainerStyle={styles.content}>
+    <SectionHeader title="Developer panel" action={onClose && { label: 'Close', onPress: onClose }} />
+    <SubscriptionSection />
+    <GarageSection />
+    <DeviceSection />
+  </ScrollView>
+)
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, padding: SPACING.lg },
+})
+
+export default DeveloperPanel

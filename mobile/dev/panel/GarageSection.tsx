@@ -1,0 +1,40 @@
+import axios from 'axios'
+import { useEffect, useState, type ReactElement } from 'react'
+import Banner from '@/components/Banner'
+import { useRuntime } from '@/context/RuntimeContext'
+import { loadDemoGarage } from '../demoGarage'
+import PanelSection from './PanelSection'
+
+interface ServerStatus {
+  listingSource: 'samples' | 'imported'
+  listingCount: number
+}
+
+const describeListings = ({ listingSource, listingCount }: ServerStatus): string =>
+  listingSource === 'samples'
+    ? `Values come from ${listingCount} sample listings, not from the market. The README says how to import real ones.`
+    : `Values come from ${listingCount} imported listings.`
+
+const GarageSection = (): ReactElement => {
+  const runtime = useRuntime()
+  const { baseURL } = runtime.dependencies.httpConfig
+  const [listingsNote, setListingsNote] = useState('Asking the server about its listings…')
+
+  useEffect(() => {
+    axios.get<ServerStatus>('/dev/status', { baseURL }).then(
+      ({ data }) => setListingsNote(describeListings(data)),
+      () => setListingsNote(`The server at ${baseURL} is not running. The terminal names the cause.`),
+    )
+  }, [baseURL])
+
+  return (
+    <PanelSection
+      title="Demo data"
+      actions={{ 'Load 3 vehicles': () => loadDemoGarage(runtime, 3), 'Load 200': () => loadDemoGarage(runtime, 200) }}
+    >
+      <Banner tone="info" message={listingsNote} />
+    </PanelSection>
+  )
+}
+
+export default GarageSection
