@@ -15,6 +15,8 @@ export const createApp = (dependencies: Dependencies): Express => {
   const { config, logger } = dependencies
   const app = express()
   app.set('trust proxy', config.TRUSTED_PROXY_COUNT)
+  // No client revalidates a JSON response, so hashing each one is wasted. Static files have their own setting.
+  app.set('etag', false)
 
   app.use(createRequestLog(logger), helmet(), compression(), createIpRateLimit(config))
   app.use(publicRouteFactories.map((createRoutes) => createRoutes(dependencies)))

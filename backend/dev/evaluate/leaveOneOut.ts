@@ -1,6 +1,6 @@
 import { getMedian, type PriceDistribution } from '@/domain/priceDistribution'
 import type { Fuel } from '@/domain/vehicle'
-import { findPoolPrices } from '@/models/Valuation'
+import { findValuationPool } from '@/models/Valuation'
 import type { Queryable } from '@/utils/database'
 
 import { getPercentile } from '../getPercentile'
@@ -37,7 +37,7 @@ export const evaluateLeaveOneOut = async (database: Queryable, now: Date): Promi
   )
   const relativeErrors: number[] = []
   for (const { priceGel, fuel, ...vehicle } of targets) {
-    const distribution = await findPoolPrices(database, { ...vehicle, fuel: fuel ?? undefined }, now)
+    const { distribution } = await findValuationPool(database, { ...vehicle, fuel: fuel ?? undefined }, now)
     const medianGel = getMedian(removeListing(distribution, priceGel))
     if (medianGel !== null) {
       relativeErrors.push((medianGel - priceGel) / priceGel)

@@ -1,6 +1,4 @@
 import type { Controller } from '@/controllers/controller'
-import { findLastImport } from '@/models/DatasetImport'
-import { LISTINGS_DATASET } from '@/models/ListingImport'
 import { computeValuation } from '@/models/Valuation'
 import {
   type Valuation,
@@ -14,20 +12,18 @@ export const getValuation: Controller<Valuation> =
   ({ database, getCurrentTime }) =>
   async (request, response) => {
     const vehicle = parseRequest(valuationQuerySchema, request.query)
-    const lastImport = await findLastImport(database, LISTINGS_DATASET)
-    response.json(await computeValuation(database, vehicle, lastImport?.importedAt, getCurrentTime()))
+    response.json(await computeValuation(database, vehicle, getCurrentTime()))
   }
 
 export const getValuationBatch: Controller<ValuationBatch> =
   ({ database, getCurrentTime }) =>
   async (request, response) => {
     const { vehicles } = parseRequest(valuationBatchRequestSchema, request.body)
-    const lastImport = await findLastImport(database, LISTINGS_DATASET)
     const now = getCurrentTime()
     const valuations: Valuation[] = []
     // Sequential, so that one batch never occupies the whole connection pool.
     for (const vehicle of vehicles) {
-      valuations.push(await computeValuation(database, vehicle, lastImport?.importedAt, now))
+      valuations.push(await computeValuation(database, vehicle, now))
     }
     response.json({ valuations })
   }

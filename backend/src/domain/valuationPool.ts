@@ -37,5 +37,5 @@ export const isPlaceholderPrice = (price: number, currency: Currency): boolean =
 /** A listing counts only if an import has seen it after this time. */
 export const getExpiryCutoff = (now: Date): Date => subHours(now, LISTING_EXPIRY_HOURS)
 
-export const isDataStale = (importedAt: Date | undefined, now: Date): boolean =>
-  importedAt === undefined || importedAt < subHours(now, STALE_DATA_HOURS)
+export const isDataStale = (importedAt: Date | null, now: Date): boolean =>
+  importedAt === null || importedAt < subHours(now, STALE_DATA_HOURS)

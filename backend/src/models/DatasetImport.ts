@@ -6,11 +6,10 @@ export interface DatasetImport {
 }
 
 export const findLastImport = async (database: Queryable, dataset: string): Promise<DatasetImport | undefined> => {
-  const { rows } = await database.query<DatasetImport>({
-    name: 'findLastImport',
-    text: 'SELECT origin, imported_at AS "importedAt" FROM dataset_imports WHERE dataset = $1',
-    values: [dataset],
-  })
+  const { rows } = await database.query<DatasetImport>(
+    'SELECT origin, imported_at AS "importedAt" FROM dataset_imports WHERE dataset = $1',
+    [dataset],
+  )
   return rows[0]
 }
 

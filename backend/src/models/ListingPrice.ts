@@ -1,5 +1,3 @@
-import { hash } from 'node:crypto'
-
 import { getBandStart, getMiddlePrices, PRICE_BAND_GEL, type PriceDistribution } from '@/domain/priceDistribution'
 import { getExpiryCutoff } from '@/domain/valuationPool'
 import { MAX_PRICE_GEL } from '@/domain/vehicle'
@@ -12,21 +10,20 @@ const BAND_START_SQL = `price_gel - price_gel % ${PRICE_BAND_GEL}`
 
 const getBandEnd = (priceGel: number): number => getBandStart(priceGel) + PRICE_BAND_GEL - 1
 
-/** Reads the exact price of every current listing that matches `filters`. */
-export const findPriceDistribution = async (
+/** Builds the query for the exact price distribution of the current listings that match `filters`. */
+export const buildPriceQuery = (filters: ListingFilters, now: Date, parameters: SqlParameters): string =>
+  `SELECT price_gel, count(*)::integer AS listing_count FROM listings
+   WHERE ${buildFilterCondition(filters, parameters)} AND last_seen_at > ${parameters.addValue(getExpiryCutoff(now))}
+   GROUP BY price_gel ORDER BY price_gel`
+
+const findPriceDistribution = async (
   database: Queryable,
   filters: ListingFilters,
   now: Date,
 ): Promise<PriceDistribution> => {
   const parameters = new SqlParameters()
-  const condition = buildFilterCondition(filters, parameters)
-  const text = `SELECT price_gel, count(*)::integer FROM listings
-                WHERE ${condition} AND last_seen_at > ${parameters.addValue(getExpiryCutoff(now))}
-                GROUP BY price_gel ORDER BY price_gel`
   const { rows } = await database.query<PriceDistribution[number]>({
-    // With a make and a model the best plan is always the model index, so the statement is worth preparing.
-    name: filters.make && filters.model ? hash('sha256', text, 'base64') : undefined,
-    text,
+    text: buildPriceQuery(filters, now, parameters),
     values: parameters.values,
     rowMode: 'array',
   })

@@ -1,25 +1,41 @@
 import { countListings, getMedian, getQuantile, type PriceDistribution, samplePrices } from '@/domain/priceDistribution'
 import { getPoolRanges, isDataStale } from '@/domain/valuationPool'
-import { findPriceDistribution } from '@/models/ListingPrice'
+import { LISTINGS_DATASET } from '@/models/ListingImport'
+import { buildPriceQuery } from '@/models/ListingPrice'
 import type { Valuation, ValuationVehicle } from '@/schemas/valuationSchemas'
 import type { Queryable } from '@/utils/database'
+import { SqlParameters } from '@/utils/SqlParameters'
 
-export const findPoolPrices = (
+interface ValuationPool {
+  distribution: PriceDistribution
+  dataUpdatedAt: Date | null
+}
+
+/** The most frequent query, so it is prepared and takes one round trip. */
+export const findValuationPool = async (
   database: Queryable,
   vehicle: ValuationVehicle,
   now: Date,
-): Promise<PriceDistribution> => {
+): Promise<ValuationPool> => {
   const filters = { make: vehicle.make, model: vehicle.model, ...getPoolRanges(vehicle), customsCleared: true }
-  return findPriceDistribution(database, filters, now)
+  const parameters = new SqlParameters()
+  const { rows } = await database.query({
+    // A prepared statement needs one name for each text.
+    name: filters.ccFrom === undefined ? 'findValuationPool' : 'findValuationPoolByEngine',
+    text: `SELECT coalesce(json_agg(ARRAY[price_gel, listing_count] ORDER BY price_gel), '[]') AS distribution,
+                  (SELECT imported_at FROM dataset_imports WHERE dataset = '${LISTINGS_DATASET}') AS "dataUpdatedAt"
+           FROM (${buildPriceQuery(filters, now, parameters)}) AS prices`,
+    values: parameters.values,
+  })
+  return rows[0]
 }
 
 export const computeValuation = async (
   database: Queryable,
   vehicle: ValuationVehicle,
-  dataUpdatedAt: Date | undefined,
   now: Date,
 ): Promise<Valuation> => {
-  const distribution = await findPoolPrices(database, vehicle, now)
+  const { distribution, dataUpdatedAt } = await findValuationPool(database, vehicle, now)
   return {
     medianGel: getMedian(distribution),
     listingCount: countListings(distribution),

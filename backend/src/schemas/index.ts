@@ -4,8 +4,26 @@ import { stringify } from 'yaml'
 import { healthPaths } from '@/schemas/healthSchemas'
 import { listingPaths } from '@/schemas/listingSchemas'
 import { valuationPaths } from '@/schemas/valuationSchemas'
+import { mapPackPaths } from '@/schemas/mapPackSchemas'
+import { qrPagePaths } from '@/schemas/qrPageSchemas'
+import { qrCardPaths } from '@/schemas/qrCardSchemas'
+import { noticePaths } from '@/schemas/noticeSchemas'
+import { auctionPaths } from '@/schemas/auctionSchemas'
+import { priceIndexPaths } from '@/schemas/priceIndexSchemas'
+import { walletPaths } from '@/schemas/walletSchemas'
 
-const resourcePaths = [healthPaths, listingPaths, valuationPaths]
+const resourcePaths = [
+  healthPaths,
+  listingPaths,
+  valuationPaths,
+  mapPackPaths,
+  qrPagePaths,
+  qrCardPaths,
+  noticePaths,
+  auctionPaths,
+  priceIndexPaths,
+  walletPaths,
+]
 
 export const generateOpenApiYaml = (): string => {
   const registry = new OpenAPIRegistry()

@@ -56,8 +56,13 @@ export const FAMILY_RULES = new Map(
       [/^grand caravan\b/, 'caravan'],
       [/^[123]500\b/, 'ram'],
     ],
+    fiat: [[/^500 (?:c|abarth)\b/, '500']],
     ford: [[/^(eco sport|bronco sport|f \d{3})\b/, '$1']],
-    honda: [[/^step ?(?:wagon|wgn)\b/, 'step wagon']],
+    honda: [
+      [/^step ?(?:wagon|wgn)\b/, 'step wagon'],
+      [/\b(crosstour|shuttle)\b/, '$1'],
+      [/^civic si\b/, 'civic'],
+    ],
     hyundai: [
       [/^(?:avante|lantra)\b/, 'elantra'],
       [/^azera\b/, 'grandeur'],
@@ -66,6 +71,7 @@ export const FAMILY_RULES = new Map(
     ],
     infiniti: [[/^(ex|fx|g|jx|m) \d\d\b/, '$1']],
     jaguar: [[/^xj[lr]?\b/, 'xj']],
+    jeep: [[/^(grand cherokee|wrangler)\b/, '$1']],
     kia: [
       [/^(?:k 5|magentis)\b/, 'optima'],
       [/^(?:k 3|forte)\b/, 'cerato'],
