@@ -1,3 +1,8 @@
+const expoPreset = require('jest-expo/jest-preset')
+
+/** Packages that ship only ES modules, which Jest must transform. */
+const ESM_PACKAGES = 'flatbush|flatqueue|uqr'
+
 const pathAlias = { '^@/(.*)$': '<rootDir>/$1' }
 
 module.exports = {
@@ -8,6 +13,7 @@ module.exports = {
       displayName: 'domain',
       testMatch: ['<rootDir>/test/domain/**/*.test.ts'],
       transform: { '\\.[jt]s$': '@swc/jest' },
+      transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES})`],
       moduleNameMapper: pathAlias,
       setupFiles: ['<rootDir>/test/setup/seedPropertyTests.ts'],
     },
@@ -16,6 +22,9 @@ module.exports = {
       preset: 'jest-expo',
       testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
       testPathIgnorePatterns: ['<rootDir>/test/domain/'],
+      transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
+      ),
       resolver: 'react-native-worklets/jest/resolver',
       moduleNameMapper: pathAlias,
       setupFiles: [

@@ -4,6 +4,19 @@ const permissionTexts = require('../lang/native/en.json').ios
 const APP_ID = 'ge.carvalue.navigator'
 const BRAND_COLOR = '#C2490A'
 
+/** Each holds the native setup of one feature. */
+const FEATURE_PLUGINS = [
+  'withMap',
+  'withGuidance',
+  'withSharedLinks',
+  'withCarScreen',
+  'withScanner',
+  'withReminders',
+  'withWidgets',
+  'withNotices',
+  'withDocuments',
+]
+
 /**
  * Returns the Expo configuration that the production and development entry points share.
  *
@@ -60,6 +73,7 @@ const createAppConfig = (root) => ({
         dark: { backgroundColor: '#121316' },
       },
     ],
+    ...FEATURE_PLUGINS.map((name) => [`${root}/plugins/${name}`, { root }]),
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
   ],
 })

@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo'
 import { createElement } from 'react'
 import { Platform } from 'react-native'
-import { createRuntime } from '@/runtime/createRuntime'
+import { createRuntime, registerHeadlessTasks } from '@/runtime/createRuntime'
 import type { AppDependencies } from '@/runtime/dependencies'
 import DevApp from './DevApp'
 import { withDevControls } from './standIns/withDevControls'
@@ -14,6 +14,7 @@ const dependencies: AppDependencies =
     : require('./phone').createPhoneDependencies()
 
 const runtime = createRuntime(withDevControls(dependencies))
+registerHeadlessTasks(runtime)
 exposeTestHandle(runtime)
 
 registerRootComponent(() => createElement(DevApp, { runtime }))

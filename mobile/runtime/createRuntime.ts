@@ -6,8 +6,31 @@ import { cacheSuccess } from '@/utils/cacheSuccess'
 import type { AppDependencies, StoreDependencies } from './dependencies'
 import { coreFeature, type CoreStores } from './features/core'
 import { garageFeature, type GarageStores } from './features/garage'
+import { mapPackFeature, type MapPackStores } from './features/mapPack'
+import { destinationsFeature, type DestinationsStores } from './features/destinations'
+import { guidanceFeature, type GuidanceStores } from './features/guidance'
+import { carScreenFeature, type CarScreenStores } from './features/carScreen'
+import { parkingFeature, type ParkingStores } from './features/parking'
+import { troubleCodesFeature, type TroubleCodesStores } from './features/troubleCodes'
+import { scannerFeature, type ScannerStores } from './features/scanner'
+import { deadlinesFeature, type DeadlinesStores } from './features/deadlines'
+import { noticesFeature, type NoticesStores } from './features/notices'
+import { documentsFeature, type DocumentsStores } from './features/documents'
+import { importCostsFeature, type ImportCostsStores } from './features/importCosts'
 
-export type Stores = CoreStores & GarageStores
+export type Stores = CoreStores &
+  GarageStores &
+  MapPackStores &
+  DestinationsStores &
+  GuidanceStores &
+  CarScreenStores &
+  ParkingStores &
+  TroubleCodesStores &
+  ScannerStores &
+  DeadlinesStores &
+  NoticesStores &
+  DocumentsStores &
+  ImportCostsStores
 
 /** The app without its screens. Background tasks, widgets and the car screen use it without mounting `App`. */
 export interface Runtime {
@@ -15,15 +38,38 @@ export interface Runtime {
   stores: Stores
   /** Migrates, loads the stores and starts their effects, once. After a rejection, the next call tries again. */
   ensureStarted(): Promise<void>
-  /** Reads every store from storage again. */
-  reloadStores(): Promise<void>
 }
 
-const FEATURES = [coreFeature, garageFeature]
+const FEATURES = [
+  coreFeature,
+  garageFeature,
+  mapPackFeature,
+  destinationsFeature,
+  guidanceFeature,
+  carScreenFeature,
+  parkingFeature,
+  troubleCodesFeature,
+  scannerFeature,
+  deadlinesFeature,
+  noticesFeature,
+  documentsFeature,
+  importCostsFeature,
+]
 
 const createStores = (dependencies: StoreDependencies): Stores => ({
   ...coreFeature.createStores(dependencies),
   ...garageFeature.createStores(dependencies),
+  ...mapPackFeature.createStores(dependencies),
+  ...destinationsFeature.createStores(dependencies),
+  ...guidanceFeature.createStores(dependencies),
+  ...carScreenFeature.createStores(dependencies),
+  ...parkingFeature.createStores(dependencies),
+  ...troubleCodesFeature.createStores(dependencies),
+  ...scannerFeature.createStores(dependencies),
+  ...deadlinesFeature.createStores(dependencies),
+  ...noticesFeature.createStores(dependencies),
+  ...documentsFeature.createStores(dependencies),
+  ...importCostsFeature.createStores(dependencies),
 })
 
 export const createRuntime = (dependencies: AppDependencies): Runtime => {
@@ -39,12 +85,13 @@ export const createRuntime = (dependencies: AppDependencies): Runtime => {
     dependencies,
     stores,
     ensureStarted: cacheSuccess(async () => {
-      await runtime.reloadStores()
+      await Promise.all(FEATURES.map((feature) => feature.loadStores?.(stores)))
       FEATURES.forEach((feature) => feature.startEffects?.(runtime))
     }),
-    reloadStores: async () => {
-      await Promise.all(FEATURES.map((feature) => feature.loadStores(stores)))
-    },
   }
   return runtime
 }
+
+/** An entry point calls this at module scope, because the system can start the app without mounting `App`. */
+export const registerHeadlessTasks = (runtime: Runtime): void =>
+  FEATURES.forEach((feature) => feature.registerHeadlessTasks?.(runtime))

@@ -5,6 +5,10 @@ import { SPACING } from '@/config/theme.config'
 import DeviceSection from './DeviceSection'
 import GarageSection from './GarageSection'
 import SubscriptionSection from './SubscriptionSection'
+import LocationSection from './LocationSection'
+import SharedLinkSection from './SharedLinkSection'
+import ScannerSection from './ScannerSection'
+import ReminderSection from './ReminderSection'
 
 interface DeveloperPanelProps {
   onClose?: () => void
@@ -15,6 +19,10 @@ const DeveloperPanel = ({ onClose }: DeveloperPanelProps): ReactElement => (
     <SectionHeader title="Developer panel" action={onClose && { label: 'Close', onPress: onClose }} />
     <SubscriptionSection />
     <GarageSection />
+    <LocationSection />
+    <SharedLinkSection />
+    <ScannerSection />
+    <ReminderSection />
     <DeviceSection />
   </ScrollView>
 )

@@ -43,3 +43,17 @@ export const getAddVehicleAccess = (context: AccessContext, vehicleCount: number
 /** The primary vehicle is the free one. A read-only vehicle keeps its last value and is not revalued. */
 export const getVehicleAccess = (context: AccessContext, vehicle: Pick<Vehicle, 'isPrimary'>): Access =>
   vehicle.isPrimary ? 'full' : getPaidFeatureAccess(context, true)
+
+const FREE_DEADLINE_TYPES = ['inspection', 'gas_cylinder']
+
+/** Access to adding or changing a deadline. Stored deadlines can always be read and deleted, and keep their reminders. */
+export const getDeadlineAccess = (
+  context: AccessContext,
+  vehicle: Pick<Vehicle, 'isPrimary'>,
+  deadlineType: string,
+): Access =>
+  FREE_DEADLINE_TYPES.includes(deadlineType) ? getVehicleAccess(context, vehicle) : getPaidFeatureAccess(context)
+
+/** Access to starting a trip. A trip that has started runs to its end without another check. */
+export const getStartTripAccess = (context: AccessContext): Access =>
+  context.usedFreeDrive ? getPaidFeatureAccess(context) : 'full'

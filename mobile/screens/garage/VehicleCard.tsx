@@ -16,6 +16,7 @@ import { useAccess } from '@/hooks/useAccess'
 import { useLocale } from '@/hooks/useLocale'
 import { formatVehicleSummary } from '@/lang/formatVehicle'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
+import DueDeadlineChip from '../deadlines/DueDeadlineChip'
 
 interface VehicleCardProps {
   vehicle: Vehicle
@@ -47,6 +48,7 @@ const VehicleCard = ({ vehicle }: VehicleCardProps): ReactElement => {
         {vehicle.isPrimary && <StatusChip tone="primary" icon="star" label={locale.t('garage.primary')} />}
         {getVehicleAccess(accessContext, vehicle) === 'readOnly' && <LockMark />}
       </View>
+      <DueDeadlineChip vehicle={vehicle} />
       <ArtworkRow bodyType={vehicle.bodyType} paint={getPaint(vehicle)} maxArtworkWidth={160}>
         <ValueSummary vehicle={vehicle} />
       </ArtworkRow>

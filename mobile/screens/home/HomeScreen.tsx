@@ -9,6 +9,9 @@ import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { refreshGarageValues } from '@/stores/workflows/refreshGarageValues'
 import ToolGrid from './ToolGrid'
 import VehicleHero from './VehicleHero'
+import NoticeBell from '../notices/NoticeBell'
+import NextDeadlineCard from '../deadlines/NextDeadlineCard'
+import TipCard from '../tips/TipCard'
 
 const HomeScreen = (): ReactElement => {
   const { t } = useLocale()
@@ -21,16 +24,21 @@ const HomeScreen = (): ReactElement => {
       title={t('common.myCar')}
       onRefresh={() => refreshGarageValues(stores, 0)}
       actions={
-        <IconButton
-          icon="cog-outline"
-          label={t('settings.title')}
-          color="onAppBar"
-          onPress={() => navigation.navigate('Settings')}
-        />
+        <>
+          <NoticeBell />
+          <IconButton
+            icon="cog-outline"
+            label={t('settings.title')}
+            color="onAppBar"
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
       }
     >
       {primaryVehicle ? <VehicleHero vehicle={primaryVehicle} /> : <EmptyGarageCard />}
+      {primaryVehicle && <NextDeadlineCard vehicle={primaryVehicle} />}
       <ToolGrid />
+      <TipCard />
     </ScrollScreen>
   )
 }

@@ -4,6 +4,9 @@ import { useLocale } from '@/hooks/useLocale'
 import AboutSection from './AboutSection'
 import PreferencesSection from './PreferencesSection'
 import SubscriptionSection from './SubscriptionSection'
+import VoiceSection from '../guidance/VoiceSection'
+import MapStorageSection from '../mapPack/MapStorageSection'
+import ReminderPermissionSection from '../deadlines/ReminderPermissionSection'
 
 const SettingsScreen = (): ReactElement => {
   const { t } = useLocale()
@@ -11,6 +14,9 @@ const SettingsScreen = (): ReactElement => {
     <ScrollScreen title={t('settings.title')}>
       <SubscriptionSection />
       <PreferencesSection />
+      <VoiceSection />
+      <MapStorageSection />
+      <ReminderPermissionSection />
       <AboutSection />
     </ScrollScreen>
   )

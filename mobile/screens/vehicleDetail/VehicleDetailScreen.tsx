@@ -11,8 +11,10 @@ import { useVehicle } from '@/hooks/useVehicles'
 import type { ScreenProps } from '@/navigation/routeTypes'
 import DeleteVehicleDialog from '../garage/DeleteVehicleDialog'
 import MissingVehicleScreen from './MissingVehicleScreen'
+import RecordsSection from './RecordsSection'
 import ValueSection from './ValueSection'
 import VehicleDetailsSection from './VehicleDetailsSection'
+import VehicleDeadlinesSection from '../deadlines/VehicleDeadlinesSection'
 
 const VehicleDetailScreen = ({ navigation, route }: ScreenProps<'VehicleDetail'>): ReactElement => {
   const { t } = useLocale()
@@ -35,6 +37,8 @@ const VehicleDetailScreen = ({ navigation, route }: ScreenProps<'VehicleDetail'>
     >
       {access === 'readOnly' && <ReadOnlyBanner feature="extraVehicles" />}
       <ValueSection vehicle={vehicle} />
+      <VehicleDeadlinesSection vehicle={vehicle} />
+      <RecordsSection vehicle={vehicle} />
       <VehicleDetailsSection vehicle={vehicle} />
       <ActionButton
         variant="dangerOutlined"

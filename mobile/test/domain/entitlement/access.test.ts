@@ -1,4 +1,10 @@
-import { getAddVehicleAccess, getPaidFeatureAccess, getVehicleAccess } from '@/domain/entitlement/access'
+import {
+  getAddVehicleAccess,
+  getDeadlineAccess,
+  getPaidFeatureAccess,
+  getStartTripAccess,
+  getVehicleAccess,
+} from '@/domain/entitlement/access'
 
 const FREE = { isSubscribed: false, usedFreeDrive: false }
 const SUBSCRIBER = { ...FREE, isSubscribed: true }
@@ -42,5 +48,37 @@ describe('getVehicleAccess', () => {
 
   it('is full for an extra vehicle of a subscriber', () => {
     expect(getVehicleAccess(SUBSCRIBER, { isPrimary: false })).toBe('full')
+  })
+})
+
+describe('getDeadlineAccess', () => {
+  it.each(['inspection', 'gas_cylinder'])('lets a free user set %s for the primary vehicle', (type) => {
+    expect(getDeadlineAccess(FREE, { isPrimary: true }, type)).toBe('full')
+  })
+
+  it.each(['insurance', 'oil', 'tyres'])('locks %s for a free user', (type) => {
+    expect(getDeadlineAccess(FREE, { isPrimary: true }, type)).toBe('locked')
+  })
+
+  it('is read-only for an extra vehicle of a free user', () => {
+    expect(getDeadlineAccess(FREE, { isPrimary: false }, 'inspection')).toBe('readOnly')
+  })
+
+  it('is full for a subscriber', () => {
+    expect(getDeadlineAccess(SUBSCRIBER, { isPrimary: false }, 'oil')).toBe('full')
+  })
+})
+
+describe('getStartTripAccess', () => {
+  it('gives a free user the first drive', () => {
+    expect(getStartTripAccess(FREE)).toBe('full')
+  })
+
+  it('locks the second drive for a free user', () => {
+    expect(getStartTripAccess({ ...FREE, usedFreeDrive: true })).toBe('locked')
+  })
+
+  it('sets no limit for a subscriber', () => {
+    expect(getStartTripAccess({ ...SUBSCRIBER, usedFreeDrive: true })).toBe('full')
   })
 })

@@ -1,0 +1,3 @@
+import type { RouteConfig } from '@asteasolutions/zod-to-openapi'
+
+export const auctionPaths: RouteConfig[] = []

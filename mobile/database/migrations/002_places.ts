@@ -1,0 +1,3 @@
+import type { Migration } from '../Database'
+
+export const placesMigration: Migration = { version: 2, sql: '' }

@@ -1,0 +1,3 @@
+import type { Migration } from '../Database'
+
+export const deadlinesMigration: Migration = { version: 6, sql: '' }

@@ -1,0 +1,3 @@
+import type { Migration } from '../Database'
+
+export const documentsMigration: Migration = { version: 8, sql: '' }

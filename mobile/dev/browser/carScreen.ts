@@ -1,0 +1,3 @@
+import type { CarScreenDependencies } from '@/runtime/features/carScreen'
+
+export const createBrowserCarScreenDependencies = (): CarScreenDependencies => ({})

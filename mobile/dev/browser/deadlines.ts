@@ -1,0 +1,3 @@
+import type { DeadlinesDependencies } from '@/runtime/features/deadlines'
+
+export const createBrowserDeadlinesDependencies = (): DeadlinesDependencies => ({})

@@ -1,0 +1,3 @@
+import type { DestinationsDependencies } from '@/runtime/features/destinations'
+
+export const createBrowserDestinationsDependencies = (): DestinationsDependencies => ({})

@@ -1,0 +1,3 @@
+import type { DocumentsDependencies } from '@/runtime/features/documents'
+
+export const createBrowserDocumentsDependencies = (): DocumentsDependencies => ({})

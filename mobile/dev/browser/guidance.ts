@@ -1,0 +1,3 @@
+import type { GuidanceDependencies } from '@/runtime/features/guidance'
+
+export const createBrowserGuidanceDependencies = (): GuidanceDependencies => ({})

@@ -1,0 +1,3 @@
+import type { MapPackDependencies } from '@/runtime/features/mapPack'
+
+export const createBrowserMapPackDependencies = (): MapPackDependencies => ({})

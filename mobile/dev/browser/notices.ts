@@ -1,0 +1,3 @@
+import type { NoticesDependencies } from '@/runtime/features/notices'
+
+export const createBrowserNoticesDependencies = (): NoticesDependencies => ({})

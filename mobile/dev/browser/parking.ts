@@ -1,0 +1,3 @@
+import type { ParkingDependencies } from '@/runtime/features/parking'
+
+export const createBrowserParkingDependencies = (): ParkingDependencies => ({})

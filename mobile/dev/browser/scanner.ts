@@ -1,0 +1,3 @@
+import type { ScannerDependencies } from '@/runtime/features/scanner'
+
+export const createBrowserScannerDependencies = (): ScannerDependencies => ({})

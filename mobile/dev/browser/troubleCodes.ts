@@ -1,0 +1,3 @@
+import type { TroubleCodesDependencies } from '@/runtime/features/troubleCodes'
+
+export const createBrowserTroubleCodesDependencies = (): TroubleCodesDependencies => ({})

@@ -1,0 +1,3 @@
+const LocationSection = (): null => null
+
+export default LocationSection

@@ -1,0 +1,3 @@
+const ReminderSection = (): null => null
+
+export default ReminderSection

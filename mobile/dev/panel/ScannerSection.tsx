@@ -1,0 +1,3 @@
+const ScannerSection = (): null => null
+
+export default ScannerSection

@@ -1,0 +1,3 @@
+const SharedLinkSection = (): null => null
+
+export default SharedLinkSection

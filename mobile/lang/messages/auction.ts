@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages'
+
+export const auction = defineMessages<never>({ en: {}, ka: {}, ru: {} })

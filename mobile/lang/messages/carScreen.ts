@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages'
+
+export const carScreen = defineMessages<never>({ en: {}, ka: {}, ru: {} })

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages'
+
+export const guidance = defineMessages<never>({ en: {}, ka: {}, ru: {} })

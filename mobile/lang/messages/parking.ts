@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages'
+
+export const parking = defineMessages<never>({ en: {}, ka: {}, ru: {} })

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages'
+
+export const priceHistory = defineMessages<never>({ en: {}, ka: {}, ru: {} })

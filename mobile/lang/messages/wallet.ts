@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages'
+
+export const wallet = defineMessages<never>({ en: {}, ka: {}, ru: {} })

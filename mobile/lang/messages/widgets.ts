@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages'
+
+export const widgets = defineMessages<never>({ en: {}, ka: {}, ru: {} })

@@ -1,0 +1,3 @@
+export type DeadlinesRouteParams = Record<never, never>
+
+export const deadlinesRoutes = <></>

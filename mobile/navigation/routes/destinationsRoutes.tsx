@@ -1,0 +1,3 @@
+export type DestinationsRouteParams = Record<never, never>
+
+export const destinationsRoutes = <></>

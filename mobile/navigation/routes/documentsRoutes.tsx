@@ -1,0 +1,3 @@
+export type DocumentsRouteParams = Record<never, never>
+
+export const documentsRoutes = <></>

@@ -1,0 +1,3 @@
+export type GuidanceRouteParams = Record<never, never>
+
+export const guidanceRoutes = <></>

@@ -1,0 +1,3 @@
+export type ImportCostsRouteParams = Record<never, never>
+
+export const importCostsRoutes = <></>

@@ -1,0 +1,3 @@
+export type MapPackRouteParams = Record<never, never>
+
+export const mapPackRoutes = <></>

@@ -1,0 +1,3 @@
+export type NoticesRouteParams = Record<never, never>
+
+export const noticesRoutes = <></>

@@ -1,0 +1,3 @@
+export type ParkingRouteParams = Record<never, never>
+
+export const parkingRoutes = <></>

@@ -1,0 +1,3 @@
+export type ScannerRouteParams = Record<never, never>
+
+export const scannerRoutes = <></>

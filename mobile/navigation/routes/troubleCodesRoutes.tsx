@@ -1,0 +1,3 @@
+export type TroubleCodesRouteParams = Record<never, never>
+
+export const troubleCodesRoutes = <></>

@@ -1,0 +1,3 @@
+import type { CarScreenDependencies } from '../features/carScreen'
+
+export const createCarScreenDependencies = (): CarScreenDependencies => ({})

@@ -1,0 +1,3 @@
+import type { DeadlinesDependencies } from '../features/deadlines'
+
+export const createDeadlinesDependencies = (): DeadlinesDependencies => ({})

@@ -1,0 +1,3 @@
+import type { DestinationsDependencies } from '../features/destinations'
+
+export const createDestinationsDependencies = (): DestinationsDependencies => ({})

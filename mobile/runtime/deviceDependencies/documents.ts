@@ -1,0 +1,3 @@
+import type { DocumentsDependencies } from '../features/documents'
+
+export const createDocumentsDependencies = (): DocumentsDependencies => ({})

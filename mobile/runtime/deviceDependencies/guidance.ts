@@ -1,0 +1,3 @@
+import type { GuidanceDependencies } from '../features/guidance'
+
+export const createGuidanceDependencies = (): GuidanceDependencies => ({})

@@ -1,0 +1,3 @@
+import type { MapPackDependencies } from '../features/mapPack'
+
+export const createMapPackDependencies = (): MapPackDependencies => ({})

@@ -1,0 +1,3 @@
+import type { NoticesDependencies } from '../features/notices'
+
+export const createNoticesDependencies = (): NoticesDependencies => ({})

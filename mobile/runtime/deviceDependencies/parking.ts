@@ -1,0 +1,3 @@
+import type { ParkingDependencies } from '../features/parking'
+
+export const createParkingDependencies = (): ParkingDependencies => ({})

@@ -1,0 +1,3 @@
+import type { ScannerDependencies } from '../features/scanner'
+
+export const createScannerDependencies = (): ScannerDependencies => ({})

@@ -1,0 +1,3 @@
+import type { TroubleCodesDependencies } from '../features/troubleCodes'
+
+export const createTroubleCodesDependencies = (): TroubleCodesDependencies => ({})

@@ -1,0 +1,7 @@
+import type { Feature } from '../Feature'
+
+export type DeadlinesDependencies = object
+
+export type DeadlinesStores = object
+
+export const deadlinesFeature: Feature<DeadlinesStores> = { createStores: () => ({}) }

@@ -1,0 +1,7 @@
+import type { Feature } from '../Feature'
+
+export type TroubleCodesDependencies = object
+
+export type TroubleCodesStores = object
+
+export const troubleCodesFeature: Feature<TroubleCodesStores> = { createStores: () => ({}) }

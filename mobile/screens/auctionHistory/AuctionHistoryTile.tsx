@@ -1,0 +1,3 @@
+const AuctionHistoryTile = (): null => null
+
+export default AuctionHistoryTile

@@ -1,0 +1,3 @@
+const CustomsTile = (): null => null
+
+export default CustomsTile

@@ -1,0 +1,3 @@
+const CalendarScreen = (): null => null
+
+export default CalendarScreen

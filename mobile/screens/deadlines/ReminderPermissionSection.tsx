@@ -1,0 +1,3 @@
+const ReminderPermissionSection = (): null => null
+
+export default ReminderPermissionSection

@@ -1,0 +1,5 @@
+import type { Vehicle } from '@/domain/vehicle/vehicle'
+
+const VehicleDocumentsRow = (_props: { vehicle: Vehicle }): null => null
+
+export default VehicleDocumentsRow

@@ -1,0 +1,3 @@
+const VoiceSection = (): null => null
+
+export default VoiceSection

@@ -1,0 +1,3 @@
+const MapScreen = (): null => null
+
+export default MapScreen

@@ -1,0 +1,3 @@
+const MapStorageSection = (): null => null
+
+export default MapStorageSection

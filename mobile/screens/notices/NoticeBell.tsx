@@ -1,0 +1,3 @@
+const NoticeBell = (): null => null
+
+export default NoticeBell

@@ -1,0 +1,3 @@
+const ParkingTile = (): null => null
+
+export default ParkingTile

@@ -1,0 +1,3 @@
+const PriceHistoryTile = (): null => null
+
+export default PriceHistoryTile

@@ -1,0 +1,3 @@
+const QrCardTile = (): null => null
+
+export default QrCardTile

@@ -1,0 +1,3 @@
+const ScannerScreen = (): null => null
+
+export default ScannerScreen

@@ -1,0 +1,3 @@
+const SymptomsTile = (): null => null
+
+export default SymptomsTile

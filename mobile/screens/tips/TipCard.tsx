@@ -1,0 +1,3 @@
+const TipCard = (): null => null
+
+export default TipCard

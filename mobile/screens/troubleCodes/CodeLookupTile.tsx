@@ -1,0 +1,3 @@
+const CodeLookupTile = (): null => null
+
+export default CodeLookupTile

@@ -1,0 +1,3 @@
+const WalletTile = (): null => null
+
+export default WalletTile
