@@ -1,0 +1,3 @@
+const SaveParkingOffer = (): null => null
+
+export default SaveParkingOffer
