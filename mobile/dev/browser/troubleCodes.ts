@@ -1,3 +1,1 @@
-import type { TroubleCodesDependencies } from '@/runtime/features/troubleCodes'
-
-export const createBrowserTroubleCodesDependencies = (): TroubleCodesDependencies => ({})
+export { createTroubleCodesDependencies as createBrowserTroubleCodesDependencies } from '@/runtime/deviceDependencies/troubleCodes'

@@ -1,3 +1,12 @@
-export type TroubleCodesRouteParams = Record<never, never>
+import CodeDetailScreen from '@/screens/troubleCodes/CodeDetailScreen'
+import { RootStack } from '../RootStack'
 
-export const troubleCodesRoutes = <></>
+export type TroubleCodesRouteParams = {
+  CodeDetail: { code: string }
+}
+
+export const troubleCodesRoutes = (
+  <>
+    <RootStack.Screen name="CodeDetail" component={CodeDetailScreen} />
+  </>
+)

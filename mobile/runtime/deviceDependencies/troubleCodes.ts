@@ -1,3 +1,4 @@
+import { loadTroubleCodeCatalog } from '@/adapters/troubleCodes/loadTroubleCodeCatalog'
 import type { TroubleCodesDependencies } from '../features/troubleCodes'
 
-export const createTroubleCodesDependencies = (): TroubleCodesDependencies => ({})
+export const createTroubleCodesDependencies = (): TroubleCodesDependencies => ({ loadTroubleCodeCatalog })

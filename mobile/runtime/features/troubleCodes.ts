@@ -1,6 +1,10 @@
+import type { TroubleCodeCatalog } from '@/domain/troubleCodes/troubleCode'
 import type { Feature } from '../Feature'
 
-export type TroubleCodesDependencies = object
+export interface TroubleCodesDependencies {
+  /** Evaluates the tables on the first call, and returns the same catalogue on every call. */
+  loadTroubleCodeCatalog: () => TroubleCodeCatalog
+}
 
 export type TroubleCodesStores = object
 

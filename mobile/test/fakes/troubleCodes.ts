@@ -1,1 +1,3 @@
-export const createTroubleCodesFakes = () => ({})
+import { loadTroubleCodeCatalog } from '@/adapters/troubleCodes/loadTroubleCodeCatalog'
+
+export const createTroubleCodesFakes = () => ({ loadTroubleCodeCatalog: jest.fn(loadTroubleCodeCatalog) })

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react'
+import { useDependencies } from '@/context/RuntimeContext'
+import { useLocale } from '@/hooks/useLocale'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import ListRow from '../ListRow'
+import StatusChip from '../StatusChip'
+import { URGENCY_STYLES } from './urgencyStyles'
+
+interface TroubleCodeRowProps {
+  code: string
+}
+
+/** A row of a ListCard that opens Code Detail. */
+const TroubleCodeRow = ({ code }: TroubleCodeRowProps): ReactElement => {
+  const { t, language } = useLocale()
+  const navigation = useAppNavigation()
+  const { title, urgency } = useDependencies().loadTroubleCodeCatalog().describeCode(code)
+  const { icon, tone } = URGENCY_STYLES[urgency]
+  return (
+    <ListRow
+      title={code}
+      subtitle={title[language]}
+      icon={icon}
+      tone={tone}
+      trailing={<StatusChip label={t(`troubleCodes.urgency_${urgency}`)} tone={tone} />}
+      onPress={() => navigation.navigate('CodeDetail', { code })}
+    />
+  )
+}
+
+export default TroubleCodeRow

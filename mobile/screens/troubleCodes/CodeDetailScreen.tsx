@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from 'react'
+import AppText from '@/components/AppText'
+import Card from '@/components/Card'
+import IconButton from '@/components/IconButton'
+import LanguageControl from '@/components/LanguageControl'
+import ScrollScreen from '@/components/layout/ScrollScreen'
+import SectionHeader from '@/components/SectionHeader'
+import RepairSections from '@/components/troubleCodes/RepairSections'
+import UrgencyCard from '@/components/troubleCodes/UrgencyCard'
+import { useDependencies } from '@/context/RuntimeContext'
+import { useAsyncAction } from '@/hooks/useAsyncAction'
+import { useLocale } from '@/hooks/useLocale'
+import { LOCALES } from '@/lang/locale'
+import type { ScreenProps } from '@/navigation/routeTypes'
+import CodeSummaryCard from './CodeSummaryCard'
+import { formatCodeReport } from './formatCodeReport'
+
+const CodeDetailScreen = ({ route }: ScreenProps<'CodeDetail'>): ReactElement => {
+  const { loadTroubleCodeCatalog, system } = useDependencies()
+  const [language, setLanguage] = useState(useLocale().language)
+  const locale = LOCALES[language]
+  const { t } = locale
+  const troubleCode = loadTroubleCodeCatalog().describeCode(route.params.code)
+  const { kind, explanation, advice, causes, mechanic, urgency, stopReason } = troubleCode
+  const [shareCode] = useAsyncAction(
+    () => system.shareText(formatCodeReport(troubleCode, locale)),
+    'common.actionFailed',
+  )
+
+  return (
+    <ScrollScreen
+      title={t('troubleCodes.detailTitle')}
+      actions={
+        <IconButton icon="share-variant-outline" label={t('common.share')} color="onAppBar" onPress={shareCode} />
+      }
+    >
+      <LanguageControl value={language} onChange={setLanguage} />
+      <CodeSummaryCard troubleCode={troubleCode} locale={locale} />
+      {kind === 'standard' && (
+        <UrgencyCard
+          urgency={urgency}
+          title={t(stopReason ? 'troubleCodes.stopTitle' : `troubleCodes.urgencyTitle_${urgency}`)}
+          message={t(stopReason ? `troubleCodes.stop_${stopReason}` : `troubleCodes.urgencyMessage_${urgency}`)}
+        />
+      )}
+      <SectionHeader title={t('troubleCodes.explanation')} />
+      <Card>
+        <AppText>{explanation[language]}</AppText>
+      </Card>
+      {advice && (
+        <>
+          <SectionHeader title={t('troubleCodes.advice')} />
+          <Card>
+            <AppText>{advice[language]}</AppText>
+          </Card>
+        </>
+      )}
+      <RepairSections causes={causes} mechanic={mechanic} locale={locale} />
+      <AppText variant="caption" color="textSecondary" isCentered>
+        {t('troubleCodes.disclaimer')}
+      </AppText>
+    </ScrollScreen>
+  )
+}
+
+export default CodeDetailScreen
