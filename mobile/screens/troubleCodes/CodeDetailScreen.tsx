@@ -16,14 +16,14 @@ import CodeSummaryCard from './CodeSummaryCard'
 import { formatCodeReport } from './formatCodeReport'
 
 const CodeDetailScreen = ({ route }: ScreenProps<'CodeDetail'>): ReactElement => {
-  const { loadTroubleCodeCatalog, system } = useDependencies()
+  const { loadTroubleCodeCatalog, systemActions } = useDependencies()
   const [language, setLanguage] = useState(useLocale().language)
   const locale = LOCALES[language]
   const { t } = locale
   const troubleCode = loadTroubleCodeCatalog().describeCode(route.params.code)
   const { kind, explanation, advice, causes, mechanic, urgency, stopReason } = troubleCode
   const [shareCode] = useAsyncAction(
-    () => system.shareText(formatCodeReport(troubleCode, locale)),
+    () => systemActions.shareText(formatCodeReport(troubleCode, locale)),
     'common.actionFailed',
   )
 
