@@ -1,0 +1,47 @@
+import { z } from 'zod'
+import { assertFormatVersion } from './compatibility'
+import { MapPackError } from './MapPackError'
+
+export const MANIFEST_FILE_NAME = 'manifest.json'
+
+export const PACK_IDS = ['base', 'streetNames'] as const
+export type PackId = (typeof PACK_IDS)[number]
+
+const packFileSchema = z.object({
+  name: z.string().regex(/^\w[\w.-]*$/),
+  sizeBytes: z.int().nonnegative(),
+  sha256: z.string().regex(/^[\da-f]{64}$/),
+  /** The one digest that the phone's file system computes natively, without loading the file. */
+  md5: z.string().regex(/^[\da-f]{32}$/),
+})
+
+const packSchema = z.object({ sizeBytes: z.int().nonnegative(), files: z.array(packFileSchema) })
+
+const versionSchema = z.object({ formatVersion: z.int() })
+
+export const manifestSchema = versionSchema.extend({
+  buildId: z.string().regex(/^\w[\w-]*$/),
+  name: z.string().min(1),
+  dataDate: z.iso.date(),
+  bounds: z.object({ west: z.number(), south: z.number(), east: z.number(), north: z.number() }),
+  credits: z.array(z.string()),
+  packs: z.object({ base: packSchema, streetNames: packSchema }),
+})
+
+export type PackFile = z.infer<typeof packFileSchema>
+export type Pack = z.infer<typeof packSchema>
+export type MapPackManifest = z.infer<typeof manifestSchema>
+
+const parseWithSchema = <Value>(schema: z.ZodType<Value>, json: unknown): Value => {
+  const result = schema.safeParse(json)
+  if (!result.success) {
+    throw new MapPackError('corrupt', `Invalid map pack manifest: ${z.prettifyError(result.error)}`)
+  }
+  return result.data
+}
+
+/** Throws `MapPackError`. The version is checked first, since another version may have other fields. */
+export const parseManifest = (json: unknown): MapPackManifest => {
+  assertFormatVersion(parseWithSchema(versionSchema, json).formatVersion)
+  return parseWithSchema(manifestSchema, json)
+}

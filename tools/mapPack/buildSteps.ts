@@ -1,0 +1,3 @@
+import type { BuildStep } from './BuildStep'
+
+export const BUILD_STEPS: BuildStep[] = []
