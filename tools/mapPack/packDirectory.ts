@@ -1,11 +1,12 @@
 // A pack directory holds manifest.json, and the files of each build in a directory named by its buildId.
 import { createHash } from 'node:crypto'
-import { createReadStream, existsSync, fstatSync, openSync, readFileSync, readSync } from 'node:fs'
-import { rename, writeFile } from 'node:fs/promises'
+import { existsSync, fstatSync, openSync, readFileSync, readSync } from 'node:fs'
+import { readFile, rename, writeFile } from 'node:fs/promises'
 import path from 'node:path'
 import type { ByteRangeReader } from '../../mobile/domain/mapPack/ByteRangeReader'
 import {
   MANIFEST_FILE_NAME,
+  MAP_PACK_CHUNK_BYTES,
   type MapPackManifest,
   type Pack,
   type PackFile,
@@ -33,15 +34,13 @@ export const writeManifest = async (packDirectory: string, manifest: MapPackMani
 }
 
 const describeFile = async (filePath: string): Promise<PackFile> => {
-  const sha256 = createHash('sha256')
-  const md5 = createHash('md5')
-  let sizeBytes = 0
-  for await (const chunk of createReadStream(filePath)) {
-    sha256.update(chunk)
-    md5.update(chunk)
-    sizeBytes += chunk.length
+  const bytes = await readFile(filePath)
+  const chunkSha256: string[] = []
+  for (let byteOffset = 0; byteOffset < bytes.length; byteOffset += MAP_PACK_CHUNK_BYTES) {
+    const chunk = bytes.subarray(byteOffset, byteOffset + MAP_PACK_CHUNK_BYTES)
+    chunkSha256.push(createHash('sha256').update(chunk).digest('hex'))
   }
-  return { name: path.basename(filePath), sizeBytes, sha256: sha256.digest('hex'), md5: md5.digest('hex') }
+  return { name: path.basename(filePath), sizeBytes: bytes.length, chunkSha256 }
 }
 
 /** The manifest's entry for a pack of `fileNames`. */

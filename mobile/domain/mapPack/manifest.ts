@@ -3,6 +3,7 @@ import { assertFormatVersion } from './compatibility'
 import { MapPackError } from './MapPackError'
 
 export const MANIFEST_FILE_NAME = 'manifest.json'
+export const MAP_PACK_CHUNK_BYTES = 2 * 1024 * 1024
 
 export const PACK_IDS = ['base', 'streetNames'] as const
 export type PackId = (typeof PACK_IDS)[number]
@@ -10,9 +11,8 @@ export type PackId = (typeof PACK_IDS)[number]
 const packFileSchema = z.object({
   name: z.string().regex(/^\w[\w.-]*$/),
   sizeBytes: z.int().nonnegative(),
-  sha256: z.string().regex(/^[\da-f]{64}$/),
-  /** The one digest that the phone's file system computes natively, without loading the file. */
-  md5: z.string().regex(/^[\da-f]{32}$/),
+  /** The hexadecimal SHA-256 of each `MAP_PACK_CHUNK_BYTES`, so that a download is verified as it arrives. */
+  chunkSha256: z.array(z.string().regex(/^[\da-f]{64}$/)),
 })
 
 const packSchema = z.object({ sizeBytes: z.int().nonnegative(), files: z.array(packFileSchema) })

@@ -1,15 +1,16 @@
+// A route is plain JSON data.
 // Every `distanceM`, `startM` and `endM` is measured along the route from its start. Lists are in route order.
 import type { LatLon } from '../geo/LatLon'
 import type { LocalizedName } from '../mapPack/LocalizedName'
 
 /** Parallel arrays with one element a point, and at least two points. */
 export interface RouteGeometry {
-  lats: Float64Array
-  lons: Float64Array
+  lats: number[]
+  lons: number[]
   /** Cumulative and non-decreasing. */
-  distancesM: Float64Array
+  distancesM: number[]
   /** Cumulative, in typical traffic. */
-  durationsS: Float64Array
+  durationsS: number[]
 }
 
 export const TURN_DIRECTIONS = [
@@ -48,6 +49,8 @@ export interface Maneuver {
   type: ManeuverType
   /** For `roundabout`, the exit as seen from the entry. For `arrive`, the destination's side, or `straight`. */
   direction: TurnDirection
+  /** From -180 to 180, positive to the right. For `roundabout`, from the entry's bearing to the exit's. */
+  turnAngleDeg: number
   /** For `roundabout`, the entry. */
   location: LatLon
   distanceM: number

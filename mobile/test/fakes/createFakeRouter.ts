@@ -11,13 +11,13 @@ type RouteFields = Partial<Omit<DrivingRoute, 'maneuvers'>> & { maneuvers?: Mane
 
 /** A route along `points` at 60 km/h. `maneuvers` are those between `depart` and `arrive`. */
 export const createFakeRoute = (points: LatLon[], { maneuvers = [], ...fields }: RouteFields = {}): DrivingRoute => {
-  const distancesM = new Float64Array(points.length)
+  const distancesM = [0]
   for (let index = 1; index < points.length; index++) {
     distancesM[index] = distancesM[index - 1] + getDistanceM(points[index - 1], points[index])
   }
   const geometry = {
-    lats: Float64Array.from(points, ({ lat }) => lat),
-    lons: Float64Array.from(points, ({ lon }) => lon),
+    lats: points.map(({ lat }) => lat),
+    lons: points.map(({ lon }) => lon),
     distancesM,
     durationsS: distancesM.map((distanceM) => (distanceM * 3.6) / SPEED_KMH),
   }
@@ -30,6 +30,7 @@ export const createFakeRoute = (points: LatLon[], { maneuvers = [], ...fields }:
     geometry,
     maneuvers: allManeuvers.map((maneuver) => ({
       direction: 'straight',
+      turnAngleDeg: 0,
       location: getPointAtDistance(geometry, maneuver.distanceM),
       roundaboutExit: null,
       lanes: [],
