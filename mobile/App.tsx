@@ -1,4 +1,3 @@
-import { NavigationContainer } from '@react-navigation/native'
 import * as SplashScreen from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
 import { useMemo, type ReactElement } from 'react'
@@ -13,7 +12,6 @@ import { RuntimeContext } from '@/context/RuntimeContext'
 import { useColors, useIsDarkMode } from '@/hooks/useColors'
 import { useStartup } from '@/hooks/useStartup'
 import RootNavigator from '@/navigation/RootNavigator'
-import { navigationRef } from '@/navigation/RootStack'
 import type { Runtime } from '@/runtime/createRuntime'
 import { runInBackground } from '@/utils/logError'
 
@@ -39,9 +37,7 @@ const App = ({ runtime }: AppProps): ReactElement => {
             {status === 'failed' && <FatalErrorScreen cause="startupFailed" onRetry={startRuntime} />}
             {status === 'ready' && (
               <ErrorBoundary>
-                <NavigationContainer ref={navigationRef} theme={navigationTheme}>
-                  <RootNavigator />
-                </NavigationContainer>
+                <RootNavigator theme={navigationTheme} />
               </ErrorBoundary>
             )}
             <ToastHost />

@@ -1,7 +1,9 @@
-import { useRef, type ReactElement } from 'react'
+import { NavigationContainer, type Theme } from '@react-navigation/native'
+import { useRef, useState, type ReactElement } from 'react'
 import { Portal } from 'react-native-paper'
 import { PaywallContext } from '@/context/PaywallContext'
-import { RootStack } from './RootStack'
+import { useDeepLinks } from './links/useDeepLinks'
+import { navigationRef, RootStack } from './RootStack'
 import { coreRoutes } from './routes/coreRoutes'
 import { garageRoutes } from './routes/garageRoutes'
 import { mapPackRoutes } from './routes/mapPackRoutes'
@@ -16,28 +18,37 @@ import { documentsRoutes } from './routes/documentsRoutes'
 import { importCostsRoutes } from './routes/importCostsRoutes'
 import TabNavigator from './TabNavigator'
 
-const RootNavigator = (): ReactElement => {
+interface RootNavigatorProps {
+  theme: Theme
+}
+
+const RootNavigator = ({ theme }: RootNavigatorProps): ReactElement => {
   const interruptedActionRef = useRef<(() => void) | null>(null)
+  const [isReady, setIsReady] = useState(false)
+  useDeepLinks(isReady)
+
   return (
-    <PaywallContext value={interruptedActionRef}>
-      <Portal.Host>
-        <RootStack.Navigator screenOptions={{ headerShown: false }}>
-          <RootStack.Screen name="Tabs" component={TabNavigator} />
-          {coreRoutes}
-          {garageRoutes}
-          {mapPackRoutes}
-          {destinationsRoutes}
-          {guidanceRoutes}
-          {parkingRoutes}
-          {troubleCodesRoutes}
-          {scannerRoutes}
-          {deadlinesRoutes}
-          {noticesRoutes}
-          {documentsRoutes}
-          {importCostsRoutes}
-        </RootStack.Navigator>
-      </Portal.Host>
-    </PaywallContext>
+    <NavigationContainer ref={navigationRef} theme={theme} onReady={() => setIsReady(true)}>
+      <PaywallContext value={interruptedActionRef}>
+        <Portal.Host>
+          <RootStack.Navigator screenOptions={{ headerShown: false }}>
+            <RootStack.Screen name="Tabs" component={TabNavigator} />
+            {coreRoutes}
+            {garageRoutes}
+            {mapPackRoutes}
+            {destinationsRoutes}
+            {guidanceRoutes}
+            {parkingRoutes}
+            {troubleCodesRoutes}
+            {scannerRoutes}
+            {deadlinesRoutes}
+            {noticesRoutes}
+            {documentsRoutes}
+            {importCostsRoutes}
+          </RootStack.Navigator>
+        </Portal.Host>
+      </PaywallContext>
+    </NavigationContainer>
   )
 }
 

@@ -1,7 +1,21 @@
+import type { DatePicker } from '@/adapters/datePicker/DatePicker'
+import type { IncomingLinks } from '@/adapters/links/IncomingLinks'
+import type { LocalNotifications } from '@/adapters/notifications/LocalNotifications'
+import { createDeadlineStore, type DeadlineStore } from '@/stores/deadlineStore'
 import type { Feature } from '../Feature'
 
-export type DeadlinesDependencies = object
+export interface DeadlinesDependencies {
+  datePicker: DatePicker
+  incomingLinks: IncomingLinks
+  localNotifications: LocalNotifications
+}
 
-export type DeadlinesStores = object
+export interface DeadlinesStores {
+  deadlines: DeadlineStore
+}
 
-export const deadlinesFeature: Feature<DeadlinesStores> = { createStores: () => ({}) }
+export const deadlinesFeature: Feature<DeadlinesStores> = {
+  createStores: (dependencies) => ({ deadlines: createDeadlineStore(dependencies) }),
+
+  loadStores: ({ deadlines }) => deadlines.getState().loadDeadlines(),
+}

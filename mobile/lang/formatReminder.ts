@@ -1,0 +1,29 @@
+import type { Reminder } from '@/domain/deadlines/reminders'
+import { createAppLink } from '@/domain/links/appLinks'
+import { getVehicleName } from '@/domain/vehicle/vehicle'
+import { joinCaption, type Locale } from './locale'
+
+export interface ReminderMessage {
+  id: string
+  /** ISO 8601 instant. */
+  fireAt: string
+  title: string
+  body: string
+  /** Opens the deadline. */
+  url: string
+}
+
+/** "Inspection in 7 days", above "Toyota Prius · 15 January" and the deadline's note. */
+export const formatReminder = (
+  { t, formatDate }: Locale,
+  { id, fireAt, daysBefore, deadline, vehicle }: Reminder,
+): ReminderMessage => ({
+  id,
+  fireAt,
+  title: t(daysBefore === 1 ? 'deadlines.typeTomorrow' : 'deadlines.typeInDays', {
+    type: t(`deadlines.${deadline.type}`),
+    count: daysBefore,
+  }),
+  body: joinCaption(getVehicleName(vehicle), formatDate(deadline.dueDate, 'd MMMM'), deadline.note),
+  url: createAppLink(`deadline/${deadline.id}`),
+})

@@ -1,0 +1,3 @@
+import type { DeepLink } from './DeepLink'
+
+export const destinationsLinks: DeepLink[] = []
