@@ -1,3 +1,4 @@
+import { deviceLocationProvider } from '@/adapters/location/deviceLocationProvider'
 import type { GuidanceDependencies } from '../features/guidance'
 
-export const createGuidanceDependencies = (): GuidanceDependencies => ({})
+export const createGuidanceDependencies = (): GuidanceDependencies => ({ locationProvider: deviceLocationProvider })

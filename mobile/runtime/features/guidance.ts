@@ -1,7 +1,15 @@
+import type { LocationProvider } from '@/adapters/location/LocationProvider'
+import { createLocationPermissionStore, type LocationPermissionStore } from '@/stores/locationPermissionStore'
 import type { Feature } from '../Feature'
 
-export type GuidanceDependencies = object
+export interface GuidanceDependencies {
+  locationProvider: LocationProvider
+}
 
-export type GuidanceStores = object
+export interface GuidanceStores {
+  locationPermission: LocationPermissionStore
+}
 
-export const guidanceFeature: Feature<GuidanceStores> = { createStores: () => ({}) }
+export const guidanceFeature: Feature<GuidanceStores> = {
+  createStores: (dependencies) => ({ locationPermission: createLocationPermissionStore(dependencies) }),
+}
