@@ -1,4 +1,4 @@
-import type { Language } from '../../mobile/domain/settings/settings'
+import type { LocalizedName } from '../../mobile/domain/mapPack/LocalizedName'
 import { cyrillizeName, romanizeName } from '../../mobile/domain/text/transliterate'
 
 const STREET_TYPES: Record<string, { en: string; ru: string }> = {
@@ -44,7 +44,7 @@ const translateStreetName = (name: string): { en: string; ru: string } | null =>
  * Returns the name that the app displays in each language, or null for an unnamed element. A missing translation is
  * transliterated. Labels, instructions and search all use it, so that search finds every displayed spelling.
  */
-export const localizeName = (tags: Record<string, string | undefined>): Record<Language, string> | null => {
+export const localizeName = (tags: Record<string, string | undefined>): LocalizedName | null => {
   const ka = tags['name:ka'] ?? tags.name ?? tags['name:en'] ?? tags['name:ru']
   if (!ka) {
     return null
