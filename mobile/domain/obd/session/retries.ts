@@ -1,0 +1,28 @@
+import { NRC_RESPONSE_PENDING, type Reply, type ReplyError } from '../values/reply'
+
+const MAX_ATTEMPT_COUNT = 3
+/** The channel discards what arrives meanwhile, which realigns commands and replies after a stale one. */
+const RETRY_DELAY_MS = 200
+const NRC_BUSY = '21'
+const TRANSIENT_ERRORS: ReplyError[] = ['STOPPED', 'ADAPTER_ERROR', 'INCOMPLETE', 'MALFORMED']
+const UNSUPPORTED_ERRORS: ReplyError[] = ['NO_DATA', 'UNKNOWN_COMMAND']
+
+export const waitForDelay = (delayMs: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, delayMs))
+
+const isTransient = (reply: Reply): boolean =>
+  (reply.kind === 'error' && TRANSIENT_ERRORS.includes(reply.error)) ||
+  (reply.kind === 'negative' && [NRC_RESPONSE_PENDING, NRC_BUSY].includes(reply.nrc))
+
+/** The request was ignored or refused, as opposed to an answer that was lost or damaged. */
+export const isUnsupported = (reply: Reply): boolean =>
+  reply.kind === 'error' ? UNSUPPORTED_ERRORS.includes(reply.error) : reply.kind === 'negative' && !isTransient(reply)
+
+/** Repeats `sendRequest` while the reply is damaged or the ECU is busy, and returns the last reply. */
+export const requestWithRetries = async (sendRequest: () => Promise<Reply>): Promise<Reply> => {
+  let reply = await sendRequest()
+  for (let attemptCount = 1; attemptCount < MAX_ATTEMPT_COUNT && isTransient(reply); attemptCount += 1) {
+    await waitForDelay(RETRY_DELAY_MS)
+    reply = await sendRequest()
+  }
+  return reply
+}
