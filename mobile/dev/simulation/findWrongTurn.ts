@@ -1,0 +1,53 @@
+import { movePoint } from '../../domain/geo/bearing'
+import type { LatLon } from '../../domain/geo/LatLon'
+import { matchToRoute } from '../../domain/guidance/matchToRoute'
+import type { DrivingRoute } from '../../domain/routing/DrivingRoute'
+import { getPointAtDistance } from '../../domain/routing/routeGeometry'
+import type { Router } from '../../domain/routing/Router'
+import type { SimulatedCar } from './simulateDrive'
+
+const TARGET_DISTANCES_M = [400, 1500, 5000]
+const TARGET_ANGLES_DEG = [60, -60, 0]
+const SEARCH_LENGTH_M = 5000
+const SAMPLE_INTERVAL_M = 2
+const SAME_ROAD_OFFSET_M = 1
+const OTHER_ROAD_OFFSET_M = 100
+
+export interface WrongTurn {
+  /** Starts at the car. */
+  detour: DrivingRoute
+  /** Where `detour` leaves the planned route. */
+  departureM: number
+}
+
+const findDepartureM = (detour: DrivingRoute, getOffsetM: (location: LatLon) => number): number | null => {
+  let departureM = 0
+  for (let distanceM = 0; distanceM < Math.min(detour.distanceM, SEARCH_LENGTH_M); distanceM += SAMPLE_INTERVAL_M) {
+    const offsetM = getOffsetM(getPointAtDistance(detour.geometry, distanceM))
+    if (offsetM >= OTHER_ROAD_OFFSET_M) {
+      return departureM
+    }
+    if (offsetM <= SAME_ROAD_OFFSET_M && distanceM - departureM <= SAMPLE_INTERVAL_M) {
+      departureM = distanceM
+    }
+  }
+  return null
+}
+
+/** Finds real roads that take `car` off `route`, by routing to points beside it. */
+export const findWrongTurn = (router: Router, route: DrivingRoute, car: SimulatedCar): WrongTurn | null => {
+  const window = { startM: car.distanceM, endM: car.distanceM + SEARCH_LENGTH_M, expectedM: Infinity }
+  const getOffsetM = (location: LatLon): number => matchToRoute(route.geometry, location, null, window).offsetM
+
+  for (const targetDistanceM of TARGET_DISTANCES_M) {
+    for (const angleDeg of TARGET_ANGLES_DEG) {
+      const destination = movePoint(car.location, car.courseDeg + angleDeg, targetDistanceM)
+      const result = router.findRoute({ origin: car.location, headingDeg: car.courseDeg, destination, departureTimeMs: 0 })
+      const departureM = result.status === 'found' ? findDepartureM(result.route, getOffsetM) : null
+      if (result.status === 'found' && departureM) {
+        return { detour: result.route, departureM }
+      }
+    }
+  }
+  return null
+}

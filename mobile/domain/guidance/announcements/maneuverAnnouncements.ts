@@ -1,0 +1,68 @@
+import type { Maneuver } from '../../routing/DrivingRoute'
+import type { SentencePart } from '../../voice/Prompt'
+import { getManeuverClip, listFollowRoadClips, listLaneClips, roundToSpokenDistanceM } from '../../voice/sentences'
+import { getSpeedMps, type GuidanceState } from '../GuidanceState'
+import { findUpcomingManeuvers, type UpcomingManeuvers } from '../routeLookup'
+import type { Announcement } from './Announcement'
+
+/** A slower car is about to speed up, so it gets the distances of this speed. */
+const MIN_TIMING_SPEED_MPS = 8
+const FINAL_LEAD_TIME_S = 6
+const NEAR_LEAD_TIME_S = 22
+const FAR_LEAD_TIME_S = 65
+const MIN_FAR_SPEED_MPS = 18
+/** An advance notice is left out when the next stage would follow within this time. */
+const MIN_STAGE_INTERVAL_S = 5
+/** From the trigger until the distance has been said. */
+const SPEECH_DELAY_S = 1
+const MIN_REPEATED_ROUNDABOUT_LENGTH_M = 100
+const FOLLOW_ROAD_VALIDITY_M = 500
+
+const listFinalParts = ({ maneuver, chainedManeuver }: UpcomingManeuvers): SentencePart[] =>
+  chainedManeuver
+    ? [getManeuverClip(maneuver), 'afterThat', getManeuverClip(chainedManeuver)]
+    : [getManeuverClip(maneuver)]
+
+const listDetailedParts = (maneuver: Maneuver): SentencePart[] => [
+  getManeuverClip(maneuver),
+  ...(maneuver.streetName && maneuver.type !== 'arrive' ? [{ streetName: maneuver.streetName.ka }] : []),
+  ...listLaneClips(maneuver.lanes),
+]
+
+/** A manoeuvre is announced in stages: far ahead at speed, near with its street and lanes, and finally at the spot. */
+export const listManeuverAnnouncements = (state: GuidanceState): Announcement[] => {
+  const speedMps = Math.max(getSpeedMps(state), MIN_TIMING_SPEED_MPS)
+  const upcoming = findUpcomingManeuvers(state.route, state.distanceM, speedMps)
+  const { maneuver } = upcoming
+  const subjectM = maneuver.distanceM
+  const remainingM = subjectM - state.distanceM
+  const finalLeadM = FINAL_LEAD_TIME_S * speedMps
+  const getLeadM = (leadTimeS: number): number =>
+    roundToSpokenDistanceM(leadTimeS * speedMps) + SPEECH_DELAY_S * speedMps
+
+  const announceFinally = (pointM: number): Announcement[] => [
+    { id: `final:${pointM}`, priority: 'immediate', parts: listFinalParts(upcoming), subjectM: pointM, expiryM: pointM },
+  ]
+  const announceInAdvance = (stage: string, parts: SentencePart[], nextLeadM: number): Announcement[] => {
+    const expiryM = subjectM - nextLeadM - MIN_STAGE_INTERVAL_S * speedMps
+    return [{ id: `${stage}:${subjectM}`, priority: 'maneuver', parts, subjectM, hasDistance: true, expiryM }]
+  }
+
+  if (maneuver.roundaboutExit && remainingM < 0) {
+    const exitM = maneuver.roundaboutExit.distanceM
+    const isRepeated = exitM - subjectM >= MIN_REPEATED_ROUNDABOUT_LENGTH_M
+    return isRepeated && exitM - state.distanceM <= finalLeadM ? announceFinally(exitM) : []
+  }
+  if (remainingM <= finalLeadM) {
+    return maneuver.type === 'arrive' ? [] : announceFinally(subjectM)
+  }
+  if (remainingM <= getLeadM(NEAR_LEAD_TIME_S)) {
+    return announceInAdvance('near', listDetailedParts(maneuver), finalLeadM)
+  }
+  if (speedMps >= MIN_FAR_SPEED_MPS && remainingM <= getLeadM(FAR_LEAD_TIME_S)) {
+    return announceInAdvance('far', [getManeuverClip(maneuver)], getLeadM(NEAR_LEAD_TIME_S))
+  }
+  const parts = listFollowRoadClips(remainingM)
+  const expiryM = state.distanceM + FOLLOW_ROAD_VALIDITY_M
+  return parts.length > 0 ? [{ id: `follow:${subjectM}`, priority: 'maneuver', parts, subjectM, expiryM }] : []
+}

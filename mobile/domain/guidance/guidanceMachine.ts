@@ -1,0 +1,151 @@
+// The state machine behind the phone screen, the car screen and the background task. Every function is pure.
+import type { DrivingRoute } from '../routing/DrivingRoute'
+import { createStatusPrompt } from '../voice/Prompt'
+import { announceRoadAhead } from './announcements/announceRoadAhead'
+import { updateSectionEntry } from './averageSpeed'
+import { estimateDistanceM } from './deadReckoning'
+import { hasJoinedRoute, NO_DEVIATION, updateDeviation } from './deviation'
+import { toOdometerM, type GuidanceEvent, type GuidanceState, type GuidanceStep, type TripPosition } from './GuidanceState'
+import { getReliableCourseDeg, type LocationFix } from './LocationFix'
+import { matchToRoute, type RouteMatch } from './matchToRoute'
+import { listRoadAlerts } from './roadAlerts'
+import { findSpan } from './routeLookup'
+import { MAX_SPEED_MPS, updateTrack } from './track'
+
+const FIRST_FIX_TIMEOUT_MS = 30_000
+/** Fixes arrive once a second, so one or two can be late without a change of state. */
+const MAX_FIX_AGE_MS = 2500
+const ARRIVAL_DISTANCE_M = 25
+const MATCH_MARGIN_M = 50
+const MAX_MATCH_ADVANCE_M = 30_000
+const REROUTE_INTERVAL_MS = 5000
+const MAX_STANDSTILL_SPEED_MPS = 0.5
+const MAX_STANDSTILL_DRIFT_M = 30
+
+/** `position` is that of a resumed trip. */
+export const createGuidance = (
+  route: DrivingRoute,
+  timeMs: number,
+  { distanceM, odometerM }: TripPosition = { distanceM: 0, odometerM: 0 },
+): GuidanceState => ({
+  route,
+  alerts: listRoadAlerts(route),
+  distanceM,
+  odometerM,
+  status: 'driving',
+  signal: 'searching',
+  timeMs,
+  fixTimeMs: timeMs,
+  track: null,
+  lastMatch: { distanceM, timeMs: null },
+  deviation: NO_DEVIATION,
+  routeRequestTimeMs: -Infinity,
+  sectionEntry: null,
+  announced: [],
+})
+
+const moveAlongRoute = (state: GuidanceState, distanceM: number): GuidanceState => {
+  const moved = { ...state, distanceM, odometerM: toOdometerM(state, distanceM) }
+  return { ...moved, sectionEntry: updateSectionEntry(moved) }
+}
+
+const matchFix = ({ route, lastMatch, timeMs }: GuidanceState, fix: LocationFix): RouteMatch => {
+  const elapsedS = lastMatch.timeMs === null ? null : (timeMs - lastMatch.timeMs) / 1000
+  const reachM = elapsedS === null ? MAX_MATCH_ADVANCE_M : Math.min(MAX_SPEED_MPS * elapsedS, MAX_MATCH_ADVANCE_M)
+  return matchToRoute(route.geometry, fix.location, getReliableCourseDeg(fix), {
+    startM: lastMatch.distanceM - MATCH_MARGIN_M,
+    endM: lastMatch.distanceM + reachM + MATCH_MARGIN_M,
+    expectedM: lastMatch.distanceM + (fix.speedMps ?? 0) * (elapsedS ?? 0),
+  })
+}
+
+const requestRoute = (state: GuidanceState, fix: LocationFix): GuidanceStep => {
+  if (state.timeMs - state.routeRequestTimeMs < REROUTE_INTERVAL_MS) {
+    return { state, prompts: [] }
+  }
+  return {
+    state: { ...state, routeRequestTimeMs: state.timeMs },
+    prompts: [],
+    rerouteFrom: { origin: fix.location, headingDeg: getReliableCourseDeg(fix) ?? undefined },
+  }
+}
+
+const advanceWithFix = (previous: GuidanceState, fix: LocationFix): GuidanceStep => {
+  const { timeMs } = previous
+  const match = matchFix(previous, fix)
+  const deviation = updateDeviation(previous.deviation, fix, match)
+  const located: GuidanceState = { ...previous, signal: 'good', fixTimeMs: timeMs, deviation }
+  if (!deviation.isNearRoute) {
+    return deviation.isConfirmed ? requestRoute(located, fix) : { state: located, prompts: [] }
+  }
+
+  // At a red light, noise must not carry the car past its turn.
+  const isStanding =
+    fix.speedMps !== null &&
+    fix.speedMps <= MAX_STANDSTILL_SPEED_MPS &&
+    Math.abs(match.distanceM - previous.distanceM) <= MAX_STANDSTILL_DRIFT_M
+  const distanceM = isStanding ? previous.distanceM : match.distanceM
+  const state = moveAlongRoute({ ...located, status: 'driving', lastMatch: { distanceM, timeMs } }, distanceM)
+  if (state.route.distanceM - distanceM <= ARRIVAL_DISTANCE_M) {
+    return { state: { ...state, status: 'arrived' }, prompts: [createStatusPrompt('arrived', state.odometerM)] }
+  }
+  return announceRoadAhead(state)
+}
+
+const advanceWithoutFix = (state: GuidanceState): GuidanceStep => {
+  const maxAgeMs = state.signal === 'searching' ? FIRST_FIX_TIMEOUT_MS : MAX_FIX_AGE_MS
+  if (state.signal === 'lost' || state.timeMs - state.fixTimeMs <= maxAgeMs) {
+    return { state, prompts: [] }
+  }
+  const distanceM = state.signal === 'searching' ? null : estimateDistanceM(state)
+  if (distanceM === null) {
+    return { state: { ...state, signal: 'lost' }, prompts: [createStatusPrompt('signalLost', state.odometerM)] }
+  }
+  const estimated = moveAlongRoute({ ...state, signal: 'estimated' }, distanceM)
+  return state.deviation.isNearRoute ? announceRoadAhead(estimated) : { state: estimated, prompts: [] }
+}
+
+/** An unusable fix counts as a `clockTick`, because a locked phone delivers fixes but runs no timers. */
+export const advanceGuidance = (state: GuidanceState, event: GuidanceEvent): GuidanceStep => {
+  if (state.status === 'arrived') {
+    return { state, prompts: [] }
+  }
+  if (event.type === 'clockTick') {
+    return advanceWithoutFix({ ...state, timeMs: event.timeMs })
+  }
+
+  const { track, acceptedFix } = updateTrack(state.track, event.fix)
+  const tracked = { ...state, timeMs: event.timeMs, track }
+  if (!acceptedFix) {
+    return advanceWithoutFix(tracked)
+  }
+  const step = advanceWithFix(tracked, acceptedFix)
+  return state.signal === 'lost'
+    ? { ...step, prompts: [createStatusPrompt('signalRestored', step.state.odometerM), ...step.prompts] }
+    : step
+}
+
+/** Answers `rerouteFrom`. When `route` is null, the old route stays, and the request is repeated later. */
+export const applyReroute = (state: GuidanceState, route: DrivingRoute | null): GuidanceStep => {
+  // A car that never was on the route, as in a large car park, has made no mistake to be told about.
+  const isSpoken = hasJoinedRoute(state.deviation) && (route !== null || state.status !== 'offRoute')
+  const prompts = isSpoken ? [createStatusPrompt(route ? 'rerouted' : 'offRoute', state.odometerM)] : []
+  if (!route) {
+    return { state: { ...state, status: 'offRoute' }, prompts }
+  }
+
+  const section = findSpan(route.averageSpeedSections, 0)
+  return {
+    state: {
+      ...state,
+      route,
+      alerts: listRoadAlerts(route),
+      distanceM: 0,
+      status: 'driving',
+      lastMatch: { distanceM: 0, timeMs: state.routeRequestTimeMs },
+      deviation: NO_DEVIATION,
+      sectionEntry: section && state.sectionEntry && { ...state.sectionEntry, section },
+    },
+    prompts,
+  }
+}

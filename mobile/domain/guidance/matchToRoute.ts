@@ -1,0 +1,58 @@
+import { getBearingDeg, getTurnAngleDeg } from '../geo/bearing'
+import type { LatLon } from '../geo/LatLon'
+import { projectOnSegment } from '../geo/segment'
+import type { RouteSpan } from '../routing/DrivingRoute'
+import { findSegmentIndex, getPoint, type MeasuredLine } from '../routing/routeGeometry'
+
+// A candidate's cost is its offset in metres plus these penalties, which tell apart the legs of a hairpin or a loop.
+const OPPOSITE_COURSE_PENALTY_M = 40
+const PROGRESS_PENALTY_RATIO = 0.2
+const MAX_PROGRESS_PENALTY_M = 30
+
+export interface RouteMatch {
+  location: LatLon
+  distanceM: number
+  /** From the car to `location`. */
+  offsetM: number
+  /** Between the car's course and the route's, from 0 to 180. It is 0 without a course. */
+  courseErrorDeg: number
+}
+
+interface SearchWindow extends RouteSpan {
+  expectedM: number
+}
+
+/** Finds the most likely position on the segments that overlap `window`. */
+export const matchToRoute = (
+  line: MeasuredLine,
+  location: LatLon,
+  courseDeg: number | null,
+  window: SearchWindow,
+): RouteMatch => {
+  const matchSegment = (index: number): RouteMatch => {
+    const start = getPoint(line, index)
+    const end = getPoint(line, index + 1)
+    const { point, fraction, distanceM: offsetM } = projectOnSegment(location, start, end)
+    return {
+      location: point,
+      distanceM: line.distancesM[index] + fraction * (line.distancesM[index + 1] - line.distancesM[index]),
+      offsetM,
+      courseErrorDeg: courseDeg === null ? 0 : Math.abs(getTurnAngleDeg(getBearingDeg(start, end), courseDeg)),
+    }
+  }
+  const getCost = ({ offsetM, courseErrorDeg, distanceM }: RouteMatch): number =>
+    offsetM +
+    (OPPOSITE_COURSE_PENALTY_M * courseErrorDeg) / 180 +
+    Math.min(PROGRESS_PENALTY_RATIO * Math.abs(distanceM - window.expectedM), MAX_PROGRESS_PENALTY_M)
+
+  const firstIndex = findSegmentIndex(line, window.startM)
+  const lastIndex = findSegmentIndex(line, window.endM)
+  let bestMatch = matchSegment(firstIndex)
+  for (let index = firstIndex + 1; index <= lastIndex; index++) {
+    const match = matchSegment(index)
+    if (getCost(match) < getCost(bestMatch)) {
+      bestMatch = match
+    }
+  }
+  return bestMatch
+}
