@@ -1,3 +1,9 @@
 import { Router } from 'express'
 
-export const createMapPackRoutes = (): Router => Router()
+import * as mapPackController from '@/controllers/mapPackController'
+import type { Dependencies } from '@/dependencies'
+
+export const createMapPackRoutes = (dependencies: Dependencies): Router =>
+  Router()
+    .get('/map-packs/manifest.json', mapPackController.getManifest(dependencies))
+    .get('/map-packs/:buildId/:fileName', mapPackController.getPackFile(dependencies))

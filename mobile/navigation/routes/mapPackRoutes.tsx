@@ -1,3 +1,6 @@
-export type MapPackRouteParams = Record<never, never>
+import MapDownloadScreen from '@/screens/mapPack/MapDownloadScreen'
+import { RootStack } from '../RootStack'
 
-export const mapPackRoutes = <></>
+export type MapPackRouteParams = { MapDownload: undefined }
+
+export const mapPackRoutes = <RootStack.Screen name="MapDownload" component={MapDownloadScreen} />

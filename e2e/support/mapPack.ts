@@ -1,0 +1,19 @@
+import type { AppDriver } from './AppDriver'
+import { expect } from './fixtures'
+
+/** Downloads the packs that the server offers, without the download screen. The app must be online. */
+export const installMapPack = async (app: AppDriver, { hasStreetNames = true } = {}) => {
+  const status = await app.page.evaluate(async (includesStreetNames) => {
+    const { mapPack } = testHandle.runtime.stores
+    await mapPack.getState().checkForUpdate()
+    await mapPack.getState().startDownload(includesStreetNames)
+    return mapPack.getState().status
+  }, hasStreetNames)
+  expect(status).toBe('ready')
+}
+
+export const getMap = (app: AppDriver) => app.page.getByTestId('map').filter({ visible: true }).last()
+
+/** Waits until the visible map has stopped moving and has drawn every tile. */
+export const waitForMap = (app: AppDriver) =>
+  expect(getMap(app)).toHaveAttribute('aria-busy', 'false', { timeout: 60_000 })

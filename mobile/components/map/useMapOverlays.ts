@@ -1,0 +1,57 @@
+import { useMemo } from 'react'
+import type { MapOverlay } from '@/adapters/mapView/MapView'
+import { FIRST_LABEL_LAYER_ID } from '@/domain/mapStyle/labelLayers'
+import {
+  createCurrentSectionFeatures,
+  createMarkerFeatures,
+  createOtherSectionFeatures,
+  createPositionFeatures,
+  getSectionStartM,
+  type MapMarker,
+  type MapPosition,
+} from '@/domain/mapStyle/overlayFeatures'
+import { createMarkerLayers, createPositionLayers, createRouteLayers } from '@/domain/mapStyle/overlayLayers'
+import type { MapPalette } from '@/domain/mapStyle/palettes'
+import type { DrivingRoute } from '@/domain/routing/DrivingRoute'
+
+export interface MapContent {
+  route?: DrivingRoute | null
+  /** The route is grey up to this distance. */
+  drivenDistanceM?: number
+  markers?: readonly MapMarker[]
+  position?: MapPosition | null
+}
+
+export const useMapOverlays = (
+  { route, drivenDistanceM = 0, markers, position }: MapContent,
+  palette: MapPalette,
+): MapOverlay[] => {
+  const layers = useMemo(
+    () => ({
+      route: createRouteLayers('route', palette),
+      routeSection: createRouteLayers('route-section', palette),
+      markers: createMarkerLayers('markers'),
+      position: createPositionLayers('position'),
+    }),
+    [palette],
+  )
+
+  const line = route?.geometry
+  const sectionStartM = getSectionStartM(drivenDistanceM)
+  const otherSections = useMemo(() => createOtherSectionFeatures(line, sectionStartM), [line, sectionStartM])
+  const currentSection = useMemo(() => createCurrentSectionFeatures(line, drivenDistanceM), [line, drivenDistanceM])
+  const markerFeatures = useMemo(() => createMarkerFeatures(markers), [markers])
+  const positionFeatures = useMemo(() => createPositionFeatures(position), [position])
+
+  return [
+    { sourceId: 'route', data: otherSections, layers: layers.route, beforeLayerId: FIRST_LABEL_LAYER_ID },
+    {
+      sourceId: 'route-section',
+      data: currentSection,
+      layers: layers.routeSection,
+      beforeLayerId: FIRST_LABEL_LAYER_ID,
+    },
+    { sourceId: 'markers', data: markerFeatures, layers: layers.markers },
+    { sourceId: 'position', data: positionFeatures, layers: layers.position },
+  ]
+}

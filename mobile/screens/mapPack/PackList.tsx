@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react'
+import { Switch } from 'react-native-paper'
+import DetailRow from '@/components/DetailRow'
+import IconButton from '@/components/IconButton'
+import ListCard from '@/components/ListCard'
+import ListRow from '@/components/ListRow'
+import type { MapPackManifest, PackId } from '@/domain/mapPack/manifest'
+import { useLocale } from '@/hooks/useLocale'
+import { joinCaption } from '@/lang/locale'
+import { formatBytes } from './formatDownload'
+import type { MapDownloadModel } from './useMapDownload'
+import { useRemovalDialog } from './useRemovalDialog'
+
+interface PackListProps {
+  map: MapDownloadModel
+  manifest: MapPackManifest
+}
+
+const PackList = ({ map, manifest }: PackListProps): ReactElement => {
+  const locale = useLocale()
+  const { t } = locale
+  const { requestRemoval, removalDialog } = useRemovalDialog()
+
+  const describePack = (packId: PackId): string =>
+    joinCaption(formatBytes(locale, manifest.packs[packId].sizeBytes), t(`mapPack.${packId}Contents`))
+
+  const streetNamesControl =
+    map.status === 'ready' && map.hasStreetNames && !map.download ? (
+      <IconButton
+        icon="delete-outline"
+        label={t('mapPack.removeStreetNames')}
+        onPress={() => requestRemoval('streetNames')}
+      />
+    ) : (
+      <Switch
+        aria-label={t('mapPack.streetNames')}
+        value={map.includesStreetNames}
+        disabled={!!map.download || !map.published}
+        onValueChange={map.setIncludesStreetNames}
+      />
+    )
+
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          icon="map-outline"
+          title={t('mapPack.base')}
+          subtitle={describePack('base')}
+          trailing={
+            map.installed &&
+            !map.download && (
+              <IconButton icon="delete-outline" label={t('mapPack.removeMap')} onPress={() => requestRemoval('base')} />
+            )
+          }
+        />
+        <ListRow
+          icon="sign-direction"
+          title={t('mapPack.streetNames')}
+          subtitle={describePack('streetNames')}
+          trailing={streetNamesControl}
+        />
+        {map.freeBytes !== null && (
+          <DetailRow label={t('mapPack.freeSpace')} value={formatBytes(locale, map.freeBytes)} />
+        )}
+      </ListCard>
+      {removalDialog}
+    </>
+  )
+}
+
+export default PackList

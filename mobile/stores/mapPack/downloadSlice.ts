@@ -1,0 +1,195 @@
+import { createStoredValue } from '@/database/storedValue'
+import {
+  installationSchema,
+  listAddedFiles,
+  listInstallationFiles,
+  sumSizeBytes,
+  type InstallationFile,
+  type MapInstallation,
+} from '@/domain/mapPack/installation'
+import type { MapPackManifest } from '@/domain/mapPack/manifest'
+import { MapPackError } from '@/domain/mapPack/MapPackError'
+import type { StoreDependencies } from '@/runtime/dependencies'
+import { ApiError } from '@/services/ApiError'
+import * as MapPackService from '@/services/MapPackService'
+import { createSerialQueue } from '@/utils/createSerialQueue'
+import { toFailureStatus, type FailureStatus } from '../requestStatus'
+import { downloadFiles, sumStoredBytes } from './downloadFiles'
+import type { MapPackStore } from './mapPackStore'
+
+/** A download leaves this much free, so that the app can still save the user's data. */
+export const RESERVED_BYTES = 20_000_000
+
+/** `unpublished`: the server has no map. `appOutdated`: it has one in a format that this version cannot read. */
+export type ManifestFailure = FailureStatus | 'unpublished' | 'appOutdated'
+export type DownloadFailure = ManifestFailure | 'noSpace'
+
+export interface MapDownload {
+  target: MapInstallation
+  status: 'running' | DownloadFailure
+  receivedBytes: number
+  totalBytes: number
+}
+
+export interface DownloadSlice {
+  /** The manifest that the server offers. */
+  published: MapPackManifest | null
+  publishedStatus: 'loading' | 'ready' | ManifestFailure
+  freeBytes: number | null
+  /** Stays after a failure or a restart, until it finishes or is cancelled. */
+  download: MapDownload | null
+  loadDownload(): Promise<void>
+  /** Reads `freeBytes` and `published`. */
+  checkForUpdate(): Promise<void>
+  /** Installs or continues to install the published build. The installed one stays in use until the new one is whole. */
+  startDownload(hasStreetNames: boolean): Promise<void>
+  cancelDownload(): Promise<void>
+  removeStreetNames(): Promise<void>
+  removeMap(): Promise<void>
+  deleteUnusedFiles(): Promise<void>
+}
+
+const toManifestFailure = (error: unknown): ManifestFailure => {
+  if (error instanceof MapPackError && error.code === 'unsupportedVersion') {
+    return 'appOutdated'
+  }
+  return error instanceof ApiError && error.status === 404
+    ? 'unpublished'
+    : toFailureStatus('Downloading the map', error)
+}
+
+export const createDownloadSlice = (
+  dependencies: StoreDependencies,
+  { setState, getState }: MapPackStore,
+): DownloadSlice => {
+  const { apiClient, preferenceStorage, mapPackFiles } = dependencies
+  const storedTarget = createStoredValue(preferenceStorage, 'mapPack.downloadTarget', installationSchema.nullable())
+  const enqueueTask = createSerialQueue()
+  let abortController = new AbortController()
+
+  const listFilesToDownload = (target: MapInstallation): InstallationFile[] =>
+    listAddedFiles(target, getState().status === 'ready' ? getState().installed : null)
+
+  const updateDownload = (changes: Partial<MapDownload>): void =>
+    setState(({ download }) => ({ download: download && { ...download, ...changes } }))
+
+  const refreshFreeBytes = async (): Promise<number> => {
+    const freeBytes = await mapPackFiles.getFreeBytes()
+    setState({ freeBytes })
+    return freeBytes
+  }
+
+  const measureProgress = async (target: MapInstallation): Promise<Omit<MapDownload, 'status'>> => {
+    const files = listFilesToDownload(target)
+    return {
+      target,
+      receivedBytes: sumStoredBytes(files, await mapPackFiles.listFileSizes()),
+      totalBytes: sumSizeBytes(files),
+    }
+  }
+
+  const deleteUnusedFiles = async (): Promise<void> => {
+    const { installed, download } = getState()
+    const usedFiles = [...listInstallationFiles(installed), ...listInstallationFiles(download?.target ?? null)]
+    for (const name of (await mapPackFiles.listFileSizes()).keys()) {
+      if (!usedFiles.some(({ storedName }) => storedName === name)) {
+        await mapPackFiles.deleteFile(name)
+      }
+    }
+  }
+
+  const endDownload = async (): Promise<void> => {
+    await storedTarget.writeValue(null)
+    setState({ download: null })
+    await deleteUnusedFiles()
+    await refreshFreeBytes()
+  }
+
+  const runDownload = async (hasStreetNames: boolean, signal: AbortSignal): Promise<void> => {
+    const manifest = await MapPackService.getManifest(apiClient, signal)
+    setState({ published: manifest, publishedStatus: 'ready' })
+    const target = { manifest, hasStreetNames }
+    await storedTarget.writeValue(target)
+    const progress = await measureProgress(target)
+    updateDownload(progress)
+    await deleteUnusedFiles()
+    if ((await refreshFreeBytes()) < progress.totalBytes - progress.receivedBytes + RESERVED_BYTES) {
+      updateDownload({ status: 'noSpace' })
+      return
+    }
+    await downloadFiles(dependencies, {
+      buildId: manifest.buildId,
+      files: listFilesToDownload(target),
+      signal,
+      onProgress: (verifiedBytes) => updateDownload({ receivedBytes: Math.max(verifiedBytes, progress.receivedBytes) }),
+    })
+    await getState().replaceInstallation(target)
+    await endDownload()
+  }
+
+  const abortAndEnqueue = (task: () => Promise<void>): Promise<void> => {
+    abortController.abort()
+    return enqueueTask(task)
+  }
+
+  return {
+    published: null,
+    publishedStatus: 'loading',
+    freeBytes: null,
+    download: null,
+
+    loadDownload: async () => {
+      const target = await storedTarget.readValue()
+      if (target) {
+        setState({ download: { ...(await measureProgress(target)), status: 'offline' } })
+      }
+    },
+
+    checkForUpdate: async () => {
+      setState({ publishedStatus: 'loading' })
+      try {
+        await refreshFreeBytes()
+        setState({ published: await MapPackService.getManifest(apiClient), publishedStatus: 'ready' })
+      } catch (error) {
+        setState({ publishedStatus: toManifestFailure(error) })
+      }
+    },
+
+    startDownload: async (hasStreetNames) => {
+      const { download, published } = getState()
+      const manifest = published ?? download?.target.manifest
+      if (!manifest || download?.status === 'running') {
+        return
+      }
+      const target = { manifest, hasStreetNames }
+      const totalBytes = sumSizeBytes(listFilesToDownload(target))
+      setState({ download: { receivedBytes: 0, totalBytes, target, ...download, status: 'running' } })
+
+      abortController = new AbortController()
+      const { signal } = abortController
+      await enqueueTask(() => runDownload(hasStreetNames, signal)).catch(async (error: unknown) => {
+        if (!signal.aborted) {
+          const isDiskFull = !(error instanceof ApiError) && (await refreshFreeBytes()) < RESERVED_BYTES
+          updateDownload({ status: isDiskFull ? 'noSpace' : toManifestFailure(error) })
+        }
+      })
+    },
+
+    cancelDownload: () => abortAndEnqueue(endDownload),
+
+    removeStreetNames: () =>
+      abortAndEnqueue(async () => {
+        const { installed, replaceInstallation } = getState()
+        await replaceInstallation(installed && { ...installed, hasStreetNames: false })
+        await endDownload()
+      }),
+
+    removeMap: () =>
+      abortAndEnqueue(async () => {
+        await getState().replaceInstallation(null)
+        await endDownload()
+      }),
+
+    deleteUnusedFiles: () => enqueueTask(deleteUnusedFiles),
+  }
+}
