@@ -295,6 +295,11 @@ components:
         - make
         - model
         - year
+    MapPackManifest:
+      type: object
+      additionalProperties: {}
+      description: Written by the map builder. Its formatVersion determines the other
+        fields.
   parameters: {}
 paths:
   /health:
@@ -690,6 +695,89 @@ paths:
                 $ref: "#/components/schemas/ApiError"
         "500":
           description: The server failed.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+  /map-packs/manifest.json:
+    get:
+      operationId: getMapPackManifest
+      summary: Describes the published map packs
+      security: []
+      responses:
+        "200":
+          description: The manifest.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MapPackManifest"
+        "404":
+          description: No map is published.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "429":
+          description: A rate limit is exceeded. See the Retry-After header.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+  /map-packs/{buildId}/{fileName}:
+    get:
+      operationId: getMapPackFile
+      summary: Returns a file that the manifest lists, or a byte range of it
+      security: []
+      parameters:
+        - schema:
+            type: string
+            pattern: ^\w[\w-]*$
+          required: true
+          name: buildId
+          in: path
+        - schema:
+            type: string
+            pattern: ^\w[\w.-]*$
+          required: true
+          name: fileName
+          in: path
+        - schema:
+            type: string
+            example: bytes=0-2097151
+          required: false
+          name: Range
+          in: header
+      responses:
+        "200":
+          description: The whole file.
+          content:
+            application/octet-stream:
+              schema:
+                type: string
+                format: binary
+        "206":
+          description: The requested range.
+          content:
+            application/octet-stream:
+              schema:
+                type: string
+                format: binary
+        "400":
+          description: A parameter or the body is invalid.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "404":
+          description: The build or the file is not published.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "416":
+          description: The range starts after the end of the file.
+        "429":
+          description: A rate limit is exceeded. See the Retry-After header.
           content:
             application/json:
               schema:
