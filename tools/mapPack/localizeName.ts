@@ -11,6 +11,8 @@ const STREET_TYPES: Record<string, { en: string; ru: string }> = {
   გზატკეცილი: { en: 'Highway', ru: 'шоссе' },
   სანაპირო: { en: 'Embankment', ru: 'набережная' },
   ხიდი: { en: 'Bridge', ru: 'мост' },
+  რაიონი: { en: 'District', ru: 'район' },
+  მუნიციპალიტეტი: { en: 'Municipality', ru: 'муниципалитет' },
 }
 
 /** An optional eponym, an optional ordinal (`III`, `მე-3` or `1-ლი`) and the street type. */
@@ -22,7 +24,7 @@ const STREET_NAME = new RegExp(
 const removeGenitive = (eponym: string): string =>
   eponym
     .replace(/(ძ|მეფ)ის$/, '$1ე')
-    .replace(/(ებ)ლის$/, '$1ელი')
+    .replace(/(ებ|ყვარ)ლის$/, '$1ელი')
     .replace(/(ობ|უფლებ|ჯვებ)ის$/, '$1ა')
     .replace(/([აეიოუ])ს$/, '$1')
 

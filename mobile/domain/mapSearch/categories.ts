@@ -16,6 +16,7 @@ export const MAP_CATEGORIES = [
   'railwayStation',
   'metroStation',
   'busStation',
+  'busStop',
   'borderCrossing',
   'hospital',
   'pharmacy',

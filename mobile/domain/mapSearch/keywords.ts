@@ -1,0 +1,37 @@
+import { foldWord, splitWords } from './foldText'
+import { CATEGORY_KEYWORDS, FILLER_WORDS, GIVEN_NAMES, STREET_TYPE_KEYWORDS } from './vocabulary'
+
+export interface Keyword {
+  /** A category or a street type. */
+  concept: string
+  /** The key of each word of the phrase. */
+  keys: string[]
+}
+
+interface Keywords {
+  phrases: Keyword[]
+  streetTypeKeys: Set<string>
+  givenNameKeys: Set<string>
+  fillerKeys: Set<string>
+}
+
+const foldPhrase = (phrase: string): string[] => splitWords(phrase).map(foldWord)
+
+const listPhrases = (table: Record<string, string>): Keyword[] =>
+  Object.entries(table).flatMap(([concept, phrases]) =>
+    phrases.split(', ').map((phrase) => ({ concept, keys: foldPhrase(phrase) })),
+  )
+
+let keywords: Keywords | undefined
+
+/** Folds the vocabulary on the first call. */
+export const getKeywords = (): Keywords =>
+  (keywords ??= {
+    phrases: listPhrases({ ...STREET_TYPE_KEYWORDS, ...CATEGORY_KEYWORDS }),
+    streetTypeKeys: new Set(Object.values(STREET_TYPE_KEYWORDS).flatMap(foldPhrase)),
+    givenNameKeys: new Set(foldPhrase(GIVEN_NAMES)),
+    fillerKeys: new Set(foldPhrase(FILLER_WORDS)),
+  })
+
+/** The index term that every keyword of `concept` finds. No word's key starts with `#`. */
+export const getConceptTerm = (concept: string): string => `#${concept}`

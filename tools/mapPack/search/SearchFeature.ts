@@ -1,0 +1,26 @@
+import type { LatLon } from '../../../mobile/domain/geo/LatLon'
+import type { LocalizedName } from '../../../mobile/domain/mapPack/LocalizedName'
+import type { MapCategory } from '../../../mobile/domain/mapSearch/categories'
+
+export interface House {
+  /** As tagged, such as `12ა` or `9-11`. */
+  number: string
+  point: LatLon
+}
+
+export interface SearchFeature {
+  category: MapCategory
+  /** In ranking points, from 0 to 100. */
+  importance: number
+  point: LatLon
+  name: LocalizedName | null
+  /** Further names that find the feature. */
+  aliases: string[]
+  address?: LocalizedName | null
+  area?: LocalizedName | null
+  /** Narrows a search, as `address` and `area` do, but is not displayed. */
+  district?: LocalizedName | null
+  radiusM?: number
+  lines?: LatLon[][]
+  houses?: House[]
+}

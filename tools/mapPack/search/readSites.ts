@@ -1,0 +1,56 @@
+import type { LocalizedName } from '../../../mobile/domain/mapPack/LocalizedName'
+import { type MapCategory, NEARBY_CATEGORIES } from '../../../mobile/domain/mapSearch/categories'
+import { getTerritoryStatus, type Territory } from '../../../mobile/domain/routing/territory'
+import { localizeName } from '../localizeName'
+import type { OsmData } from '../osm/OsmData'
+import type { OsmTags } from '../osm/OsmElement'
+import { classifySite, SITE_KEYS } from './classifySite'
+import { listAliases } from './listAliases'
+import { locateElements } from './locateElements'
+import { removeDuplicateFeatures } from './removeDuplicateFeatures'
+import type { SearchFeature } from './SearchFeature'
+
+const DUPLICATE_GAP_M = 80
+const BUS_STOP_DUPLICATE_GAP_M = 600
+const CLOSED_ACCESS_VALUES = ['private', 'no', 'permit', 'residents', 'employees']
+
+/** A stop that is named after an address or a street adds nothing to the street's own entry. */
+const ADDRESS_LIKE_NAME = /[#№,]|ქუჩა|გამზირი|შესახვევი|ჩიხი|გზატკეცილი|ხეივანი/
+
+const isSearchable = (category: MapCategory, name: LocalizedName | null, tags: OsmTags): boolean => {
+  if (NEARBY_CATEGORIES.some((nearbyCategory) => nearbyCategory === category)) {
+    return !CLOSED_ACCESS_VALUES.includes(tags.access ?? '')
+  }
+  return name !== null && !(category === 'busStop' && ADDRESS_LIKE_NAME.test(name.ka))
+}
+
+const getAddress = (tags: OsmTags, streetNames: Map<string, LocalizedName | null>): LocalizedName | null => {
+  const street = streetNames.get(tags['addr:street'] ?? '') ?? localizeName({ name: tags['addr:street'] })
+  const number = localizeName({ name: tags['addr:housenumber'] })
+  return street && number
+    ? { ka: `${street.ka} ${number.ka}`, en: `${street.en} ${number.en}`, ru: `${street.ru} ${number.ru}` }
+    : street
+}
+
+/** Reads the points of interest and districts that a car can reach. `streets` supply the addresses' translations. */
+export const readSites = (osm: OsmData, territory: Territory, streets: SearchFeature[]): SearchFeature[] => {
+  const streetNames = new Map(
+    streets
+      .toSorted((left, right) => left.aliases.length - right.aliases.length)
+      .flatMap(({ name }) => (name ? [[name.ka, name] as const] : [])),
+  )
+  const sites: SearchFeature[] = []
+  const busStops: SearchFeature[] = []
+  for (const { tags, point } of locateElements(osm, SITE_KEYS)) {
+    const type = classifySite(tags)
+    const name = localizeName(tags) ?? localizeName({ name: tags.brand })
+    if (type && isSearchable(type.category, name, tags) && getTerritoryStatus(territory, point) === 'accessible') {
+      const list = type.category === 'busStop' ? busStops : sites
+      list.push({ ...type, point, name, aliases: listAliases(tags), address: getAddress(tags, streetNames) })
+    }
+  }
+  return [
+    ...removeDuplicateFeatures(sites, DUPLICATE_GAP_M),
+    ...removeDuplicateFeatures(busStops, BUS_STOP_DUPLICATE_GAP_M),
+  ]
+}
