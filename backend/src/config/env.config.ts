@@ -30,6 +30,7 @@ const configSchema = z.object({
     .optional(),
   LISTINGS_FEED_INTERVAL_MINUTES: positiveIntegerSchema.default(360),
   LISTINGS_USD_RATE: usdRateSchema.optional(),
+  MAP_PACK_DIR: z.string().optional(),
 })
 
 export type Config = z.infer<typeof configSchema>

@@ -20,6 +20,8 @@ export const countListings = (distribution: PriceDistribution): number =>
 
 export const getBandStart = (priceGel: number): number => Math.floor(priceGel / PRICE_BAND_GEL) * PRICE_BAND_GEL
 
+export const getBandEnd = (priceGel: number): number => getBandStart(priceGel) + PRICE_BAND_GEL - 1
+
 /** `rank` is a zero-based index into the sorted prices of all listings. */
 const getPriceAtRank = (distribution: PriceDistribution, rank: number): number => {
   let cumulativeCount = 0

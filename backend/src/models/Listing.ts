@@ -1,6 +1,6 @@
 import { getExpiryCutoff } from '@/domain/valuationPool'
 import { decodeCursor, encodeCursor, type ListingCursor } from '@/models/ListingCursor'
-import { buildFilterCondition } from '@/models/ListingFilter'
+import { buildFilterCondition, buildRollupCondition } from '@/models/ListingFilter'
 import type { Listing, ListingPage, ListingQuery, ListingSort } from '@/schemas/listingSchemas'
 import type { Queryable } from '@/utils/database'
 import { SqlParameters } from '@/utils/SqlParameters'
@@ -39,14 +39,19 @@ export const findListingPage = async (
     conditions.push(`(${column}, id) ${operator} (${parameters.addValue(sortKey)}, ${parameters.addValue(id)})`)
   }
 
-  // The subquery is answered from an index alone. Its extra row shows whether another page follows.
+  // The sort indexes lack the model. OFFSET 0 makes the planner filter by the model index and sort afterwards.
+  const plannerFence = filters.make && filters.model ? 'OFFSET 0' : ''
+
+  // `page` is answered from an index alone, and its extra row shows whether another page follows. The rollup check
+  // spares a search without matches from scanning that whole index.
   const { rows } = await database.query<ListingRow>(
-    `SELECT id, make, model, year, engine_cc AS "engineCc", price_gel AS "priceGel", mileage_km AS "mileageKm",
+    `WITH rollup_matches AS (SELECT FROM listing_price_counts WHERE ${buildRollupCondition(filters, parameters)}),
+          matches AS (SELECT id, ${column} AS sort_key FROM listings WHERE ${conditions.join(' AND ')} ${plannerFence})
+     SELECT id, make, model, year, engine_cc AS "engineCc", price_gel AS "priceGel", mileage_km AS "mileageKm",
             posted_at AS "postedAt", url, fuel, customs_cleared AS "customsCleared", steering_side AS "steeringSide",
             sort_key AS "sortKey"
      FROM (
-       SELECT id, ${column} AS sort_key FROM listings
-       WHERE ${conditions.join(' AND ')}
+       SELECT id, sort_key FROM matches WHERE EXISTS (SELECT FROM rollup_matches)
        ORDER BY sort_key ${direction}, id ${direction}
        LIMIT ${parameters.addValue(limit + 1)}
      ) AS page

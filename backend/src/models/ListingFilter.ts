@@ -1,4 +1,6 @@
 import { getCandidateModelKeys, getMakeKey, getModelKey } from '@/domain/names'
+import { getBandEnd, getBandStart } from '@/domain/priceDistribution'
+import { MAX_PRICE_GEL } from '@/domain/vehicle'
 import type { ListingFilters } from '@/schemas/listingSchemas'
 import type { SqlParameters } from '@/utils/SqlParameters'
 
@@ -30,4 +32,23 @@ export const buildFilterCondition = (filters: ListingFilters, parameters: SqlPar
     )
   }
   return conditions.join(' AND ') || 'TRUE'
+}
+
+/** Widens the price range to whole bands, which is the rollup's resolution. */
+export const widenToPriceBands = ({ priceFrom, priceTo, ...filters }: ListingFilters): ListingFilters => ({
+  ...filters,
+  priceFrom: priceFrom === undefined ? undefined : getBandStart(priceFrom),
+  priceTo: priceTo === undefined ? undefined : getBandEnd(Math.min(priceTo, MAX_PRICE_GEL)),
+})
+
+/** Builds the condition for `listing_price_counts`. That rollup has no models, so `model` is ignored. */
+export const buildRollupCondition = ({ model, ...filters }: ListingFilters, parameters: SqlParameters): string => {
+  const conditions = [buildFilterCondition(widenToPriceBands(filters), parameters)]
+  if (filters.make === undefined) {
+    conditions.push('make_key IS NULL')
+  }
+  if (filters.ccFrom === undefined && filters.ccTo === undefined) {
+    conditions.push('engine_cc IS NULL')
+  }
+  return conditions.join(' AND ')
 }

@@ -1,14 +1,18 @@
-import { getBandStart, getMiddlePrices, PRICE_BAND_GEL, type PriceDistribution } from '@/domain/priceDistribution'
+import {
+  getBandEnd,
+  getBandStart,
+  getMiddlePrices,
+  PRICE_BAND_GEL,
+  type PriceDistribution,
+} from '@/domain/priceDistribution'
 import { getExpiryCutoff } from '@/domain/valuationPool'
 import { MAX_PRICE_GEL } from '@/domain/vehicle'
-import { buildFilterCondition } from '@/models/ListingFilter'
+import { buildFilterCondition, buildRollupCondition, widenToPriceBands } from '@/models/ListingFilter'
 import type { ListingFilters } from '@/schemas/listingSchemas'
 import type { Queryable } from '@/utils/database'
 import { SqlParameters } from '@/utils/SqlParameters'
 
 const BAND_START_SQL = `price_gel - price_gel % ${PRICE_BAND_GEL}`
-
-const getBandEnd = (priceGel: number): number => getBandStart(priceGel) + PRICE_BAND_GEL - 1
 
 /** Builds the query for the exact price distribution of the current listings that match `filters`. */
 export const buildPriceQuery = (filters: ListingFilters, now: Date, parameters: SqlParameters): string =>
@@ -37,23 +41,14 @@ const findBandDistribution = async (
   now: Date,
 ): Promise<PriceDistribution> => {
   const parameters = new SqlParameters()
-  const priceFrom = filters.priceFrom === undefined ? undefined : getBandStart(filters.priceFrom)
-  const priceTo = filters.priceTo === undefined ? undefined : getBandEnd(Math.min(filters.priceTo, MAX_PRICE_GEL))
-  const condition = buildFilterCondition({ ...filters, priceFrom, priceTo }, parameters)
-  const rollupConditions = [condition]
-  if (filters.make === undefined) {
-    rollupConditions.push('make_key IS NULL')
-  }
-  if (filters.ccFrom === undefined && filters.ccTo === undefined) {
-    rollupConditions.push('engine_cc IS NULL')
-  }
   const { rows } = await database.query<PriceDistribution[number]>({
     text: `SELECT price_gel, sum(listing_count)::integer
            FROM (
-             SELECT price_gel, listing_count FROM listing_price_counts WHERE ${rollupConditions.join(' AND ')}
+             SELECT price_gel, listing_count FROM listing_price_counts WHERE ${buildRollupCondition(filters, parameters)}
              UNION ALL
              SELECT ${BAND_START_SQL}, -1 FROM listings
-             WHERE ${condition} AND last_seen_at <= ${parameters.addValue(getExpiryCutoff(now))}
+             WHERE ${buildFilterCondition(widenToPriceBands(filters), parameters)}
+               AND last_seen_at <= ${parameters.addValue(getExpiryCutoff(now))}
            ) AS bands
            GROUP BY price_gel HAVING sum(listing_count) > 0 ORDER BY price_gel`,
     values: parameters.values,

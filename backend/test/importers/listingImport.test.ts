@@ -84,8 +84,12 @@ describe('listing import', () => {
 
     const listingCounts = new Set()
     while (isImporting) {
-      const responses = await Promise.all([client.get('/listings/summary'), client.get('/valuation', PRIUS)])
-      responses.forEach(({ body }) => listingCounts.add(body.listingCount))
+      const responses = await Promise.all([
+        client.get('/listings'),
+        client.get('/listings/summary'),
+        client.get('/valuation', PRIUS),
+      ])
+      responses.forEach(({ body }) => listingCounts.add(body.listingCount ?? body.listings?.length))
     }
     await imports
 
