@@ -1,3 +1,4 @@
 import type { BuildStep } from './BuildStep'
+import { buildSearchIndexes } from './search/buildSearchIndexes'
 
-export const BUILD_STEPS: BuildStep[] = []
+export const BUILD_STEPS: BuildStep[] = [buildSearchIndexes]

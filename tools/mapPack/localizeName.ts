@@ -24,8 +24,8 @@ const STREET_NAME = new RegExp(
 const removeGenitive = (eponym: string): string =>
   eponym
     .replace(/(ძ|მეფ)ის$/, '$1ე')
-    .replace(/(ებ|ყვარ)ლის$/, '$1ელი')
-    .replace(/(ობ|უფლებ|ჯვებ)ის$/, '$1ა')
+    .replace(/ებლის$/, 'ებელი')
+    .replace(/(ი|ობ|უფლებ|ჯვებ)ის$/, '$1ა')
     .replace(/([აეიოუ])ს$/, '$1')
 
 const translateStreetName = (name: string): { en: string; ru: string } | null => {

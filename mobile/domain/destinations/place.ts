@@ -22,6 +22,10 @@ export const placeFormSchema = z
     location: destinationSchema.omit({ label: true }),
   })
   .refine(({ kind, label }) => kind !== 'custom' || label !== '', { path: ['label'] })
-  .transform(({ kind, label, location }): PlaceDetails => ({ kind, label: kind === 'custom' ? label : '', ...location }))
+  .transform(({ kind, label, location }): PlaceDetails => ({
+    kind,
+    label: kind === 'custom' ? label : '',
+    ...location,
+  }))
 
 export type PlaceFormValues = z.input<typeof placeFormSchema>

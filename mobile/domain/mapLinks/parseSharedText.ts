@@ -18,7 +18,8 @@ const URL_PATTERN = new RegExp(
 const trimUrl = (url: string): string => url.replace(url.includes('(') ? /[.,;!?»">]+$/ : /[.,;!?»">)\]]+$/, '')
 
 // `google.navigation:q=…` has its parameters directly after the scheme.
-const parseUrl = (url: string): MapLink | null => parseMapUrl(trimUrl(url).replace(/^(google\.navigation:)[/?]*/i, '$1?'))
+const parseUrl = (url: string): MapLink | null =>
+  parseMapUrl(trimUrl(url).replace(/^(google\.navigation:)[/?]*/i, '$1?'))
 
 const parsePlainLine = (line: string): MapLink | null =>
   createPointLink(parseCoordinateText(line)) ?? parsePlusCodeText(line)

@@ -52,6 +52,8 @@ const foldSpelling = (word: string, spellings: Spellings): string =>
 /** Returns the key under which a word from `splitWords` is indexed. */
 export const foldWord = (word: string): string => foldSpelling(word, ENGLISH_SPELLINGS)
 
+export const foldText = (text: string): string[] => splitWords(text).map(foldWord)
+
 /** Returns the key of each way to read a typed word, with that of `foldWord` first. */
 export const listWordKeys = (word: string): string[] => [
   ...new Set(

@@ -1,4 +1,4 @@
-import { foldWord, splitWords } from './foldText'
+import { foldText } from './foldText'
 import { CATEGORY_KEYWORDS, FILLER_WORDS, GIVEN_NAMES, STREET_TYPE_KEYWORDS } from './vocabulary'
 
 export interface Keyword {
@@ -15,11 +15,9 @@ interface Keywords {
   fillerKeys: Set<string>
 }
 
-const foldPhrase = (phrase: string): string[] => splitWords(phrase).map(foldWord)
-
 const listPhrases = (table: Record<string, string>): Keyword[] =>
   Object.entries(table).flatMap(([concept, phrases]) =>
-    phrases.split(', ').map((phrase) => ({ concept, keys: foldPhrase(phrase) })),
+    phrases.split(', ').map((phrase) => ({ concept, keys: foldText(phrase) })),
   )
 
 let keywords: Keywords | undefined
@@ -28,9 +26,9 @@ let keywords: Keywords | undefined
 export const getKeywords = (): Keywords =>
   (keywords ??= {
     phrases: listPhrases({ ...STREET_TYPE_KEYWORDS, ...CATEGORY_KEYWORDS }),
-    streetTypeKeys: new Set(Object.values(STREET_TYPE_KEYWORDS).flatMap(foldPhrase)),
-    givenNameKeys: new Set(foldPhrase(GIVEN_NAMES)),
-    fillerKeys: new Set(foldPhrase(FILLER_WORDS)),
+    streetTypeKeys: new Set(Object.values(STREET_TYPE_KEYWORDS).flatMap(foldText)),
+    givenNameKeys: new Set(foldText(GIVEN_NAMES)),
+    fillerKeys: new Set(foldText(FILLER_WORDS)),
   })
 
 /** The index term that every keyword of `concept` finds. No word's key starts with `#`. */

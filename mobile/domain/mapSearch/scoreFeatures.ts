@@ -8,7 +8,9 @@ import type { IndexEntry, SearchIndex } from './SearchIndex'
 
 const STREET_CATEGORY = MAP_CATEGORIES.indexOf('street')
 
-const COVERAGE_POINTS = 45
+const COVERAGE_POINTS = 50
+/** For a query of several words that covers a whole name, such as "Tbilisi Mall". */
+const FULL_NAME_POINTS = 12
 const MISSING_OPTIONAL_WORD_QUALITY = 70
 const PROXIMITY_POINTS = 36
 /** Each doubling of the distance, counted from 1 km, costs this many points. */
@@ -72,7 +74,8 @@ const scoreText = (
       hasNameMatch ||= wordCoverage > 0
     }
   }
-  const score = qualitySum / matches.length + COVERAGE_POINTS * Math.min(1, coverage)
+  const fullNamePoints = matches.length > 1 && coverage >= 1 ? FULL_NAME_POINTS : 0
+  const score = qualitySum / matches.length + COVERAGE_POINTS * Math.min(1, coverage) + fullNamePoints
   return hasNameMatch ? { index, featureIndex, score, hasTypo } : null
 }
 

@@ -43,7 +43,7 @@ export const CATEGORY_KEYWORDS: Partial<Record<MapCategory, string>> = {
   mall: 'mall, shopping centre, shopping center, მოლი, სავაჭრო ცენტრი, молл, торговый центр',
   grocery: 'supermarket, grocery, market, სუპერმარკეტი, მარკეტი, ბაზარი, продукты, рынок',
   education: 'school, university, სკოლა, უნივერსიტეტი, школа, университет',
-  worship: 'church, cathedral, monastery, ეკლესია, ტაძარი, მონასტერი, церковь, храм, собор, монастырь',
+  worship: 'church, cathedral, monastery, ეკლესია, ტაძარი, საკათედრო, მონასტერი, церковь, храм, собор, монастырь',
   castle: 'castle, fortress, ციხე, ციხესიმაგრე, крепость, замок',
   museum: 'museum, მუზეუმი, музей',
   park: 'park, garden, პარკი, ბაღი, сад',

@@ -1,6 +1,7 @@
 import type { LatLon } from '../../../mobile/domain/geo/LatLon'
 import type { LocalizedName } from '../../../mobile/domain/mapPack/LocalizedName'
 import type { MapCategory } from '../../../mobile/domain/mapSearch/categories'
+import type { Aliases } from './listAliases'
 
 export interface House {
   /** As tagged, such as `12ა` or `9-11`. */
@@ -8,14 +9,12 @@ export interface House {
   point: LatLon
 }
 
-export interface SearchFeature {
+export interface SearchFeature extends Aliases {
   category: MapCategory
   /** In ranking points, from 0 to 100. */
   importance: number
   point: LatLon
   name: LocalizedName | null
-  /** Further names that find the feature. */
-  aliases: string[]
   address?: LocalizedName | null
   area?: LocalizedName | null
   /** Narrows a search, as `address` and `area` do, but is not displayed. */

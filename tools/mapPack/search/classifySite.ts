@@ -3,12 +3,13 @@ import type { OsmTags } from '../osm/OsmElement'
 
 /** The first matching row applies. `*` matches any value. */
 const SITE_TYPES: [key: string, values: string, category: MapCategory, importance: number][] = [
-  ['place', 'suburb borough', 'district', 34],
-  ['place', 'quarter neighbourhood', 'district', 26],
+  ['place', 'suburb borough', 'district', 48],
+  ['place', 'quarter neighbourhood', 'district', 36],
   ['place', 'square', 'attraction', 26],
   ['place', 'locality isolated_dwelling', 'locality', 12],
-  ['aeroway', 'terminal', 'airport', 46],
-  ['aeroway', 'aerodrome', 'airport', 40],
+  ['aeroway', 'terminal', 'airport', 62],
+  ['iata', '*', 'airport', 62],
+  ['aeroway', 'aerodrome', 'airport', 20],
   ['amenity', 'fuel', 'fuel', 12],
   ['amenity', 'parking parking_entrance', 'parking', 4],
   ['amenity', 'vehicle_inspection', 'inspection', 12],
@@ -16,7 +17,7 @@ const SITE_TYPES: [key: string, values: string, category: MapCategory, importanc
   ['amenity', 'car_wash', 'carWash', 8],
   ['shop', 'car_repair tyres', 'repair', 10],
   ['shop', 'car_parts', 'carParts', 8],
-  ['station', 'subway', 'metroStation', 12],
+  ['station', 'subway', 'metroStation', 4],
   ['railway', 'station halt', 'railwayStation', 12],
   ['amenity', 'bus_station', 'busStation', 16],
   ['highway', 'bus_stop', 'busStop', 0],
@@ -70,11 +71,17 @@ const IGNORED_AMENITIES = new Set(
 )
 
 /** For a site that has its own Wikidata or Wikipedia entry. */
-const NOTABILITY_POINTS = 8
+const NOTABILITY_POINTS = 12
+
+/** The stop that is named after an airport stands at its terminal. */
+const AIRPORT_STOP_NAME = /აეროპორტი$/
 
 export const SITE_KEYS = [...new Set(SITE_TYPES.map(([key]) => key))]
 
 export const classifySite = (tags: OsmTags): { category: MapCategory; importance: number } | null => {
+  if (tags.highway === 'bus_stop' && AIRPORT_STOP_NAME.test(tags.name ?? '')) {
+    return classifySite({ aeroway: 'terminal' })
+  }
   const siteType = SITE_TYPES.find(([key, values]) => {
     const value = tags[key]
     return value !== undefined && (values === '*' || values.split(' ').includes(value))

@@ -76,7 +76,9 @@ export const encodeSearchFile = (buildId: string, unsortedFeatures: SearchFeatur
     houseTexts: Uint32Array.from(houses, ({ number }) => internText(localizeName({ name: number }))),
   }
   const strings = new Interner<string>()
-  const textStrings = texts.values.flatMap((text) => LANGUAGES.map((language) => strings.intern(text?.[language] ?? '')))
+  const textStrings = texts.values.flatMap((text) =>
+    LANGUAGES.map((language) => strings.intern(text?.[language] ?? '')),
+  )
   const stringTable = encodeStringTable(strings.values)
 
   return encodeSectionFile(buildId, SEARCH_LAYOUT, {

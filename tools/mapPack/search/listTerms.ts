@@ -1,15 +1,23 @@
-import { foldWord, isNumberWord, parseRomanNumeral, splitWords } from '../../../mobile/domain/mapSearch/foldText'
+import type { MapCategory } from '../../../mobile/domain/mapSearch/categories'
+import {
+  foldText,
+  foldWord,
+  isNumberWord,
+  parseRomanNumeral,
+  splitWords,
+} from '../../../mobile/domain/mapSearch/foldText'
 import { getConceptTerm, getKeywords } from '../../../mobile/domain/mapSearch/keywords'
 import { FULL_SHARE } from '../../../mobile/domain/mapSearch/searchFormat'
 import type { SearchFeature } from './SearchFeature'
 
 /** The share of a word such as "street" or "hotel", and of the feature's category. */
 const GENERIC_SHARE = 15
-/** A street is known by its eponym's surname: the last word that is neither generic nor a number. */
-const SURNAME_SHARE = 85
+/** Streets and landmarks are known by the last specific word of their name: "Rustaveli", "Sameba". */
+const HEAD_WORD_SHARES: Partial<Record<MapCategory, number>> = { street: 85, worship: 70, castle: 70 }
 /** Keeps "Nutsubidze 3rd Lane" below "Nutsubidze Street". */
-const NUMBERED_STREET_SURNAME_SHARE = 45
-const ALIAS_WEIGHT = 0.7
+const NUMBERED_NAME_WEIGHT = 0.5
+const ALIAS_WEIGHT = 0.8
+const FORMER_NAME_WEIGHT = 0.3
 
 const { phrases, streetTypeKeys, fillerKeys } = getKeywords()
 const CONCEPT_BY_KEY = new Map(
@@ -17,13 +25,11 @@ const CONCEPT_BY_KEY = new Map(
 )
 
 const foldName = (name: string): string[] =>
-  splitWords(name.replace(/\b[IVX]+\b(?!\.)/g, (numeral) => parseRomanNumeral(numeral.toLowerCase()) ?? numeral)).map(
-    foldWord,
-  )
+  foldText(name.replace(/\b[IVX]+\b(?!\.)/g, (numeral) => parseRomanNumeral(numeral.toLowerCase()) ?? numeral))
 
 const isGeneric = (key: string): boolean => CONCEPT_BY_KEY.has(key) || streetTypeKeys.has(key) || fillerKeys.has(key)
 
-const listShares = (name: string, isStreet: boolean): [term: string, share: number][] => {
+const listShares = (name: string, category: MapCategory): [term: string, share: number][] => {
   const keys = foldName(name)
   const specificKeys = keys.some((key) => !isGeneric(key)) ? keys.filter((key) => !isGeneric(key)) : keys
   const specificShare = specificKeys.length < keys.length ? FULL_SHARE - GENERIC_SHARE : FULL_SHARE
@@ -37,12 +43,12 @@ const listShares = (name: string, isStreet: boolean): [term: string, share: numb
       shares.push([getConceptTerm(concept), GENERIC_SHARE])
     }
   }
-  const surname = specificKeys.findLast((key) => !isNumberWord(key))
-  if (isStreet && surname) {
-    shares.push([surname, keys.some(isNumberWord) ? NUMBERED_STREET_SURNAME_SHARE : SURNAME_SHARE])
+  const headWord = specificKeys.findLast((key) => !isNumberWord(key))
+  if (headWord) {
+    shares.push([headWord, (HEAD_WORD_SHARES[category] ?? 0) * (keys.some(isNumberWord) ? NUMBERED_NAME_WEIGHT : 1)])
   }
   // "East Point" is also typed as one word.
-  const compound = isStreet ? /\p{L}+-\p{L}+/u.exec(name)?.[0] : name
+  const compound = category === 'street' ? /\p{L}+-\p{L}+/u.exec(name)?.[0] : name
   if (compound && foldName(compound).length === 2) {
     shares.push([foldWord(splitWords(compound).join('')), FULL_SHARE / 2])
   }
@@ -50,22 +56,30 @@ const listShares = (name: string, isStreet: boolean): [term: string, share: numb
 }
 
 /** Maps each term of the feature's names and category to the largest share that it has of any name. */
-export const listNameTerms = ({ category, name, aliases }: SearchFeature): Map<string, number> => {
-  const displayedNames = Object.values(name ?? {})
+export const listNameTerms = ({ category, name, aliases, formerNames }: SearchFeature): Map<string, number> => {
+  const weightByName = new Map([
+    ...formerNames.map((text) => [text, FORMER_NAME_WEIGHT] as const),
+    ...aliases.map((text) => [text, ALIAS_WEIGHT] as const),
+    ...Object.values(name ?? {}).map((text) => [text, 1] as const),
+  ])
   const shareByTerm = new Map([[getConceptTerm(category), GENERIC_SHARE]])
-  for (const text of new Set([...displayedNames, ...aliases])) {
-    const weight = displayedNames.includes(text) ? 1 : ALIAS_WEIGHT
-    for (const [term, share] of listShares(text, category === 'street')) {
+  for (const [text, weight] of weightByName) {
+    for (const [term, share] of listShares(text, category)) {
       shareByTerm.set(term, Math.max(shareByTerm.get(term) ?? 0, Math.ceil(share * weight)))
     }
   }
   return shareByTerm
 }
 
-export const listContextTerms = ({ address, area, district }: SearchFeature): string[] => {
-  const keys = [address, area, district].flatMap((name) => Object.values(name ?? {})).flatMap(foldName)
-  const terms = keys
+/** Leaves out filler words, and replaces a street type with its concept. */
+export const listSignificantTerms = (name: string): string[] =>
+  foldName(name)
     .filter((key) => !fillerKeys.has(key))
-    .map((key) => (streetTypeKeys.has(key) ? getConceptTerm(CONCEPT_BY_KEY.get(key) ?? 'deadEnd') : key))
-  return [...new Set(terms)]
-}
+    .map((key) => {
+      const concept = streetTypeKeys.has(key) && CONCEPT_BY_KEY.get(key)
+      return concept ? getConceptTerm(concept) : key
+    })
+
+export const listContextTerms = ({ address, area, district }: SearchFeature): string[] => [
+  ...new Set([address, area, district].flatMap((name) => Object.values(name ?? {})).flatMap(listSignificantTerms)),
+]

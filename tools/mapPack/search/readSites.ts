@@ -1,3 +1,5 @@
+import { getDistanceM } from '../../../mobile/domain/geo/distance'
+import type { LatLon } from '../../../mobile/domain/geo/LatLon'
 import type { LocalizedName } from '../../../mobile/domain/mapPack/LocalizedName'
 import { type MapCategory, NEARBY_CATEGORIES } from '../../../mobile/domain/mapSearch/categories'
 import { getTerritoryStatus, type Territory } from '../../../mobile/domain/routing/territory'
@@ -6,12 +8,13 @@ import type { OsmData } from '../osm/OsmData'
 import type { OsmTags } from '../osm/OsmElement'
 import { classifySite, SITE_KEYS } from './classifySite'
 import { listAliases } from './listAliases'
-import { locateElements } from './locateElements'
+import { type LocatedElement, locateElements } from './locateElements'
 import { removeDuplicateFeatures } from './removeDuplicateFeatures'
 import type { SearchFeature } from './SearchFeature'
 
 const DUPLICATE_GAP_M = 80
 const BUS_STOP_DUPLICATE_GAP_M = 600
+const MAX_TERMINAL_DISTANCE_M = 3000
 const CLOSED_ACCESS_VALUES = ['private', 'no', 'permit', 'residents', 'employees']
 
 /** A stop that is named after an address or a street adds nothing to the street's own entry. */
@@ -32,6 +35,10 @@ const getAddress = (tags: OsmTags, streetNames: Map<string, LocalizedName | null
     : street
 }
 
+/** The centre of an aerodrome is on its runway, far from the road that passengers use. */
+const findTerminalPoint = (center: LatLon, terminals: LocatedElement[]): LatLon =>
+  terminals.find(({ point }) => getDistanceM(center, point) <= MAX_TERMINAL_DISTANCE_M)?.point ?? center
+
 /** Reads the points of interest and districts that a car can reach. `streets` supply the addresses' translations. */
 export const readSites = (osm: OsmData, territory: Territory, streets: SearchFeature[]): SearchFeature[] => {
   const streetNames = new Map(
@@ -39,14 +46,16 @@ export const readSites = (osm: OsmData, territory: Territory, streets: SearchFea
       .toSorted((left, right) => left.aliases.length - right.aliases.length)
       .flatMap(({ name }) => (name ? [[name.ka, name] as const] : [])),
   )
+  const terminals = [...locateElements(osm, ['aeroway'])].filter(({ tags }) => tags.aeroway === 'terminal')
   const sites: SearchFeature[] = []
   const busStops: SearchFeature[] = []
-  for (const { tags, point } of locateElements(osm, SITE_KEYS)) {
+  for (const { tags, point: center } of locateElements(osm, SITE_KEYS)) {
+    const point = tags.aeroway === 'aerodrome' ? findTerminalPoint(center, terminals) : center
     const type = classifySite(tags)
     const name = localizeName(tags) ?? localizeName({ name: tags.brand })
     if (type && isSearchable(type.category, name, tags) && getTerritoryStatus(territory, point) === 'accessible') {
-      const list = type.category === 'busStop' ? busStops : sites
-      list.push({ ...type, point, name, aliases: listAliases(tags), address: getAddress(tags, streetNames) })
+      const list = tags.highway === 'bus_stop' ? busStops : sites
+      list.push({ ...type, point, name, ...listAliases(tags), address: getAddress(tags, streetNames) })
     }
   }
   return [

@@ -11,6 +11,7 @@ import { clusterByBounds } from './createSpatialLookup'
 import { groupBy } from './groupBy'
 import { listAliases } from './listAliases'
 import { getCenter, getReference, locateElements } from './locateElements'
+import { mergeAddressStreets } from './mergeAddressStreets'
 import type { SearchFeature } from './SearchFeature'
 import { simplifyLine } from './simplifyLine'
 
@@ -110,7 +111,7 @@ const createStreet = (parts: StreetPart[]): SearchFeature => {
     importance: getImportance(parts, houses.length),
     point: findMiddlePoint(lines.length > 0 ? lines : parts.map(({ points }) => points)),
     name: localizeName(tags),
-    aliases: [...new Set(parts.flatMap((part) => listAliases(part.tags)))],
+    ...listAliases(tags),
     lines,
     houses,
   }
@@ -121,7 +122,8 @@ export const readStreets = (osm: OsmData, territory: Territory): SearchFeature[]
   const parts = [...readWayParts(osm), ...readHouseParts(osm)].filter(
     ({ points }) => getTerritoryStatus(territory, points[points.length >> 1]) === 'accessible',
   )
-  return groupBy(parts, ({ tags }) => splitWords(tags.name ?? localizeName(tags)?.ka ?? '').join(' '))
+  const streets = groupBy(parts, ({ tags }) => splitWords(tags.name ?? localizeName(tags)?.ka ?? '').join(' '))
     .flatMap((group) => clusterByBounds(group, getPaddedBounds))
     .map(createStreet)
+  return mergeAddressStreets(streets)
 }

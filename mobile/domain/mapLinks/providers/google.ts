@@ -31,7 +31,9 @@ const findLastWaypoint = (data: string): LatLon | null => {
 
 const parseDestination = (url: UrlParts): MapLink | null => {
   const { destination, daddr } = url.parameters
-  const waypoint = getPathValues(url, 'dir').pop()?.replace(/^'(.*)'$/, '$1')
+  const waypoint = getPathValues(url, 'dir')
+    .pop()
+    ?.replace(/^'(.*)'$/, '$1')
   return selectBestLink(
     parseLocationValue(destination ?? daddr?.split(' to:').pop() ?? waypoint),
     createPointLink(url.segments.includes('dir') ? findLastWaypoint(getData(url)) : null),
