@@ -6,7 +6,6 @@ import type { MapPackDependencies } from './features/mapPack'
 import type { DestinationsDependencies } from './features/destinations'
 import type { GuidanceDependencies } from './features/guidance'
 import type { CarScreenDependencies } from './features/carScreen'
-import type { ParkingDependencies } from './features/parking'
 import type { TroubleCodesDependencies } from './features/troubleCodes'
 import type { ScannerDependencies } from './features/scanner'
 import type { DeadlinesDependencies } from './features/deadlines'
@@ -20,7 +19,6 @@ export type AppDependencies = CoreDependencies &
   DestinationsDependencies &
   GuidanceDependencies &
   CarScreenDependencies &
-  ParkingDependencies &
   TroubleCodesDependencies &
   ScannerDependencies &
   DeadlinesDependencies &

@@ -5,7 +5,6 @@ import { createBrowserMapPackDependencies } from './mapPack'
 import { createBrowserDestinationsDependencies } from './destinations'
 import { createBrowserGuidanceDependencies } from './guidance'
 import { createBrowserCarScreenDependencies } from './carScreen'
-import { createBrowserParkingDependencies } from './parking'
 import { createBrowserTroubleCodesDependencies } from './troubleCodes'
 import { createBrowserScannerDependencies } from './scanner'
 import { createBrowserDeadlinesDependencies } from './deadlines'
@@ -20,7 +19,6 @@ export const createBrowserDependencies = (): AppDependencies => ({
   ...createBrowserDestinationsDependencies(),
   ...createBrowserGuidanceDependencies(),
   ...createBrowserCarScreenDependencies(),
-  ...createBrowserParkingDependencies(),
   ...createBrowserTroubleCodesDependencies(),
   ...createBrowserScannerDependencies(),
   ...createBrowserDeadlinesDependencies(),

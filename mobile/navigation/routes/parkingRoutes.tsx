@@ -1,3 +1,8 @@
-export type ParkingRouteParams = Record<never, never>
+import ParkingScreen from '@/screens/parking/ParkingScreen'
+import { RootStack } from '../RootStack'
 
-export const parkingRoutes = <></>
+export type ParkingRouteParams = {
+  Parking: undefined
+}
+
+export const parkingRoutes = <RootStack.Screen name="Parking" component={ParkingScreen} />

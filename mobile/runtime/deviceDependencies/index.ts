@@ -6,7 +6,6 @@ import { createMapPackDependencies } from './mapPack'
 import { createDestinationsDependencies } from './destinations'
 import { createGuidanceDependencies } from './guidance'
 import { createCarScreenDependencies } from './carScreen'
-import { createParkingDependencies } from './parking'
 import { createTroubleCodesDependencies } from './troubleCodes'
 import { createScannerDependencies } from './scanner'
 import { createDeadlinesDependencies } from './deadlines'
@@ -21,7 +20,6 @@ export const createDeviceDependencies = (apiUrl: string, billing: Billing): AppD
   ...createDestinationsDependencies(),
   ...createGuidanceDependencies(),
   ...createCarScreenDependencies(),
-  ...createParkingDependencies(),
   ...createTroubleCodesDependencies(),
   ...createScannerDependencies(),
   ...createDeadlinesDependencies(),

@@ -1,7 +1,11 @@
+import { createParkingStore, type ParkingStore } from '@/stores/parkingStore'
 import type { Feature } from '../Feature'
 
-export type ParkingDependencies = object
+export interface ParkingStores {
+  parking: ParkingStore
+}
 
-export type ParkingStores = object
-
-export const parkingFeature: Feature<ParkingStores> = { createStores: () => ({}) }
+export const parkingFeature: Feature<ParkingStores> = {
+  createStores: (dependencies) => ({ parking: createParkingStore(dependencies) }),
+  loadStores: ({ parking }) => parking.getState().loadSpot(),
+}

@@ -1,15 +1,12 @@
 import type { ReactElement } from 'react'
 import { useStore } from 'zustand'
+import LanguageControl from '@/components/LanguageControl'
 import SectionHeader from '@/components/SectionHeader'
 import SegmentedControl from '@/components/SegmentedControl'
 import { useStores } from '@/context/RuntimeContext'
-import { LANGUAGES } from '@/domain/settings/settings'
 import { MILEAGE_UNITS } from '@/domain/vehicle/vehicle'
 import { useAsyncAction } from '@/hooks/useAsyncAction'
 import { useLocale } from '@/hooks/useLocale'
-import { LANGUAGE_NAMES } from '@/lang/locale'
-
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))
 
 const PreferencesSection = (): ReactElement => {
   const { t } = useLocale()
@@ -20,12 +17,7 @@ const PreferencesSection = (): ReactElement => {
   return (
     <>
       <SectionHeader title={t('settings.language')} />
-      <SegmentedControl
-        label={t('settings.language')}
-        options={LANGUAGE_OPTIONS}
-        value={settings.language}
-        onChange={(language) => updateSettings({ language })}
-      />
+      <LanguageControl value={settings.language} onChange={(language) => updateSettings({ language })} />
       <SectionHeader title={t('vehicle.mileage')} />
       <SegmentedControl
         label={t('vehicle.mileage')}

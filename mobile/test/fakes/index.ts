@@ -4,7 +4,6 @@ import { createMapPackFakes } from './mapPack'
 import { createDestinationsFakes } from './destinations'
 import { createGuidanceFakes } from './guidance'
 import { createCarScreenFakes } from './carScreen'
-import { createParkingFakes } from './parking'
 import { createTroubleCodesFakes } from './troubleCodes'
 import { createScannerFakes } from './scanner'
 import { createDeadlinesFakes } from './deadlines'
@@ -19,7 +18,6 @@ export const createFakes = () => ({
   ...createDestinationsFakes(),
   ...createGuidanceFakes(),
   ...createCarScreenFakes(),
-  ...createParkingFakes(),
   ...createTroubleCodesFakes(),
   ...createScannerFakes(),
   ...createDeadlinesFakes(),

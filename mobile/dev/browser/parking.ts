@@ -1,3 +1,0 @@
-import type { ParkingDependencies } from '@/runtime/features/parking'
-
-export const createBrowserParkingDependencies = (): ParkingDependencies => ({})

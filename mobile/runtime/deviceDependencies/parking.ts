@@ -1,3 +1,0 @@
-import type { ParkingDependencies } from '../features/parking'
-
-export const createParkingDependencies = (): ParkingDependencies => ({})
