@@ -1,3 +1,5 @@
 import type { ScannerDependencies } from '@/runtime/features/scanner'
+import { createSimulatedScanner } from '../standIns/obd/createSimulatedScanner'
+import { scannerControls } from '../standIns/obd/scannerControls'
 
-export const createBrowserScannerDependencies = (): ScannerDependencies => ({})
+export const createBrowserScannerDependencies = (): ScannerDependencies => createSimulatedScanner(scannerControls)

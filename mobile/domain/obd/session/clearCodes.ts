@@ -1,7 +1,7 @@
+import { waitForDelay } from '../transport/waitForDelay'
 import { NRC_RESPONSE_PENDING } from '../values/reply'
 import { REQUESTS } from '../values/requests'
 import type { ObdSession } from './openSession'
-import { waitForDelay } from './retries'
 
 /** An ECU ignores requests while it erases its memory. */
 const ERASE_DELAY_MS = 500

@@ -1,7 +1,7 @@
 import { GAUGE_NAMES, GAUGES, type GaugeName } from '../gauges'
 import { ObdError } from '../transport/ObdError'
+import { waitForDelay } from '../transport/waitForDelay'
 import { readPid, supportsPid, type ObdSession } from './openSession'
-import { waitForDelay } from './retries'
 
 const CYCLE_DELAY_MS = 150
 const SLOW_GAUGES_PER_CYCLE = 2

@@ -15,10 +15,16 @@ type Faults = Pick<ScanReading, 'isComplete' | 'milOn' | 'codes' | 'readiness'>
 
 const getDistinctCodes = (reply: Reply): string[] | null => (reply.kind === 'codes' ? [...new Set(reply.codes)] : null)
 
-/** A lit light for which the car offers no code at all is a finding of its own, not a partial read. */
-const hasAnnouncedCodes = ({ milOn, dtcCount }: StatusReply, storedReply: Reply): boolean => {
-  const storedCount = storedReply.kind === 'codes' ? storedReply.codes.length : 0
-  return storedCount >= dtcCount || (milOn && storedCount === 0)
+const hasAllStoredCodes = ({ milOn, dtcCount }: StatusReply, reply: Reply): boolean => {
+  // A lit light for which the car offers no code at all is a finding of its own, not a partial read.
+  if (reply.kind === 'codes') {
+    return reply.codes.length >= dtcCount || (milOn && reply.codes.length === 0)
+  }
+  if (milOn) {
+    return isUnsupported(reply)
+  }
+  // Older ECUs do not answer when they have no code.
+  return dtcCount === 0 && reply.kind === 'error' && reply.error === 'NO_DATA'
 }
 
 const readFaults = async (session: ObdSession): Promise<Faults> => {
@@ -38,8 +44,8 @@ const readFaults = async (session: ObdSession): Promise<Faults> => {
   }
   const isComplete =
     session.supportedPids.size > 0 &&
-    [stored, pending, permanent].every((reply) => reply.kind === 'codes' || isUnsupported(reply)) &&
-    hasAnnouncedCodes(status, stored)
+    [pending, permanent].every((reply) => reply.kind === 'codes' || isUnsupported(reply)) &&
+    hasAllStoredCodes(status, stored)
   return {
     isComplete,
     milOn: status.milOn,

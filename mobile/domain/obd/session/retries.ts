@@ -1,3 +1,4 @@
+import { waitForDelay } from '../transport/waitForDelay'
 import { NRC_RESPONSE_PENDING, type Reply, type ReplyError } from '../values/reply'
 
 const MAX_ATTEMPT_COUNT = 3
@@ -6,8 +7,6 @@ const RETRY_DELAY_MS = 200
 const NRC_BUSY = '21'
 const TRANSIENT_ERRORS: ReplyError[] = ['STOPPED', 'ADAPTER_ERROR', 'INCOMPLETE', 'MALFORMED']
 const UNSUPPORTED_ERRORS: ReplyError[] = ['NO_DATA', 'UNKNOWN_COMMAND']
-
-export const waitForDelay = (delayMs: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, delayMs))
 
 const isTransient = (reply: Reply): boolean =>
   (reply.kind === 'error' && TRANSIENT_ERRORS.includes(reply.error)) ||

@@ -1,4 +1,6 @@
-export type BatteryState = 'discharged' | 'low' | 'charged' | 'notCharging' | 'charging' | 'overcharging'
+import type { ScanReading } from '../scan'
+
+type BatteryState = 'discharged' | 'low' | 'charged' | 'notCharging' | 'charging' | 'overcharging'
 
 /** With the ignition on, the load holds a battery about 0.2 V below its resting voltage. */
 const MIN_LOW_V = 11.8
@@ -19,3 +21,6 @@ export const getBatteryState = (batteryV: number, isEngineRunning: boolean | nul
   }
   return batteryV >= MIN_LOW_V ? 'low' : 'discharged'
 }
+
+export const isBatteryHealthy = ({ batteryV, isEngineRunning }: ScanReading): boolean =>
+  batteryV !== null && ['charged', 'charging'].includes(getBatteryState(batteryV, isEngineRunning))

@@ -59,13 +59,16 @@ export const isListingBelowCounter = ({
   return hasWarning && differenceKm > 0
 }
 
-/** Returns null when the car reports no evidence. A disconnected battery leaves the same signs as a clear. */
-export const hasRecentClearSigns = ({ counters, readiness }: ScanReading): boolean | null => {
+/** Looks for signs of recently cleared codes. A disconnected battery leaves the same signs. */
+export const findClearSigns = ({ counters, readiness }: ScanReading): 'found' | 'none' | 'unknown' => {
   const signs = RECENT_CLEAR_LIMITS.flatMap(([name, limit]) => (counters[name] ? [counters[name].value < limit] : []))
   if (readiness && readiness.complete.length + readiness.incomplete.length > MIN_RESET_MONITOR_COUNT) {
     signs.push(readiness.incomplete.length >= MIN_RESET_MONITOR_COUNT)
   }
-  return signs.length > 0 ? signs.includes(true) : null
+  if (signs.length === 0) {
+    return 'unknown'
+  }
+  return signs.includes(true) ? 'found' : 'none'
 }
 
 export const compareVins = (

@@ -1,0 +1,1 @@
+export const waitForDelay = (delayMs: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, delayMs))
