@@ -1,3 +1,67 @@
-const ScannerScreen = (): null => null
+import type { ReactElement } from 'react'
+import Banner from '@/components/Banner'
+import ScrollScreen from '@/components/layout/ScrollScreen'
+import ListCard from '@/components/ListCard'
+import ListRow from '@/components/ListRow'
+import SectionHeader from '@/components/SectionHeader'
+import { useLocale } from '@/hooks/useLocale'
+import { usePaidFeatureLink } from '@/hooks/usePaidFeatureLink'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import ScanRow from './history/ScanRow'
+import ScannerHero from './ScannerHero'
+import ScanToolRow from './ScanToolRow'
+import { useScans } from './useScans'
+
+const RECENT_SCAN_COUNT = 3
+
+const ScannerScreen = (): ReactElement => {
+  const { t } = useLocale()
+  const navigation = useAppNavigation()
+  const recentScans = useScans().slice(0, RECENT_SCAN_COUNT)
+  const liveDataLink = usePaidFeatureLink('scanner', () =>
+    navigation.navigate('ObdConnect', { nextScreen: 'LiveData' }),
+  )
+  const prePurchaseLink = usePaidFeatureLink('scanner', () =>
+    navigation.navigate('ObdConnect', { nextScreen: 'PrePurchase' }),
+  )
+  const symptomsLink = usePaidFeatureLink('symptoms', () => navigation.navigate('Symptoms'))
+
+  return (
+    <ScrollScreen title={t('scanner.tab')}>
+      <ScannerHero />
+      <ListCard>
+        <ScanToolRow tool="liveData" {...liveDataLink} />
+        <ScanToolRow tool="prePurchase" {...prePurchaseLink} />
+        <ListRow
+          icon="text-box-search-outline"
+          title={t('troubleCodes.title')}
+          subtitle={t('scanner.lookupHint')}
+          onPress={() => navigation.navigate('CodeLookup')}
+        />
+        <ListRow
+          icon="ear-hearing"
+          title={t('symptoms.title')}
+          subtitle={t('scanner.symptomsHint')}
+          {...symptomsLink}
+        />
+      </ListCard>
+      {recentScans.length === 0 ? (
+        <Banner tone="neutral" message={t('scanner.adapterNote')} />
+      ) : (
+        <>
+          <SectionHeader
+            title={t('scanner.recentScans')}
+            action={{ label: t('scanner.showAll'), onPress: () => navigation.navigate('ScanHistory') }}
+          />
+          <ListCard>
+            {recentScans.map((scan) => (
+              <ScanRow key={scan.id} scan={scan} />
+            ))}
+          </ListCard>
+        </>
+      )}
+    </ScrollScreen>
+  )
+}
 
 export default ScannerScreen
