@@ -32,7 +32,7 @@ const FORK_RIGHT = {
   otherRoadsPath: 'M22 33Q22 28 19 24L8 9',
 }
 
-export const TURN_SHAPES: Record<TurnDirection, ArrowShape> = {
+const TURN_SHAPES: Record<TurnDirection, ArrowShape> = {
   uTurn: { path: 'M36 45V17A10 10 0 0 0 16 17V26', head: { x: 16, y: 26, angleDeg: 180 } },
   sharpLeft: mirrorShape(SHARP_RIGHT),
   left: mirrorShape(RIGHT),
@@ -41,6 +41,26 @@ export const TURN_SHAPES: Record<TurnDirection, ArrowShape> = {
   slightRight: SLIGHT_RIGHT,
   right: RIGHT,
   sharpRight: SHARP_RIGHT,
+}
+
+const LANE_SLIGHT_RIGHT = {
+  path: 'M24 45V32Q24 27 27.5 23.5L36 15',
+  head: { x: 36, y: 15, angleDeg: 45 },
+  isThin: true,
+}
+const LANE_RIGHT = { path: 'M24 45V32Q24 23 33 23H37', head: { x: 37, y: 23, angleDeg: 90 }, isThin: true }
+const LANE_SHARP_RIGHT = { path: 'M24 45V24Q24 15 30 21L38 29', head: { x: 38, y: 29, angleDeg: 135 }, isThin: true }
+
+/** These share one stem, so that the arrows of a lane can be drawn over each other. */
+export const LANE_SHAPES: Record<TurnDirection, ArrowShape> = {
+  uTurn: { path: 'M24 45V24A7.5 7.5 0 0 0 9 24V31', head: { x: 9, y: 31, angleDeg: 180 }, isThin: true },
+  sharpLeft: mirrorShape(LANE_SHARP_RIGHT),
+  left: mirrorShape(LANE_RIGHT),
+  slightLeft: mirrorShape(LANE_SLIGHT_RIGHT),
+  straight: { path: 'M24 45V12', head: { x: 24, y: 12, angleDeg: 0 }, isThin: true },
+  slightRight: LANE_SLIGHT_RIGHT,
+  right: LANE_RIGHT,
+  sharpRight: LANE_SHARP_RIGHT,
 }
 
 const EXIT_ANGLES_DEG: Record<TurnDirection, number> = {

@@ -42,7 +42,12 @@ export const findWrongTurn = (router: Router, route: DrivingRoute, car: Simulate
   for (const targetDistanceM of TARGET_DISTANCES_M) {
     for (const angleDeg of TARGET_ANGLES_DEG) {
       const destination = movePoint(car.location, car.courseDeg + angleDeg, targetDistanceM)
-      const result = router.findRoute({ origin: car.location, headingDeg: car.courseDeg, destination, departureTimeMs: 0 })
+      const result = router.findRoute({
+        origin: car.location,
+        headingDeg: car.courseDeg,
+        destination,
+        departureTimeMs: 0,
+      })
       const departureM = result.status === 'found' ? findDepartureM(result.route, getOffsetM) : null
       if (result.status === 'found' && departureM) {
         return { detour: result.route, departureM }

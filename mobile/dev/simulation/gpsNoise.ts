@@ -1,6 +1,6 @@
 import { movePoint, normalizeBearingDeg } from '../../domain/geo/bearing'
 import type { LocationFix } from '../../domain/guidance/LocationFix'
-import type { SimulatedCar } from './simulateDrive'
+import type { Motion } from './simulateDrive'
 
 const SPEED_NOISE_MPS = 0.5
 const COURSE_NOISE_DEG = 5
@@ -29,7 +29,7 @@ export const createRandom = (seed: number): (() => number) => {
 export const createNoisyReceiver = (
   { jitterM, driftM }: GpsNoise,
   seed: number,
-): ((car: Omit<SimulatedCar, 'distanceM'>, timestampMs: number) => LocationFix) => {
+): ((motion: Motion, timestampMs: number) => LocationFix) => {
   const getRandom = createRandom(seed)
   const getGaussian = (): number => Math.sqrt(-2 * Math.log(getRandom())) * Math.cos(2 * Math.PI * getRandom())
   let driftsM = [driftM * getGaussian(), driftM * getGaussian()]

@@ -14,12 +14,15 @@ const CORNER_CHORD_M = 15
 const LOOKAHEAD_M = 250
 const MIN_SPEED_MPS = 3
 
-export interface SimulatedCar {
+export interface Motion {
   location: LatLon
-  /** Along the route that the car follows. */
-  distanceM: number
   speedMps: number
   courseDeg: number
+}
+
+export interface SimulatedCar extends Motion {
+  /** Along the route that the car follows. */
+  distanceM: number
 }
 
 /** The speed at which a driver takes each point of the route. The last is 0. */
@@ -32,7 +35,10 @@ const listCornerSpeedsMps = ({ geometry, distanceM }: DrivingRoute): number[] =>
   })
 
 /** Yields the car once a second. It drives at the speed limit and brakes for corners and for the route's end. */
-export function* simulateDrive(route: DrivingRoute, start = { distanceM: 0, speedMps: 0 }): Generator<SimulatedCar, void> {
+export function* simulateDrive(
+  route: DrivingRoute,
+  start = { distanceM: 0, speedMps: 0 },
+): Generator<SimulatedCar, void> {
   const { geometry } = route
   const cornerSpeedsMps = listCornerSpeedsMps(route)
   let { distanceM, speedMps } = start

@@ -8,7 +8,8 @@ import type { RoadAlerts } from './roadAlerts'
 import type { Track } from './track'
 
 /** `timeMs` is the phone's time when the event arrives. */
-export type GuidanceEvent = { type: 'location'; fix: LocationFix; timeMs: number } | { type: 'clockTick'; timeMs: number }
+export type GuidanceEvent =
+  { type: 'location'; fix: LocationFix; timeMs: number } | { type: 'clockTick'; timeMs: number }
 
 /** `searching`: no usable fix yet. `estimated`: the position advances along the route at the last speed. */
 export type SignalStatus = 'searching' | 'good' | 'estimated' | 'lost'

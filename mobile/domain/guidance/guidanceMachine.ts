@@ -5,7 +5,13 @@ import { announceRoadAhead } from './announcements/announceRoadAhead'
 import { updateSectionEntry } from './averageSpeed'
 import { estimateDistanceM } from './deadReckoning'
 import { hasJoinedRoute, NO_DEVIATION, updateDeviation } from './deviation'
-import { toOdometerM, type GuidanceEvent, type GuidanceState, type GuidanceStep, type TripPosition } from './GuidanceState'
+import {
+  toOdometerM,
+  type GuidanceEvent,
+  type GuidanceState,
+  type GuidanceStep,
+  type TripPosition,
+} from './GuidanceState'
 import { getReliableCourseDeg, type LocationFix } from './LocationFix'
 import { matchToRoute, type RouteMatch } from './matchToRoute'
 import { listRoadAlerts } from './roadAlerts'

@@ -36,7 +36,8 @@ const WARNING_RULES: Record<WarningType, { leadTimeS: number; minLeadM: number; 
   bridge: { leadTimeS: 10, minLeadM: 100, minSpacingM: 5000 },
 }
 
-export const isDanger = (type: WarningType): boolean => type !== 'bridge' && type !== 'tunnel' && type !== 'mountainPass'
+export const isDanger = (type: WarningType): boolean =>
+  type !== 'bridge' && type !== 'tunnel' && type !== 'mountainPass'
 
 /** The warnings that are close enough to matter at `speedMps`, nearest first. */
 export const listWarningsAhead = ({ warnings }: RoadAlerts, fromM: number, speedMps: number): RoadWarning[] =>

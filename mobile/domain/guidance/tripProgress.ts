@@ -36,8 +36,17 @@ export interface TripProgress extends UpcomingManeuvers {
   section: { averageKmh: number; limitKmh: number; remainingM: number } | null
 }
 
-const getPose = ({ route, distanceM, deviation, track }: GuidanceState): Pick<TripProgress, 'location' | 'headingDeg'> => {
-  const headingDeg = getChordBearingDeg(route.geometry, distanceM - HEADING_HALF_CHORD_M, distanceM + HEADING_HALF_CHORD_M)
+const getPose = ({
+  route,
+  distanceM,
+  deviation,
+  track,
+}: GuidanceState): Pick<TripProgress, 'location' | 'headingDeg'> => {
+  const headingDeg = getChordBearingDeg(
+    route.geometry,
+    distanceM - HEADING_HALF_CHORD_M,
+    distanceM + HEADING_HALF_CHORD_M,
+  )
   return track && !deviation.isNearRoute
     ? { location: track.fix.location, headingDeg: getReliableCourseDeg(track.fix) ?? headingDeg }
     : { location: getPointAtDistance(route.geometry, distanceM), headingDeg }

@@ -1,3 +1,8 @@
-export type GuidanceRouteParams = Record<never, never>
+import GuidanceScreen from '@/screens/guidance/GuidanceScreen'
+import { RootStack } from '../RootStack'
 
-export const guidanceRoutes = <></>
+export type GuidanceRouteParams = { Guidance: undefined }
+
+export const guidanceRoutes = (
+  <RootStack.Screen name="Guidance" component={GuidanceScreen} options={{ animation: 'fade', gestureEnabled: false }} />
+)

@@ -41,7 +41,13 @@ export const listManeuverAnnouncements = (state: GuidanceState): Announcement[] 
     roundToSpokenDistanceM(leadTimeS * speedMps) + SPEECH_DELAY_S * speedMps
 
   const announceFinally = (pointM: number): Announcement[] => [
-    { id: `final:${pointM}`, priority: 'immediate', parts: listFinalParts(upcoming), subjectM: pointM, expiryM: pointM },
+    {
+      id: `final:${pointM}`,
+      priority: 'immediate',
+      parts: listFinalParts(upcoming),
+      subjectM: pointM,
+      expiryM: pointM,
+    },
   ]
   const announceInAdvance = (stage: string, parts: SentencePart[], nextLeadM: number): Announcement[] => {
     const expiryM = subjectM - nextLeadM - MIN_STAGE_INTERVAL_S * speedMps

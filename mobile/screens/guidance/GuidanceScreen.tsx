@@ -1,0 +1,92 @@
+import { useIsFocused, usePreventRemove } from '@react-navigation/native'
+import { StatusBar } from 'expo-status-bar'
+import { useEffect, useState, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useStore } from 'zustand'
+import { FLOATING_SHADOW, RADIUS, SPACING } from '@/config/theme.config'
+import { useRuntime } from '@/context/RuntimeContext'
+import { getTripProgress } from '@/domain/guidance/tripProgress'
+import { useColors } from '@/hooks/useColors'
+import type { ScreenProps } from '@/navigation/routeTypes'
+import ArrivalSummary from './ArrivalSummary'
+import EndTripDialog from './EndTripDialog'
+import GuidanceMap, { type MapMode } from './GuidanceMap'
+import ManeuverBanner from './ManeuverBanner'
+import MapControls from './MapControls'
+import RoadNotices from './RoadNotices'
+import SpeedPanel from './SpeedPanel'
+import TripBar from './TripBar'
+
+const GuidanceScreen = ({ navigation }: ScreenProps<'Guidance'>): ReactElement => {
+  const { dependencies, stores } = useRuntime()
+  const colors = useColors()
+  const insets = useSafeAreaInsets()
+  const isFocused = useIsFocused()
+  const { guidance, arrival, isForegroundOnly, dismissArrival } = useStore(stores.trip)
+  const [mapMode, setMapMode] = useState<MapMode>('follow')
+  const [isEnding, setIsEnding] = useState(false)
+  const [bannerHeight, setBannerHeight] = useState(0)
+  const [panelHeight, setPanelHeight] = useState(0)
+  const progress = guidance && getTripProgress(guidance)
+  const isDriving = guidance !== null
+  const isFinished = !isDriving && !arrival
+  const topMargin = insets.top + SPACING.sm
+
+  usePreventRemove(!isFinished, () => (isDriving ? setIsEnding(true) : dismissArrival()))
+
+  useEffect(() => (isDriving ? dependencies.keepScreenAwake() : undefined), [dependencies, isDriving])
+
+  useEffect(() => {
+    if (isFinished && isFocused) {
+      navigation.popTo('Tabs', { screen: 'Map' })
+    }
+  }, [navigation, isFinished, isFocused])
+
+  return (
+    <View style={[styles.screen, { backgroundColor: colors.background }]}>
+      {isFocused && <StatusBar style="auto" />}
+      <GuidanceMap
+        mode={mapMode}
+        progress={progress}
+        coveredTop={topMargin + (isDriving ? bannerHeight : 0)}
+        coveredBottom={panelHeight}
+        onUserPan={() => setMapMode('free')}
+      />
+      {guidance && progress && (
+        <View style={[styles.overlay, { paddingTop: topMargin }]}>
+          <View onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}>
+            <ManeuverBanner guidance={guidance} progress={progress} />
+          </View>
+          <View style={styles.noticeRow}>
+            <RoadNotices signal={guidance.signal} warning={progress.warning} isForegroundOnly={isForegroundOnly} />
+            <MapControls mode={mapMode} onChangeMode={setMapMode} />
+          </View>
+          <SpeedPanel progress={progress} />
+        </View>
+      )}
+      <View
+        onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
+        style={[styles.panel, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
+      >
+        {progress && <TripBar progress={progress} onEnd={() => setIsEnding(true)} />}
+        {arrival && <ArrivalSummary arrival={arrival} onDone={dismissArrival} />}
+      </View>
+      <EndTripDialog isVisible={isEnding && isDriving} onClose={() => setIsEnding(false)} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, justifyContent: 'flex-end' },
+  overlay: { flex: 1, gap: SPACING.md, padding: SPACING.md, paddingBottom: SPACING.xl, pointerEvents: 'box-none' },
+  noticeRow: { flex: 1, flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md, pointerEvents: 'box-none' },
+  panel: {
+    maxHeight: '75%',
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    boxShadow: FLOATING_SHADOW,
+  },
+})
+
+export default GuidanceScreen

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import type { IconName } from '@/components/Icon'
+import { SPACING } from '@/config/theme.config'
+import type { SignalStatus } from '@/domain/guidance/GuidanceState'
+import { isDanger, type WarningType } from '@/domain/guidance/roadAlerts'
+import type { TripProgress } from '@/domain/guidance/tripProgress'
+import { useLocale } from '@/hooks/useLocale'
+import { useTravelFormat } from '@/hooks/useTravelFormat'
+import { joinCaption } from '@/lang/locale'
+import NoticePill from './NoticePill'
+
+interface RoadNoticesProps {
+  signal: SignalStatus
+  warning: TripProgress['warning']
+  isForegroundOnly: boolean
+}
+
+const WARNING_ICONS: Record<WarningType, IconName> = {
+  speedCamera: 'cctv',
+  sectionStart: 'camera-timer',
+  speedBump: 'chart-bell-curve',
+  levelCrossing: 'train',
+  mountainPass: 'image-filter-hdr',
+  bridge: 'bridge',
+  tunnel: 'tunnel',
+}
+
+const RoadNotices = ({ signal, warning, isForegroundOnly }: RoadNoticesProps): ReactElement => {
+  const { t } = useLocale()
+  const { formatRoundedDistance } = useTravelFormat()
+  return (
+    <View style={styles.notices}>
+      {warning && (
+        <NoticePill
+          icon={WARNING_ICONS[warning.type]}
+          label={joinCaption(t(`guidance.${warning.type}`), formatRoundedDistance(warning.remainingM))}
+          isWarning={isDanger(warning.type)}
+        />
+      )}
+      {(signal === 'searching' || signal === 'estimated') && (
+        <NoticePill icon="crosshairs-question" label={t(`guidance.${signal}`)} />
+      )}
+      {isForegroundOnly && <NoticePill icon="cellphone-lock" label={t('guidance.keepScreenOn')} />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  notices: { flex: 1, alignItems: 'flex-start', gap: SPACING.sm, pointerEvents: 'none' },
+})
+
+export default RoadNotices
