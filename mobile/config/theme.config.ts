@@ -1,4 +1,16 @@
+/** Guidance and road signs look the same by day and by night. */
+const GUIDANCE_COLORS = {
+  guidanceBanner: '#C2490A',
+  guidanceBannerShade: '#8F3506',
+  onGuidanceBanner: '#FFFFFF',
+  roadSign: '#FFFFFF',
+  roadSignBorder: '#C0281F',
+  roadSignWarning: '#FFC94D',
+  onRoadSign: '#1C1B1F',
+}
+
 export const LIGHT_COLORS = {
+  ...GUIDANCE_COLORS,
   brand: '#F37022',
   brandTint: '#FFD2B3',
   primary: '#C2490A',
@@ -31,6 +43,7 @@ export type ThemeColors = typeof LIGHT_COLORS
 export type ColorName = keyof ThemeColors
 
 export const DARK_COLORS: ThemeColors = {
+  ...GUIDANCE_COLORS,
   brand: '#F37022',
   brandTint: '#6B3A1B',
   primary: '#FF9552',

@@ -4,6 +4,7 @@ import { Platform } from 'react-native'
 import { createRuntime, registerHeadlessTasks } from '@/runtime/createRuntime'
 import type { AppDependencies } from '@/runtime/dependencies'
 import DevApp from './DevApp'
+import { startDriveSimulator } from './standIns/driveSimulator'
 import { withDevControls } from './standIns/withDevControls'
 import { exposeTestHandle } from './testHandle'
 
@@ -15,6 +16,7 @@ const dependencies: AppDependencies =
 
 const runtime = createRuntime(withDevControls(dependencies))
 registerHeadlessTasks(runtime)
+startDriveSimulator(runtime)
 exposeTestHandle(runtime)
 
 registerRootComponent(() => createElement(DevApp, { runtime }))

@@ -1,10 +1,11 @@
 import { useMemo, type ReactElement } from 'react'
 import { useStore } from 'zustand'
-import type { MapCamera, MapMarker } from '@/adapters/mapView/MapView'
+import type { MapCamera } from '@/adapters/mapView/MapView'
 import OfflineMap from '@/components/map/OfflineMap'
 import { useStores } from '@/context/RuntimeContext'
 import { getFollowZoom, getRemainingBounds } from '@/domain/guidance/mapFraming'
 import type { TripProgress } from '@/domain/guidance/tripProgress'
+import type { MapMarker } from '@/domain/mapStyle/overlayFeatures'
 import type { HazardType } from '@/domain/routing/DrivingRoute'
 
 /** `free`: the map stays where the driver has dragged it. */
