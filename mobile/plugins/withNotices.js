@@ -1,1 +1,3 @@
-module.exports = (config) => config
+const { withPlugins } = require('expo/config-plugins')
+
+module.exports = (config) => withPlugins(config, ['expo-background-task'])
