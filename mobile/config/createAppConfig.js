@@ -63,7 +63,7 @@ const createAppConfig = (root) => ({
     ],
     'expo-iap',
     'expo-localization',
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',
       {
