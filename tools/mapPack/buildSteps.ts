@@ -1,4 +1,5 @@
 import type { BuildStep } from './BuildStep'
+import { buildRouting } from './routing/buildRouting'
 import { buildSearchIndexes } from './search/buildSearchIndexes'
 
-export const BUILD_STEPS: BuildStep[] = [buildSearchIndexes]
+export const BUILD_STEPS: BuildStep[] = [buildRouting, buildSearchIndexes]

@@ -4,7 +4,7 @@ import type { ElevationModel } from './BuildStep'
 const GEOGRAPHIC_MODEL_TYPE = 2
 const PIXEL_IS_POINT_RASTER_TYPE = 2
 
-interface ElevationGrid {
+export interface ElevationGrid {
   values: ArrayLike<number>
   width: number
   height: number
@@ -12,7 +12,7 @@ interface ElevationGrid {
 }
 
 /** Bilinear interpolation over those of the four surrounding cells that have a value. */
-const interpolateGrid = (
+export const interpolateGrid = (
   { values, width, height, noDataValue }: ElevationGrid,
   x: number,
   y: number,

@@ -103,3 +103,10 @@ export const openSectionFile = <Layout extends SectionLayout>(
     readRange,
   }
 }
+
+/** Reads the whole of every section in `layout`. */
+export const readSections = <Layout extends SectionLayout>(
+  file: SectionFile<Layout>,
+  layout: Layout,
+): Sections<Layout> =>
+  Object.fromEntries(Object.keys(layout).map((name) => [name, file.readSection(name)])) as Sections<Layout>

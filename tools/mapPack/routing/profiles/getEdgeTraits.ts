@@ -1,0 +1,41 @@
+import { Interner } from '../../Interner'
+import type { OsmData } from '../../osm/OsmData'
+import type { Road } from '../network/extractRoads'
+import { getDefaultLimitKmh } from '../tags/speedLimit'
+import type { EdgeTraits } from './costs'
+import { findBuiltUpAreas } from './findBuiltUpAreas'
+import { getFreeFlowSpeedKmh } from './getFreeFlowSpeedKmh'
+import { findCityZone, isOnSeasonalPass } from './knownAreas'
+
+/** Returns the traits of each edge. Edges with equal traits share one object. */
+export const getEdgeTraits = (osm: OsmData, roads: Road[]): EdgeTraits[] => {
+  const isInBuiltUpArea = findBuiltUpAreas(osm, roads)
+  const distinctTraits = new Interner<EdgeTraits>((traits) => Object.values(traits).join())
+
+  return roads.flatMap((road) => {
+    const { way, midpoint } = road
+    const isBuiltUp = way.roadClass !== 'motorway' && isInBuiltUpArea(midpoint)
+    const trafficZone = findCityZone(midpoint) ?? (isBuiltUp ? 'settlement' : 'rural')
+    const isSeasonal = way.isSeasonal || isOnSeasonalPass(midpoint)
+
+    return [way.forward, way.backward].map((direction) => {
+      const limitKmh = direction.limitKmh ?? getDefaultLimitKmh(way.roadClass, isBuiltUp)
+      const traitsIndex = distinctTraits.intern({
+        roadClass: way.roadClass,
+        trafficZone,
+        limitKmh,
+        speedKmh: getFreeFlowSpeedKmh(road, limitKmh, isBuiltUp),
+        isOneWay: way.isOneWay,
+        isLink: way.isLink,
+        isBridge: way.isBridge,
+        isTunnel: way.isTunnel,
+        isUnpaved: way.isUnpaved,
+        isFourWheelDrive: way.isFourWheelDrive,
+        isSeasonal,
+        isDefaultLimit: direction.limitKmh === null,
+        isDestinationOnly: direction.access === 'destination',
+      })
+      return distinctTraits.values[traitsIndex]
+    })
+  })
+}

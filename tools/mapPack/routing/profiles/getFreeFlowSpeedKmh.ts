@@ -1,0 +1,49 @@
+// Every figure here is an assumption about average driving, including ordinary stops at junctions.
+import { RADIANS_PER_DEGREE } from '../../../../mobile/domain/geo/distance'
+import type { RoadClass } from '../../../../mobile/domain/routing/roadClass'
+import type { Road } from '../network/extractRoads'
+
+const CLASS_SPEEDS_KMH: Record<RoadClass, { rural: number; builtUp: number }> = {
+  motorway: { rural: 100, builtUp: 100 },
+  trunk: { rural: 80, builtUp: 65 },
+  primary: { rural: 70, builtUp: 50 },
+  secondary: { rural: 60, builtUp: 45 },
+  tertiary: { rural: 45, builtUp: 35 },
+  unclassified: { rural: 30, builtUp: 25 },
+  residential: { rural: 22, builtUp: 22 },
+  livingStreet: { rural: 10, builtUp: 10 },
+  service: { rural: 15, builtUp: 12 },
+  track: { rural: 15, builtUp: 15 },
+}
+
+const AVERAGE_SHARE_OF_LIMIT = 0.88
+const LINK_SPEED_FACTOR = 0.6
+const UNPAVED_SPEED_KMH = 30
+const FOUR_WHEEL_DRIVE_SPEED_KMH = 15
+const LATERAL_ACCELERATION_MPS2 = 1.8
+const HAIRPIN_SPEED_KMH = 25
+const CURVE_SPEED_STEP_KMH = 5
+
+/** The speed at the road's mean curve radius, rounded so that roads share profiles. */
+const getCurveSpeedKmh = ({ lengthM, totalBendDeg }: Road): number => {
+  if (totalBendDeg === 0) {
+    return Infinity
+  }
+  const radiusM = lengthM / (totalBendDeg * RADIANS_PER_DEGREE)
+  const speedKmh = Math.sqrt(LATERAL_ACCELERATION_MPS2 * radiusM) * 3.6
+  return Math.max(HAIRPIN_SPEED_KMH, Math.round(speedKmh / CURVE_SPEED_STEP_KMH) * CURVE_SPEED_STEP_KMH)
+}
+
+export const getFreeFlowSpeedKmh = (road: Road, limitKmh: number, isBuiltUp: boolean): number => {
+  const { roadClass, isLink, isUnpaved, isFourWheelDrive } = road.way
+  const classSpeedKmh = CLASS_SPEEDS_KMH[roadClass][isBuiltUp ? 'builtUp' : 'rural']
+  return Math.ceil(
+    Math.min(
+      classSpeedKmh * (isLink ? LINK_SPEED_FACTOR : 1),
+      limitKmh * AVERAGE_SHARE_OF_LIMIT,
+      getCurveSpeedKmh(road),
+      isUnpaved ? UNPAVED_SPEED_KMH : Infinity,
+      isFourWheelDrive ? FOUR_WHEEL_DRIVE_SPEED_KMH : Infinity,
+    ),
+  )
+}

@@ -1,0 +1,79 @@
+import type { LocalizedName } from '../../../../mobile/domain/mapPack/LocalizedName'
+import type { MappedLane } from '../../../../mobile/domain/routing/graph/laneMasks'
+import { ROAD_CLASSES, type RoadClass } from '../../../../mobile/domain/routing/roadClass'
+import { localizeName } from '../../localizeName'
+import type { OsmTags } from '../../osm/OsmElement'
+import { type Access, getWayAccess, isRoundabout, type WayDirection } from './access'
+import { parseLanes } from './parseLanes'
+import { isSeasonal, isUnpaved, needsFourWheelDrive } from './roadCondition'
+import { parseSpeedLimitKmh } from './speedLimit'
+
+export interface DirectionAttributes {
+  access: Access
+  limitKmh: number | null
+  lanes: MappedLane[]
+}
+
+export interface WayAttributes extends Record<WayDirection, DirectionAttributes> {
+  roadClass: RoadClass
+  isLink: boolean
+  isOneWay: boolean
+  isRoundabout: boolean
+  isBridge: boolean
+  isTunnel: boolean
+  isUnpaved: boolean
+  isFourWheelDrive: boolean
+  isSeasonal: boolean
+  streetName: LocalizedName | null
+  roadNumber: LocalizedName | null
+}
+
+const OTHER_HIGHWAY_VALUES = new Map<string, RoadClass>([
+  ['living_street', 'livingStreet'],
+  ['road', 'unclassified'],
+])
+
+const parseRoadClass = (highway: string): RoadClass | undefined =>
+  OTHER_HIGHWAY_VALUES.get(highway) ?? ROAD_CLASSES.find((name) => highway === name || highway === `${name}_link`)
+
+const isDrivable = (tags: OsmTags): boolean =>
+  tags.area !== 'yes' &&
+  tags.smoothness !== 'impassable' &&
+  tags.impassable !== 'yes' &&
+  tags.service !== 'emergency_access'
+
+/** `ს 1` becomes `ს1`, `S1` and `С1`. Of several numbers, the first counts. */
+const parseRoadNumber = (ref: string | undefined): LocalizedName | null =>
+  localizeName({ name: ref?.split(';')[0].replace(/[\s-]/g, '') })
+
+/** Returns null for a way that cars cannot use in either direction. */
+export const parseWayAttributes = (tags: OsmTags): WayAttributes | null => {
+  const { highway = '', bridge = 'no', tunnel = 'no' } = tags
+  const roadClass = parseRoadClass(highway)
+  const access = { forward: getWayAccess(tags, 'forward'), backward: getWayAccess(tags, 'backward') }
+  if (!roadClass || !isDrivable(tags) || (access.forward === 'closed' && access.backward === 'closed')) {
+    return null
+  }
+
+  const isOneWay = access.forward === 'closed' || access.backward === 'closed'
+  const parseDirection = (direction: WayDirection): DirectionAttributes => ({
+    access: access[direction],
+    limitKmh: parseSpeedLimitKmh(tags[`maxspeed:${direction}`] ?? tags.maxspeed ?? tags['maxspeed:type']),
+    lanes: access[direction] === 'closed' ? [] : parseLanes(tags, direction, isOneWay),
+  })
+  return {
+    roadClass,
+    isLink: highway.endsWith('_link'),
+    isOneWay,
+    isRoundabout: isRoundabout(tags),
+    isBridge: bridge !== 'no',
+    isTunnel: tunnel === 'yes' || tunnel === 'avalanche_protector',
+    isUnpaved: isUnpaved(tags),
+    isFourWheelDrive: needsFourWheelDrive(tags),
+    isSeasonal: isSeasonal(tags),
+    streetName: localizeName(tags),
+    roadNumber: parseRoadNumber(tags.ref),
+    forward: parseDirection('forward'),
+    backward: parseDirection('backward'),
+  }
+}

@@ -1,0 +1,69 @@
+// Decides, once for every turn in the country, what a driver who takes it needs to be told.
+import type { TurnDirection } from '../../../../mobile/domain/routing/DrivingRoute'
+import { NO_INSTRUCTION, type RoundaboutTurn, type Turn } from '../../../../mobile/domain/routing/graph/turnCodes'
+import { ROAD_TIERS } from '../../../../mobile/domain/routing/roadClass'
+import { getTurnDirection } from '../../../../mobile/domain/routing/turnDirection'
+import type { WayAttributes } from '../tags/parseWayAttributes'
+import { type Branch, findRivals, isObviousBranch } from './obviousBranch'
+
+const MAX_FORK_ANGLE_DEG = 50
+const MAX_FORK_SPREAD_DEG = 65
+const MIN_U_TURN_DEG = 150
+
+const classifyRoundaboutTurn = (from: WayAttributes, chosen: Branch, others: Branch[]): RoundaboutTurn => {
+  // Traffic circulates anticlockwise, so the exits that the car drives past are those to the right of its path.
+  const passedExitCount = others.filter(
+    ({ way, isDrivable, angleDeg }) => isDrivable && !way.isRoundabout && angleDeg > chosen.angleDeg,
+  ).length
+  if (chosen.way.isRoundabout) {
+    return { kind: from.isRoundabout ? 'stayOnRoundabout' : 'enterRoundabout', passedExitCount }
+  }
+  return { kind: from.isRoundabout ? 'exitRoundabout' : 'enterAndExitRoundabout', passedExitCount }
+}
+
+/** The side of `chosen` among the branches that also lead ahead, or null when it forms no fork with any. */
+const findForkSide = (chosen: Branch, branches: Branch[]): TurnDirection | null => {
+  const forkBranches = branches.filter(
+    ({ angleDeg }) =>
+      Math.abs(angleDeg) <= MAX_FORK_ANGLE_DEG && Math.abs(angleDeg - chosen.angleDeg) <= MAX_FORK_SPREAD_DEG,
+  )
+  if (Math.abs(chosen.angleDeg) > MAX_FORK_ANGLE_DEG || forkBranches.length === 0) {
+    return null
+  }
+  if (forkBranches.every(({ angleDeg }) => angleDeg > chosen.angleDeg)) {
+    return 'slightLeft'
+  }
+  return forkBranches.every(({ angleDeg }) => angleDeg <= chosen.angleDeg) ? 'slightRight' : 'straight'
+}
+
+const findRampKind = (from: WayAttributes, to: WayAttributes): 'onRamp' | 'offRamp' | null => {
+  if (from.isLink || !to.isLink) {
+    return null
+  }
+  if (from.roadClass === 'motorway' || (from.roadClass === 'trunk' && from.isOneWay)) {
+    return 'offRamp'
+  }
+  return ROAD_TIERS[to.roadClass] === 'highway' && to.roadClass !== from.roadClass ? 'onRamp' : null
+}
+
+/** `others` are the junction's remaining branches, without the road that the car arrives on. */
+export const classifyTurn = (from: WayAttributes, chosen: Branch, others: Branch[]): Turn => {
+  const touchesRoundabout = others.some(({ way }) => way.isRoundabout) && chosen.angleDeg > 0
+  if (from.isRoundabout || chosen.way.isRoundabout || touchesRoundabout) {
+    return classifyRoundaboutTurn(from, chosen, others)
+  }
+  if (others.length === 0) {
+    return NO_INSTRUCTION
+  }
+  if (from.isOneWay && chosen.way.isOneWay && chosen.angleDeg <= -MIN_U_TURN_DEG) {
+    return { kind: 'uTurn', direction: 'uTurn' }
+  }
+  if (isObviousBranch(from, chosen, others)) {
+    return NO_INSTRUCTION
+  }
+
+  const forkSide = findForkSide(chosen, findRivals(from, chosen, others))
+  const direction = forkSide ?? getTurnDirection(chosen.angleDeg)
+  const rampKind = direction === 'straight' ? null : findRampKind(from, chosen.way)
+  return { kind: rampKind ?? (forkSide ? 'fork' : 'turn'), direction }
+}

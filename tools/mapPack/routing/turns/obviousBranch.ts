@@ -1,0 +1,81 @@
+import type { RoadClass } from '../../../../mobile/domain/routing/roadClass'
+import type { WayAttributes } from '../tags/parseWayAttributes'
+
+/** A road that meets a junction, as seen by a car that arrives there. */
+export interface Branch {
+  way: WayAttributes
+  /** Positive to the right. */
+  angleDeg: number
+  /** False for a one-way road that only leads into the junction. */
+  isDrivable: boolean
+}
+
+/** How large a road looks. Drivers tell roads apart by a difference of 2, or of 1 while they stay on their own. */
+const PROMINENCE: Record<RoadClass, number> = {
+  motorway: 8,
+  trunk: 7,
+  primary: 6,
+  secondary: 5,
+  tertiary: 4,
+  unclassified: 2,
+  residential: 2,
+  livingStreet: 1,
+  service: 0,
+  track: 0,
+}
+
+const MAX_AHEAD_DEG = 25
+const MAX_BEND_DEG = 50
+/** How much straighter than each rival a branch must be for a driver to follow it unprompted. */
+const STRAIGHTNESS_MARGIN_DEG = 30
+const SAME_ROAD_STRAIGHTNESS_MARGIN_DEG = 15
+
+const getProminence = (way: WayAttributes): number => PROMINENCE[way.roadClass]
+
+const hasSameLabel = (left: WayAttributes, right: WayAttributes): boolean =>
+  (left.streetName !== null && left.streetName.ka === right.streetName?.ka) ||
+  (left.roadNumber !== null && left.roadNumber.ka === right.roadNumber?.ka)
+
+const hasSameClass = (left: WayAttributes, right: WayAttributes): boolean =>
+  left.roadClass === right.roadClass && left.isLink === right.isLink
+
+/** The branches, drivable or not, that look as important as the path from `from` to `chosen`. */
+const findComparableBranches = (from: WayAttributes, chosen: Branch, others: Branch[]): Branch[] => {
+  const staysOnRoad = hasSameClass(from, chosen.way) || hasSameLabel(from, chosen.way)
+  const minProminence = Math.min(getProminence(from), getProminence(chosen.way)) - (staysOnRoad ? 0 : 1)
+  const isOnMainLine = !from.isLink && !chosen.way.isLink
+  return others.filter(({ way, angleDeg }) => {
+    const isSideLink = isOnMainLine && way.isLink && (staysOnRoad || Math.abs(angleDeg) > Math.abs(chosen.angleDeg))
+    return getProminence(way) >= minProminence && !isSideLink
+  })
+}
+
+/** The branches that a driver could take for the way ahead. */
+export const findRivals = (from: WayAttributes, chosen: Branch, others: Branch[]): Branch[] =>
+  findComparableBranches(from, chosen, others).filter(({ isDrivable }) => isDrivable)
+
+/** A sharp change of direction is a mere bend when only lesser roads join, and no street goes straight on. */
+const isBendOfRoad = (from: WayAttributes, chosen: Branch, others: Branch[]): boolean =>
+  findComparableBranches(from, chosen, others).length === 0 &&
+  !others.some(
+    ({ way, isDrivable, angleDeg }) => isDrivable && getProminence(way) > 0 && Math.abs(angleDeg) <= MAX_AHEAD_DEG,
+  )
+
+/** True when a driver who is told nothing takes `chosen`. */
+export const isObviousBranch = (from: WayAttributes, chosen: Branch, others: Branch[]): boolean => {
+  const deviationDeg = Math.abs(chosen.angleDeg)
+  if (deviationDeg > MAX_BEND_DEG) {
+    return isBendOfRoad(from, chosen, others)
+  }
+
+  const keepsLabel = hasSameLabel(from, chosen.way)
+  const isLesserRoad = getProminence(chosen.way) < getProminence(from) || (chosen.way.isLink && !from.isLink)
+  return findRivals(from, chosen, others).every((rival) => {
+    const rivalDeviationDeg = Math.abs(rival.angleDeg)
+    const rivalKeepsLabel = hasSameLabel(from, rival.way)
+    const isOnlyContinuation = keepsLabel && !rivalKeepsLabel
+    const leavesMainRoad = isLesserRoad && hasSameClass(from, rival.way) && !isOnlyContinuation
+    const marginDeg = isOnlyContinuation ? SAME_ROAD_STRAIGHTNESS_MARGIN_DEG : STRAIGHTNESS_MARGIN_DEG
+    return rivalDeviationDeg >= deviationDeg + marginDeg && !(leavesMainRoad && rivalDeviationDeg <= MAX_BEND_DEG)
+  })
+}
