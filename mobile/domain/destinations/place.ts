@@ -15,6 +15,12 @@ export interface Place extends PlaceDetails {
   id: string
 }
 
+/** The kinds that the place with `placeId`, or a new place, can take without replacing another. */
+export const listAvailableKinds = (places: Place[], placeId?: string): PlaceKind[] =>
+  PLACE_KINDS.filter(
+    (kind) => kind === 'custom' || !places.some((place) => place.kind === kind && place.id !== placeId),
+  )
+
 export const placeFormSchema = z
   .object({
     kind: z.enum(PLACE_KINDS),

@@ -11,7 +11,7 @@ export interface QueryLink {
   query: string
 }
 
-/** A plus code that is relative to `locality`, or to the user's position when `locality` is empty. */
+/** A plus code that is relative to `locality`. */
 export interface ShortPlusCodeLink {
   kind: 'shortPlusCode'
   code: string

@@ -9,12 +9,19 @@ const MAX_REDIRECT_COUNT = 5
 export interface LinkResolvers {
   /** Resolves to the `Location` header of the answer to `url`, or to null when there is none. */
   readRedirect: (url: string) => Promise<string | null>
-  /** Resolves to the centre of the named settlement; for an empty name, to the user's position. */
+  /** Resolves to the centre of the named settlement, or to null when there is none. */
   findLocality: (name: string) => Promise<LatLon | null>
 }
 
 /** An opaque link here is one that could not be expanded. */
 export type ResolvedLink = Exclude<MapLink, ShortPlusCodeLink>
+
+export const getSearchText = (link: ResolvedLink): string | null => {
+  if (link.kind === 'point') {
+    return null
+  }
+  return link.kind === 'query' ? link.query : link.fallbackQuery
+}
 
 /** Follows redirects while they stay on known map hosts, and stops at the first URL that names a location. */
 const expandOpaqueLink = async (link: OpaqueLink, readRedirect: LinkResolvers['readRedirect']): Promise<MapLink> => {

@@ -1,7 +1,12 @@
+import type { ShareTarget } from '@/adapters/links/ShareTarget'
 import { createPlacesStore, type PlacesStore } from '@/stores/placesStore'
 import type { Feature } from '../Feature'
 
-export type DestinationsDependencies = object
+export interface DestinationsDependencies {
+  shareTarget: ShareTarget
+  /** Resolves to the `Location` header of the answer to `url`, or to null when there is none. */
+  fetchRedirect: (url: string) => Promise<string | null>
+}
 
 export interface DestinationsStores {
   places: PlacesStore

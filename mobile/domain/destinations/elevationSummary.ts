@@ -1,0 +1,21 @@
+import type { ElevationSample } from '../routing/DrivingRoute'
+
+const MIN_MOUNTAIN_RANGE_M = 500
+const MIN_MOUNTAIN_ELEVATION_M = 1500
+
+export interface ElevationSummary {
+  lowest: ElevationSample
+  highest: ElevationSample
+}
+
+/** Returns null unless the route climbs, descends or runs high enough to be a mountain route. */
+export const summarizeMountainRoute = (profile: ElevationSample[]): ElevationSummary | null => {
+  if (profile.length < 2) {
+    return null
+  }
+  const lowest = profile.reduce((minimum, sample) => (sample.elevationM < minimum.elevationM ? sample : minimum))
+  const highest = profile.reduce((maximum, sample) => (sample.elevationM > maximum.elevationM ? sample : maximum))
+  const isMountainRoute =
+    highest.elevationM - lowest.elevationM >= MIN_MOUNTAIN_RANGE_M || highest.elevationM >= MIN_MOUNTAIN_ELEVATION_M
+  return isMountainRoute ? { lowest, highest } : null
+}

@@ -1,0 +1,105 @@
+import { useFocusEffect } from '@react-navigation/native'
+import { useCallback, useMemo, useState } from 'react'
+import { BackHandler, Platform } from 'react-native'
+import { useStore } from 'zustand'
+import { GEORGIA_CAMERA, type MapCamera } from '@/adapters/mapView/MapView'
+import type { MapOptions } from '@/components/map/MapCanvas'
+import { useStores } from '@/context/RuntimeContext'
+import { getBounds } from '@/domain/geo/bounds'
+import type { LatLon } from '@/domain/geo/LatLon'
+import { getReliableCourseDeg } from '@/domain/guidance/LocationFix'
+import type { NearbyCategory } from '@/domain/mapSearch/categories'
+import type { SearchResult } from '@/domain/mapSearch/MapSearch'
+import type { MapMarker } from '@/domain/mapStyle/overlayFeatures'
+import { useCurrentPosition } from '@/hooks/useCurrentPosition'
+import { useLocale } from '@/hooks/useLocale'
+import type { MapPackState } from '@/stores/mapPack/mapPackStore'
+import { STREET_ZOOM } from '../appearance'
+import { useMapPackQuery, type QueryState } from '../useMapPackQuery'
+import { useOriginFix } from '../useOriginFix'
+
+const NEARBY_RESULT_COUNT = 15
+/** The camera shows the position and this many of the nearest sites. */
+const FRAMED_RESULT_COUNT = 4
+
+/** `position` is `overview` after a press on the my-location button. */
+export type MapMode =
+  { name: 'overview' | 'position' } | { name: 'pin'; coordinate: LatLon } | { name: 'nearby'; category: NearbyCategory }
+
+interface MapBrowserState {
+  mode: MapMode
+  changeMode: (mode: MapMode) => void
+  closePanel: () => void
+  origin: LatLon | null
+  nearbySites: QueryState<SearchResult[]>
+  mapOptions: MapOptions
+}
+
+export const useMapBrowser = (): MapBrowserState => {
+  const { language } = useLocale()
+  const places = useStore(useStores().places, (state) => state.places)
+  const { fix } = useCurrentPosition()
+  const origin = useOriginFix(fix)?.location ?? null
+  const [mode, setMode] = useState<MapMode>({ name: 'overview' })
+  const [isCameraFree, setIsCameraFree] = useState(false)
+
+  const category = mode.name === 'nearby' ? mode.category : null
+  const findNearbySites = useCallback(
+    async ({ getSearch }: MapPackState) => {
+      // Opening the index here also makes the first keystroke of a search instant.
+      const search = await getSearch()
+      return category && origin ? search.findNearest(category, { origin, language, limit: NEARBY_RESULT_COUNT }) : []
+    },
+    [category, origin, language],
+  )
+  const nearbySites = useMapPackQuery(findNearbySites)
+  const sites = nearbySites.value
+
+  const markers = useMemo(
+    (): MapMarker[] => [
+      ...places.map(({ kind, coordinate }): MapMarker => ({ kind: kind === 'custom' ? 'saved' : kind, coordinate })),
+      ...(sites ?? []).map(({ coordinate }): MapMarker => ({ kind: 'result', coordinate })),
+      ...(mode.name === 'pin' ? [{ kind: 'destination', coordinate: mode.coordinate } as const] : []),
+    ],
+    [places, sites, mode],
+  )
+
+  const getCamera = (): MapCamera => {
+    if (!origin) {
+      return GEORGIA_CAMERA
+    }
+    const framedPoints = (sites ?? []).slice(0, FRAMED_RESULT_COUNT).map(({ coordinate }) => coordinate)
+    return framedPoints.length > 0
+      ? { mode: 'fit', bounds: getBounds([origin, ...framedPoints]) }
+      : { mode: 'center', center: origin, zoom: STREET_ZOOM }
+  }
+
+  const changeMode = (nextMode: MapMode): void => {
+    setMode(nextMode)
+    setIsCameraFree(nextMode.name === 'pin')
+  }
+  const closePanel = useCallback(() => setMode({ name: 'overview' }), [])
+
+  const hasOpenPanel = mode.name === 'pin' || mode.name === 'nearby'
+  useFocusEffect(
+    useCallback(() => {
+      if (!hasOpenPanel || Platform.OS !== 'android') {
+        return undefined
+      }
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        closePanel()
+        return true
+      })
+      return () => subscription.remove()
+    }, [hasOpenPanel, closePanel]),
+  )
+
+  const mapOptions: MapOptions = {
+    camera: isCameraFree ? null : getCamera(),
+    markers,
+    position: fix && { coordinate: fix.location, headingDeg: getReliableCourseDeg(fix) },
+    onLongPress: (coordinate) => changeMode({ name: 'pin', coordinate }),
+    onUserPan: () => setIsCameraFree(true),
+  }
+  return { mode, changeMode, closePanel, origin, nearbySites, mapOptions }
+}

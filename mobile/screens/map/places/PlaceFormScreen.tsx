@@ -1,0 +1,91 @@
+import { useMemo, useState, type ReactElement } from 'react'
+import { useWatch } from 'react-hook-form'
+import { StyleSheet } from 'react-native'
+import ActionButton from '@/components/ActionButton'
+import Card from '@/components/Card'
+import DiscardGuard from '@/components/forms/DiscardGuard'
+import FormChipGroup from '@/components/forms/FormChipGroup'
+import FormTextField from '@/components/forms/FormTextField'
+import PressableField from '@/components/forms/PressableField'
+import ScrollScreen from '@/components/layout/ScrollScreen'
+import OfflineMap from '@/components/map/OfflineMap'
+import ConfirmDialog from '@/components/overlays/ConfirmDialog'
+import { MAX_PLACE_LABEL_LENGTH, type PlaceFormValues } from '@/domain/destinations/place'
+import type { MapMarker } from '@/domain/mapStyle/overlayFeatures'
+import { useLocale } from '@/hooks/useLocale'
+import type { ScreenProps } from '@/navigation/routeTypes'
+import { STREET_ZOOM } from '../appearance'
+import { usePlaceForm } from './usePlaceForm'
+
+const PlaceFormScreen = ({ route, navigation }: ScreenProps<'PlaceForm'>): ReactElement => {
+  const { t } = useLocale()
+  const { form, place, availableKinds, savePlace, isSaving, deletePlace, isDeleting } = usePlaceForm(route.params)
+  const { control } = form
+  const kind = useWatch({ control, name: 'kind' })
+  const location: PlaceFormValues['location'] | undefined = useWatch({ control, name: 'location' })
+  const coordinate = location?.coordinate
+  const markers = useMemo((): MapMarker[] => (coordinate ? [{ kind: 'destination', coordinate }] : []), [coordinate])
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false)
+
+  return (
+    <ScrollScreen
+      title={t(place ? 'map.editPlace' : 'map.newPlace')}
+      footer={<ActionButton label={t('map.savePlace')} isBusy={isSaving} onPress={savePlace} />}
+    >
+      <Card style={styles.map}>
+        {coordinate && (
+          <OfflineMap camera={{ mode: 'center', center: coordinate, zoom: STREET_ZOOM }} markers={markers} />
+        )}
+      </Card>
+      <PressableField
+        label={t('map.placeAddress')}
+        text={location?.detail ?? ''}
+        icon="magnify"
+        onPress={() => navigation.push('MapSearch', { target: { role: 'place', kind } })}
+      />
+      {availableKinds.length > 1 && (
+        <FormChipGroup
+          control={control}
+          name="kind"
+          label={t('map.saveAs')}
+          options={availableKinds.map((value) => ({ value, label: t(`map.${value}`) }))}
+        />
+      )}
+      {kind === 'custom' && (
+        <FormTextField
+          control={control}
+          name="label"
+          label={t('map.placeName')}
+          maxLength={MAX_PLACE_LABEL_LENGTH}
+          selectTextOnFocus
+          errorMessage={t('common.required')}
+        />
+      )}
+      {place && (
+        <ActionButton
+          label={t('map.deletePlace')}
+          icon="trash-can-outline"
+          variant="dangerOutlined"
+          onPress={() => setIsConfirmingDelete(true)}
+        />
+      )}
+      <ConfirmDialog
+        isVisible={isConfirmingDelete}
+        title={t('map.deletePlaceTitle')}
+        message={t('map.deletePlaceMessage')}
+        confirmLabel={t('common.delete')}
+        isDestructive
+        isBusy={isDeleting}
+        onConfirm={deletePlace}
+        onCancel={() => setIsConfirmingDelete(false)}
+      />
+      <DiscardGuard hasUnsavedChanges={form.formState.isDirty && !isSaving && !isDeleting} />
+    </ScrollScreen>
+  )
+}
+
+const styles = StyleSheet.create({
+  map: { height: 190, overflow: 'hidden', pointerEvents: 'none' },
+})
+
+export default PlaceFormScreen

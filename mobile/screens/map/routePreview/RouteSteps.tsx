@@ -1,0 +1,59 @@
+import { memo, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import AppText from '@/components/AppText'
+import ManeuverIcon from '@/components/maneuver/ManeuverIcon'
+import { CONTROL_HEIGHT, SPACING } from '@/config/theme.config'
+import type { Maneuver } from '@/domain/routing/DrivingRoute'
+import { useColors } from '@/hooks/useColors'
+import { useLocale } from '@/hooks/useLocale'
+import { useTravelFormat } from '@/hooks/useTravelFormat'
+import { formatInstruction, formatRoadName } from '@/lang/formatManeuver'
+
+interface RouteStepsProps {
+  maneuvers: Maneuver[]
+}
+
+/** Each step shows the distance to drive after its manoeuvre. */
+const RouteSteps = ({ maneuvers }: RouteStepsProps): ReactElement[] => {
+  const colors = useColors()
+  const locale = useLocale()
+  const { formatRoundedDistance } = useTravelFormat()
+
+  return maneuvers.map((maneuver, index) => {
+    const roadName = formatRoadName(locale, maneuver)
+    const nextManeuver = maneuvers.at(index + 1)
+    return (
+      <View key={index} accessible style={[styles.step, { borderColor: colors.outline }]}>
+        <ManeuverIcon maneuver={maneuver} size={30} color="primary" />
+        <View style={styles.texts}>
+          <AppText variant="bodyStrong">{formatInstruction(locale, maneuver)}</AppText>
+          {!!roadName && (
+            <AppText variant="caption" color="textSecondary">
+              {roadName}
+            </AppText>
+          )}
+        </View>
+        {nextManeuver && (
+          <AppText variant="captionStrong" color="textSecondary">
+            {formatRoundedDistance(nextManeuver.distanceM - maneuver.distanceM)}
+          </AppText>
+        )}
+      </View>
+    )
+  })
+}
+
+const styles = StyleSheet.create({
+  step: {
+    minHeight: CONTROL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: 1,
+  },
+  texts: { flex: 1 },
+})
+
+// The screen renders with every GPS fix, and a long route has about a hundred steps.
+export default memo(RouteSteps)

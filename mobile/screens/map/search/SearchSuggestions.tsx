@@ -1,0 +1,90 @@
+import { useState, type ReactElement } from 'react'
+import { useStore } from 'zustand'
+import AppText from '@/components/AppText'
+import ListCard from '@/components/ListCard'
+import ListRow from '@/components/ListRow'
+import ConfirmDialog from '@/components/overlays/ConfirmDialog'
+import SectionHeader from '@/components/SectionHeader'
+import { useStores } from '@/context/RuntimeContext'
+import type { LatLon } from '@/domain/geo/LatLon'
+import { useAsyncAction } from '@/hooks/useAsyncAction'
+import { useLocale } from '@/hooks/useLocale'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { usePlaceEntries } from '../places/usePlaceEntries'
+import RecentRows from '../RecentRows'
+import PointRow from './PointRow'
+import { useSelectLocation, type SelectionTarget } from './useSelectLocation'
+
+interface SearchSuggestionsProps {
+  target: SelectionTarget
+  origin: LatLon | null
+}
+
+/** What search offers before anything is typed. */
+const SearchSuggestions = ({ target, origin }: SearchSuggestionsProps): ReactElement => {
+  const { t } = useLocale()
+  const navigation = useAppNavigation()
+  const { recentDestinations, clearRecentDestinations } = useStore(useStores().places)
+  const { entries } = usePlaceEntries()
+  const selectLocation = useSelectLocation(target)
+  const [isConfirmingClear, setIsConfirmingClear] = useState(false)
+  const [clearRecents] = useAsyncAction(async () => {
+    setIsConfirmingClear(false)
+    await clearRecentDestinations()
+  }, 'common.actionFailed')
+  const isForPlace = target.role === 'place'
+
+  return (
+    <>
+      <ListCard>
+        {isForPlace && origin && (
+          <PointRow icon="crosshairs-gps" title={t('map.myLocation')} coordinate={origin} onSelect={selectLocation} />
+        )}
+        {entries.map(
+          ({ key, icon, label, destination }) =>
+            destination &&
+            !isForPlace && (
+              <ListRow
+                key={key}
+                icon={icon}
+                title={label}
+                subtitle={destination.detail ?? undefined}
+                onPress={() => selectLocation(destination)}
+              />
+            ),
+        )}
+        <ListRow
+          icon="map-search-outline"
+          tone="info"
+          title={t('map.chooseOnMap')}
+          onPress={() => navigation.replace('PointPicker', { target })}
+        />
+      </ListCard>
+      {recentDestinations.length > 0 && (
+        <>
+          <SectionHeader
+            title={t('map.recent')}
+            action={{ label: t('map.clear'), onPress: () => setIsConfirmingClear(true) }}
+          />
+          <ListCard>
+            <RecentRows destinations={recentDestinations} onSelect={selectLocation} />
+          </ListCard>
+        </>
+      )}
+      <AppText variant="caption" color="textSecondary" isCentered>
+        {t('map.searchHint')}
+      </AppText>
+      <ConfirmDialog
+        isVisible={isConfirmingClear}
+        title={t('map.clearRecentTitle')}
+        message={t('map.clearRecentMessage')}
+        confirmLabel={t('map.clearRecent')}
+        isDestructive
+        onConfirm={clearRecents}
+        onCancel={() => setIsConfirmingClear(false)}
+      />
+    </>
+  )
+}
+
+export default SearchSuggestions

@@ -1,0 +1,44 @@
+import { useEffect, useState } from 'react'
+import { useStore } from 'zustand'
+import { useStores } from '@/context/RuntimeContext'
+import type { MapPackState } from '@/stores/mapPack/mapPackStore'
+
+export type MapPackQuery<Value> = (pack: MapPackState) => Promise<Value>
+
+export interface QueryState<Value> {
+  status: 'loading' | 'ready' | 'failed'
+  /** While a changed query loads, this is the value of the previous one. */
+  value: Value | null
+}
+
+export const useIsMapReady = (): boolean => useStore(useStores().mapPack, ({ status }) => status === 'ready')
+
+/** Runs `query` on the installed map, and again when either changes. Memoize `query` with `useCallback`. */
+export const useMapPackQuery = <Value>(query: MapPackQuery<Value>): QueryState<Value> => {
+  const { mapPack } = useStores()
+  const installation = useStore(mapPack, ({ status, installed }) => (status === 'ready' ? installed : null))
+  const [answer, setAnswer] = useState<QueryState<Value> & { query?: MapPackQuery<Value> }>({
+    status: 'loading',
+    value: null,
+  })
+
+  useEffect(() => {
+    let isCurrent = true
+    const runQuery = async (): Promise<QueryState<Value>> => {
+      try {
+        return { status: 'ready', value: await query(mapPack.getState()) }
+      } catch (error) {
+        mapPack.getState().reportFailure(error)
+        return { status: 'failed', value: null }
+      }
+    }
+    if (installation) {
+      void runQuery().then((state) => isCurrent && setAnswer({ ...state, query }))
+    }
+    return () => {
+      isCurrent = false
+    }
+  }, [mapPack, installation, query])
+
+  return { status: answer.query === query ? answer.status : 'loading', value: answer.value }
+}
