@@ -5,7 +5,7 @@ import { openTab, type DeepLink } from './DeepLink'
 
 /** Back leads to the Navigator tab, or to the screen that was open, which may hold a trip or unsaved input. */
 export const openSharedText = (text: string): void => {
-  if (navigationRef.getRootState().routes.length === 1) {
+  if (navigationRef.getRootState()?.routes.length === 1) {
     openTab('Map')
   }
   navigationRef.dispatch(StackActions.push('SharedLink', { text: text.slice(0, MAX_SHARED_TEXT_LENGTH) }))

@@ -37,7 +37,7 @@ export const usePlaceForm = ({
   const [places] = useState(() => placesStore.getState().places)
   const place = places.find(({ id }) => id === placeId)
 
-  const form = useForm({
+  const form = useForm<PlaceFormValues, unknown, PlaceDetails>({
     resolver: zodResolver(placeFormSchema),
     defaultValues: place
       ? { kind: place.kind, label: place.label, location: { detail: place.detail, coordinate: place.coordinate } }

@@ -1,0 +1,59 @@
+import { openNavigator, searchFor } from '../support/destinations'
+import { expect, test } from '../support/fixtures'
+import { getMap, waitForMap } from '../support/mapPack'
+
+test('acceptance 7: a destination beyond the occupation line gives "No route available"', async ({ app }) => {
+  await openNavigator(app)
+  await app.setOnline(false)
+
+  await searchFor(app, 'cxinvali')
+  await app
+    .getButton(/^Tskhinvali/)
+    .first()
+    .click()
+
+  await expect(app.getText('No route available')).toBeVisible()
+  await expect(app.getText('beyond the occupation line')).toBeVisible()
+  await expect(app.getButton(/^Start$/)).toHaveCount(0)
+})
+
+test('acceptance 12: a shared map link with coordinates opens the route preview to that point', async ({ app }) => {
+  await openNavigator(app)
+  await app.openTab('Home')
+  await app.setOnline(false)
+
+  await app.setControls('shares', { pendingText: 'https://yandex.com.ge/maps/?ll=41.63942%2C41.65097&z=17' })
+
+  await expect(app.getText(/Arrive at \d\d:\d\d\s· typical traffic/)).toBeVisible()
+  await expect(app.getText(/Batumi/).first()).toBeVisible()
+  const params = await app.page.evaluate(() => testHandle.navigationRef.getCurrentRoute().params)
+  expect(params.destination.coordinate).toEqual({ lat: 41.65097, lon: 41.63942 })
+})
+
+test('a geo: link opens the route preview from a cold start', async ({ app }) => {
+  await openNavigator(app)
+
+  await app.page.evaluate(() => {
+    localStorage['dev.links'] = JSON.stringify({ pendingUrl: 'geo:0,0?q=42.2679,42.6946(Hotel Rioni)' })
+  })
+  await app.restartApp()
+
+  await expect(app.getText('Hotel Rioni')).toBeVisible()
+  await expect(app.getButton(/^Start$/)).toBeVisible()
+})
+
+test('a long press saves home, which opens its route with one tap after a restart', async ({ app }) => {
+  await openNavigator(app)
+  await waitForMap(app)
+
+  await getMap(app).click({ delay: 700, position: { x: 120, y: 200 } })
+  await app.pressButton(/^Save$/)
+  await app.selectOption('Home')
+  await app.pressButton('Save place')
+  await app.getButton(/^Route$/).waitFor()
+  await app.restartApp()
+  await app.openTab('Navigator')
+  await app.pressButton(/^Home/)
+
+  await expect(app.getButton(/^Start$/)).toBeVisible()
+})
