@@ -23,8 +23,9 @@ const STREET_NAME = new RegExp(
 /** `ჭავჭავაძის` gives `ჭავჭავაძე`, and `რუსთაველის` gives `რუსთაველი`. */
 const removeGenitive = (eponym: string): string =>
   eponym
-    .replace(/(ძ|მეფ)ის$/, '$1ე')
-    .replace(/ებლის$/, 'ებელი')
+    .replace(/(ძ|მეფ|ვაკ|დიდუბ|ციხ)ის$/, '$1ე')
+    .replace(/(ებ|ხოვ|ერეთ|ყვარ)ლის$/, '$1ელი')
+    .replace(/(გორგას|^ის)([ლნ])ის$/, '$1ა$2ი')
     .replace(/(ი|ობ|უფლებ|ჯვებ)ის$/, '$1ა')
     .replace(/([აეიოუ])ს$/, '$1')
 

@@ -1,6 +1,8 @@
+import { type Bounds, getBounds } from '../../../mobile/domain/geo/bounds'
 import type { LatLon } from '../../../mobile/domain/geo/LatLon'
 import type { LocalizedName } from '../../../mobile/domain/mapPack/LocalizedName'
 import type { MapCategory } from '../../../mobile/domain/mapSearch/categories'
+import { getSettlementBounds } from '../../../mobile/domain/mapSearch/settlementExtent'
 import type { Aliases } from './listAliases'
 
 export interface House {
@@ -23,3 +25,8 @@ export interface SearchFeature extends Aliases {
   lines?: LatLon[][]
   houses?: House[]
 }
+
+export const getFeatureBounds = ({ point, radiusM, lines = [], houses = [] }: SearchFeature): Bounds =>
+  radiusM
+    ? getSettlementBounds({ point, radiusM })
+    : getBounds([point, ...lines.flat(), ...houses.map((house) => house.point)])

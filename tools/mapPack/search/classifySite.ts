@@ -41,7 +41,7 @@ const SITE_TYPES: [key: string, values: string, category: MapCategory, importanc
   ['amenity', 'townhall courthouse', 'government', 14],
   ['office', 'government diplomatic', 'government', 10],
   ['amenity', 'monastery', 'worship', 24],
-  ['amenity', 'place_of_worship', 'worship', 16],
+  ['amenity', 'place_of_worship', 'worship', 20],
   ['historic', 'church monastery', 'worship', 16],
   ['historic', 'castle fort', 'castle', 24],
   ['tourism', 'museum gallery', 'museum', 14],

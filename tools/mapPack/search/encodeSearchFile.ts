@@ -1,17 +1,15 @@
-import { type Bounds, getBounds } from '../../../mobile/domain/geo/bounds'
 import { COORDINATE_SCALE } from '../../../mobile/domain/geo/LatLon'
 import type { LocalizedName } from '../../../mobile/domain/mapPack/LocalizedName'
 import { encodeStringTable } from '../../../mobile/domain/mapPack/stringTable'
 import { MAP_CATEGORIES } from '../../../mobile/domain/mapSearch/categories'
 import { SEARCH_LAYOUT } from '../../../mobile/domain/mapSearch/searchFormat'
-import { getSettlementBounds } from '../../../mobile/domain/mapSearch/settlementExtent'
 import { LANGUAGES } from '../../../mobile/domain/settings/settings'
 import { encodeSectionFile } from '../encodeSectionFile'
 import { Interner } from '../Interner'
 import { localizeName } from '../localizeName'
 import { createTree } from './createSpatialLookup'
 import { listContextTerms, listNameTerms } from './listTerms'
-import type { House, SearchFeature } from './SearchFeature'
+import { getFeatureBounds, type House, type SearchFeature } from './SearchFeature'
 
 /** In `9-11` the second number ends a range. In `9-114` it is a flat. */
 const MAX_HOUSE_RANGE_LENGTH = 10
@@ -31,11 +29,6 @@ const invertRows = (termRows: number[][], termCount: number): number[][] => {
   termRows.forEach((row, featureIndex) => row.forEach((termIndex) => postingRows[termIndex].push(featureIndex)))
   return postingRows
 }
-
-const getFeatureBounds = ({ point, radiusM, lines = [], houses = [] }: SearchFeature): Bounds =>
-  radiusM
-    ? getSettlementBounds({ point, radiusM })
-    : getBounds([point, ...lines.flat(), ...houses.map((house) => house.point)])
 
 const listSegmentCoordinates = ({ lines = [] }: SearchFeature): number[] =>
   lines.flatMap((line) => line.slice(1).flatMap((end, index) => [line[index].lat, line[index].lon, end.lat, end.lon]))

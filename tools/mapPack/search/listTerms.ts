@@ -13,7 +13,7 @@ import type { SearchFeature } from './SearchFeature'
 /** The share of a word such as "street" or "hotel", and of the feature's category. */
 const GENERIC_SHARE = 15
 /** Streets and landmarks are known by the last specific word of their name: "Rustaveli", "Sameba". */
-const HEAD_WORD_SHARES: Partial<Record<MapCategory, number>> = { street: 85, worship: 70, castle: 70 }
+const HEAD_WORD_SHARES: Partial<Record<MapCategory, number>> = { street: 85, worship: 80, castle: 80 }
 /** Keeps "Nutsubidze 3rd Lane" below "Nutsubidze Street". */
 const NUMBERED_NAME_WEIGHT = 0.5
 const ALIAS_WEIGHT = 0.8

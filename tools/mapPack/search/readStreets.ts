@@ -32,8 +32,9 @@ const IMPORTANCE_BY_HIGHWAY: Record<string, number | undefined> = {
   service: 12,
   track: 8,
 }
-const DEFAULT_IMPORTANCE = 12
 const MAX_HOUSE_POINTS = 6
+/** A street without ways has only its houses to show its importance. */
+const ADDRESS_STREET_FACTOR = 5
 /** A longer road connects towns, and its middle is nobody's destination. */
 const MAX_STREET_EXTENT_M = 12_000
 
@@ -93,10 +94,11 @@ const getImportance = (parts: StreetPart[], houseCount: number): number => {
     return 0
   }
   const roadPoints = parts.reduce(
-    (maximum, { tags }) => Math.max(maximum, IMPORTANCE_BY_HIGHWAY[tags.highway ?? ''] ?? DEFAULT_IMPORTANCE),
+    (maximum, { tags }) => Math.max(maximum, IMPORTANCE_BY_HIGHWAY[tags.highway ?? ''] ?? 0),
     0,
   )
-  return roadPoints + Math.min(MAX_HOUSE_POINTS, Math.floor(Math.log2(1 + houseCount)))
+  const housePoints = Math.min(MAX_HOUSE_POINTS, Math.floor(Math.log2(Math.max(1, houseCount))))
+  return roadPoints > 0 ? roadPoints + housePoints : ADDRESS_STREET_FACTOR * housePoints
 }
 
 const createStreet = (parts: StreetPart[]): SearchFeature => {

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import ActionButton from '@/components/ActionButton'
+import Banner from '@/components/Banner'
 import { SPACING } from '@/config/theme.config'
 import { useStores } from '@/context/RuntimeContext'
 import type { Destination } from '@/domain/destinations/destination'
-import { summarizeMountainRoute } from '@/domain/destinations/elevationSummary'
+import { getDestinationGapM, summarizeMountainRoute } from '@/domain/destinations/routeSummary'
 import type { DrivingRoute } from '@/domain/routing/DrivingRoute'
 import { useLocale } from '@/hooks/useLocale'
+import { useTravelFormat } from '@/hooks/useTravelFormat'
 import { useStartTrip } from '@/screens/guidance/useStartTrip'
 import { runInBackground } from '@/utils/logError'
 import MapPanel from '../layout/MapPanel'
@@ -24,9 +26,11 @@ interface RoutePanelProps {
 
 const RoutePanel = ({ route, destination, onClearStart }: RoutePanelProps): ReactElement => {
   const { t } = useLocale()
+  const { formatRoundedDistance } = useTravelFormat()
   const { places } = useStores()
   const { startTrip, isStarting, dialogs } = useStartTrip()
   const { warnings, elevationProfile, maneuvers } = route
+  const remainingGapM = getDestinationGapM(route, destination.coordinate)
   const elevationSummary = summarizeMountainRoute(elevationProfile)
 
   const handleStart = (): void => {
@@ -47,11 +51,18 @@ const RoutePanel = ({ route, destination, onClearStart }: RoutePanelProps): Reac
           )
         }
       >
-        {(warnings.length > 0 || elevationSummary) && (
+        {(warnings.length > 0 || remainingGapM !== null || elevationSummary) && (
           <View style={styles.notes}>
             {warnings.map((warning) => (
               <RouteWarningBanner key={warning.type} warning={warning} />
             ))}
+            {remainingGapM !== null && (
+              <Banner
+                tone="info"
+                icon="walk"
+                message={t('map.roadEndsEarly', { distance: formatRoundedDistance(remainingGapM) })}
+              />
+            )}
             {elevationSummary && <ElevationChart profile={elevationProfile} summary={elevationSummary} />}
           </View>
         )}

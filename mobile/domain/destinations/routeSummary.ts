@@ -1,5 +1,9 @@
-import type { ElevationSample } from '../routing/DrivingRoute'
+import { getDistanceM } from '../geo/distance'
+import type { LatLon } from '../geo/LatLon'
+import type { DrivingRoute, ElevationSample } from '../routing/DrivingRoute'
+import { getPointAtDistance } from '../routing/routeGeometry'
 
+const MIN_DESTINATION_GAP_M = 300
 const MIN_MOUNTAIN_RANGE_M = 500
 const MIN_MOUNTAIN_ELEVATION_M = 1500
 
@@ -18,4 +22,10 @@ export const summarizeMountainRoute = (profile: ElevationSample[]): ElevationSum
   const isMountainRoute =
     highest.elevationM - lowest.elevationM >= MIN_MOUNTAIN_RANGE_M || highest.elevationM >= MIN_MOUNTAIN_ELEVATION_M
   return isMountainRoute ? { lowest, highest } : null
+}
+
+/** Returns the distance from the route's end to `destination`, or null when the route reaches it. */
+export const getDestinationGapM = ({ geometry, distanceM }: DrivingRoute, destination: LatLon): number | null => {
+  const gapM = getDistanceM(getPointAtDistance(geometry, distanceM), destination)
+  return gapM >= MIN_DESTINATION_GAP_M ? gapM : null
 }
