@@ -1,6 +1,7 @@
 import type { Reminder } from '@/domain/deadlines/reminders'
 import { createAppLink } from '@/domain/links/appLinks'
 import { getVehicleName } from '@/domain/vehicle/vehicle'
+import { formatTypeCountdown } from './formatDeadline'
 import { joinCaption, type Locale } from './locale'
 
 export interface ReminderMessage {
@@ -15,15 +16,12 @@ export interface ReminderMessage {
 
 /** "Inspection in 7 days", above "Toyota Prius · 15 January" and the deadline's note. */
 export const formatReminder = (
-  { t, formatDate }: Locale,
+  locale: Locale,
   { id, fireAt, daysBefore, deadline, vehicle }: Reminder,
 ): ReminderMessage => ({
   id,
   fireAt,
-  title: t(daysBefore === 1 ? 'deadlines.typeTomorrow' : 'deadlines.typeInDays', {
-    type: t(`deadlines.${deadline.type}`),
-    count: daysBefore,
-  }),
-  body: joinCaption(getVehicleName(vehicle), formatDate(deadline.dueDate, 'd MMMM'), deadline.note),
+  title: formatTypeCountdown(locale, deadline.type, daysBefore),
+  body: joinCaption(getVehicleName(vehicle), locale.formatDate(deadline.dueDate, 'd MMMM'), deadline.note),
   url: createAppLink(`deadline/${deadline.id}`),
 })

@@ -3,11 +3,13 @@ import { ROOT_DIRECTORY } from '../utils/paths'
 import { runCommand } from '../utils/runCommand'
 import { buildFonts } from './buildFonts'
 import { buildImages } from './buildImages'
+import { buildWidgetArtwork } from './buildWidgetArtwork'
 
 const ASSET_DIRECTORY = path.join(ROOT_DIRECTORY, 'mobile/assets')
 
 runCommand(async () => {
   await buildFonts(path.join(ASSET_DIRECTORY, 'fonts'))
   await buildImages(path.join(ASSET_DIRECTORY, 'images'))
+  await buildWidgetArtwork(path.join(ASSET_DIRECTORY, 'widgets'))
   console.log(`Wrote fonts and images to ${ASSET_DIRECTORY}`)
 })

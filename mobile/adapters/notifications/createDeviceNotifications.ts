@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications'
 import { Platform } from 'react-native'
 import { z } from 'zod'
 import { createExpoPermission } from '../permissions/createExpoPermission'
+import { correctTimeZone } from './correctTimeZone'
 import type { LocalNotification, LocalNotifications, ScheduledNotification } from './LocalNotifications'
 
 /** Each platform reports a trigger in its own shape, so a request repeats its time and channel in `content.data`. */
@@ -14,7 +15,7 @@ const scheduledDataSchema = z.object({
 const createTrigger = ({ fireAt, channel }: ScheduledNotification): Notifications.NotificationTriggerInput => {
   const date = new Date(fireAt)
   if (Platform.OS === 'android') {
-    return { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: channel.id }
+    return { type: Notifications.SchedulableTriggerInputTypes.DATE, date: correctTimeZone(date), channelId: channel.id }
   }
   // A calendar trigger without `timezone` keeps its local time when the phone changes zone while the app is closed.
   return {

@@ -2,6 +2,7 @@ import axios from 'axios'
 import { useEffect, useState, type ReactElement } from 'react'
 import Banner from '@/components/Banner'
 import { useRuntime } from '@/context/RuntimeContext'
+import { loadDemoDeadlines } from '../demoDeadlines'
 import { loadDemoGarage } from '../demoGarage'
 import PanelSection from './PanelSection'
 
@@ -27,10 +28,13 @@ const GarageSection = (): ReactElement => {
     )
   }, [baseURL])
 
+  const loadDemoData = async (vehicleCount: number): Promise<void> =>
+    loadDemoDeadlines(runtime, await loadDemoGarage(runtime, vehicleCount))
+
   return (
     <PanelSection
       title="Demo data"
-      actions={{ 'Load 3 vehicles': () => loadDemoGarage(runtime, 3), 'Load 200': () => loadDemoGarage(runtime, 200) }}
+      actions={{ 'Load 3 vehicles': () => loadDemoData(3), 'Load 200': () => loadDemoData(200) }}
     >
       <Banner tone="info" message={listingsNote} />
     </PanelSection>

@@ -27,3 +27,5 @@ export const addCalendarMonths = (date: CalendarDate, monthCount: number): Calen
 /** Negative when `endDate` is before `startDate`. */
 export const countDaysBetween = (startDate: CalendarDate, endDate: CalendarDate): number =>
   differenceInCalendarDays(toLocalInstant(endDate), toLocalInstant(startDate))
+
+export const getMonthStart = (date: CalendarDate): CalendarDate => `${date.slice(0, 8)}01`

@@ -7,6 +7,7 @@ export const DEADLINE_TYPES = ['inspection', 'gas_cylinder', 'insurance', 'oil',
 export const REMINDER_OFFSETS = [7, 3, 1] as const
 
 export type DeadlineType = (typeof DEADLINE_TYPES)[number]
+export type RequiredDeadlineType = 'inspection' | 'gas_cylinder'
 export type ReminderOffset = (typeof REMINDER_OFFSETS)[number]
 
 /** The fields of a deadline that its owner edits. */
@@ -41,4 +42,26 @@ export const joinVehicles = (deadlines: Deadline[], vehicles: Vehicle[]): Vehicl
     }
   }
   return entries
+}
+
+export type DeadlineStatus = 'overdue' | 'dueSoon' | 'upcoming' | 'done'
+
+const DUE_SOON_DAY_COUNT = 7
+
+/** A deadline is overdue from the day after its due date until it is marked done. */
+export const getDeadlineStatus = ({ isDone }: Deadline, daysLeft: number): DeadlineStatus => {
+  if (isDone) {
+    return 'done'
+  }
+  if (daysLeft < 0) {
+    return 'overdue'
+  }
+  return daysLeft <= DUE_SOON_DAY_COUNT ? 'dueSoon' : 'upcoming'
+}
+
+/** The types that the law requires of `vehicle` and that are not among its `openDeadlines`. */
+export const listMissingTypes = ({ fuel }: Vehicle, openDeadlines: Deadline[]): RequiredDeadlineType[] => {
+  const requiredTypes: RequiredDeadlineType[] =
+    fuel === 'lpg' || fuel === 'cng' ? ['inspection', 'gas_cylinder'] : ['inspection']
+  return requiredTypes.filter((type) => !openDeadlines.some((deadline) => deadline.type === type))
 }

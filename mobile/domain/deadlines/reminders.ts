@@ -1,4 +1,4 @@
-import { addCalendarDays, toCalendarDate, toLocalInstant } from '../dates/calendarDate'
+import { addCalendarDays, toCalendarDate, toLocalInstant, type CalendarDate } from '../dates/calendarDate'
 import type { Vehicle } from '../vehicle/vehicle'
 import { joinVehicles, REMINDER_OFFSETS, type Deadline, type ReminderOffset, type VehicleDeadline } from './deadline'
 
@@ -12,10 +12,13 @@ export interface Reminder extends VehicleDeadline {
   fireAt: string
 }
 
+export const getReminderTime = (dueDate: CalendarDate, daysBefore: ReminderOffset): Date =>
+  toLocalInstant(addCalendarDays(dueDate, -daysBefore), REMINDER_HOUR)
+
 export const createReminder = ({ deadline, vehicle }: VehicleDeadline, daysBefore: ReminderOffset): Reminder => ({
   id: `reminder_${deadline.id}_${deadline.dueDate}_${daysBefore}`,
   daysBefore,
-  fireAt: toLocalInstant(addCalendarDays(deadline.dueDate, -daysBefore), REMINDER_HOUR).toISOString(),
+  fireAt: getReminderTime(deadline.dueDate, daysBefore).toISOString(),
   deadline,
   vehicle,
 })

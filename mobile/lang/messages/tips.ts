@@ -1,3 +1,7 @@
 import { defineMessages } from '../defineMessages'
 
-export const tips = defineMessages<never>({ en: {}, ka: {}, ru: {} })
+export const tips = defineMessages({
+  en: { title: 'Tip of the day' },
+  ka: { title: 'დღის რჩევა' },
+  ru: { title: 'Совет дня' },
+})

@@ -45,10 +45,12 @@ const VehicleCard = ({ vehicle }: VehicleCardProps): ReactElement => {
             {formatVehicleSummary(locale, vehicle, mileageUnit)}
           </AppText>
         </View>
-        {vehicle.isPrimary && <StatusChip tone="primary" icon="star" label={locale.t('garage.primary')} />}
-        {getVehicleAccess(accessContext, vehicle) === 'readOnly' && <LockMark />}
+        <View style={styles.marks}>
+          <DueDeadlineChip vehicle={vehicle} />
+          {vehicle.isPrimary && <StatusChip tone="primary" icon="star" label={locale.t('garage.primary')} />}
+          {getVehicleAccess(accessContext, vehicle) === 'readOnly' && <LockMark />}
+        </View>
       </View>
-      <DueDeadlineChip vehicle={vehicle} />
       <ArtworkRow bodyType={vehicle.bodyType} paint={getPaint(vehicle)} maxArtworkWidth={160}>
         <ValueSummary vehicle={vehicle} />
       </ArtworkRow>
@@ -58,8 +60,15 @@ const VehicleCard = ({ vehicle }: VehicleCardProps): ReactElement => {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
-  names: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+  names: { maxWidth: '100%' },
+  marks: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
 })
 
 export default VehicleCard

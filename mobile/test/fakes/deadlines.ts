@@ -33,6 +33,7 @@ export const createDeadlinesFakes = () => {
   const links = createUrlSource()
   return {
     datePicker: { kind: 'dialog', selectDate: jest.fn(async () => null) },
+    homeWidgets: { timelineDayCount: 1, updateWidgets: jest.fn(async () => undefined), registerDataSource: jest.fn() },
     incomingLinks: { openUrl: links.emitUrl, subscribeToUrls: links.subscribe },
     localNotifications: createFakeNotifications(),
   }

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react'
+import { useStore } from 'zustand'
+import Banner from '@/components/Banner'
+import { useRuntime } from '@/context/RuntimeContext'
+import { useLocale } from '@/hooks/useLocale'
+import { reconcileReminders } from '@/stores/workflows/reconcileReminders'
+import { useReminderPermission } from './useReminderPermission'
+
+interface ReminderWarningProps {
+  /** Hides the warning while the permission is undetermined, on a screen that requests it on saving. */
+  isRequestedOnSave?: boolean
+}
+
+/** Says why reminders will not arrive, if they will not. */
+const ReminderWarning = ({ isRequestedOnSave }: ReminderWarningProps): ReactElement | null => {
+  const { t } = useLocale()
+  const runtime = useRuntime()
+  const hasFailed = useStore(runtime.stores.reminders, (state) => state.hasFailed)
+  const { status, changePermission } = useReminderPermission()
+
+  if (status === 'denied' || (status === 'undetermined' && !isRequestedOnSave)) {
+    const label = t(status === 'denied' ? 'common.openSettings' : 'deadlines.allowNotifications')
+    return (
+      <Banner
+        tone="warning"
+        icon="bell-off-outline"
+        message={t('deadlines.permissionMissing')}
+        action={{ label, onPress: changePermission }}
+      />
+    )
+  }
+  if (hasFailed) {
+    return (
+      <Banner
+        tone="danger"
+        message={t('deadlines.schedulingFailed')}
+        action={{ label: t('common.tryAgain'), onPress: () => reconcileReminders(runtime) }}
+      />
+    )
+  }
+  return null
+}
+
+export default ReminderWarning
