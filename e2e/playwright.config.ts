@@ -1,4 +1,6 @@
 import { defineConfig } from '@playwright/test'
+import { SAMPLE_PACK_DIRECTORY } from '../tools/dev/mapPacks'
+import { getPackDirectory } from '../tools/mapPack/packDirectory'
 import { findChromium } from './support/findChromium'
 import { PREVIEW_PORT, SERVER_PORT } from './support/ports'
 
@@ -23,8 +25,11 @@ export default defineConfig({
   ],
   webServer: [
     {
-      command: 'npm run dev:throwaway --prefix ../backend',
-      env: { PORT: String(SERVER_PORT) },
+      command: 'node --import tsx ../tools/dev/sampleMap/index.ts && npm run dev:throwaway --prefix ../backend',
+      env: {
+        PORT: String(SERVER_PORT),
+        MAP_PACK_DIR: process.env.MAP_PACK_DIR ? getPackDirectory() : SAMPLE_PACK_DIRECTORY,
+      },
       url: `http://localhost:${SERVER_PORT}/health`,
       timeout: 180_000,
       gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },

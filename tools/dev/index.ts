@@ -2,6 +2,7 @@
 import { once } from 'node:events'
 import { runCommand } from '../utils/runCommand'
 import { startExpo } from './expo'
+import { prepareMapPacks } from './mapPacks'
 import { startServer, stopServer } from './server'
 
 const DEFAULT_SERVER_PORT = '4002'
@@ -23,7 +24,7 @@ const addTerminationListener = (listener: () => void): void => {
 
 runCommand(async () => {
   const serverPort = process.env.PORT || DEFAULT_SERVER_PORT
-  const server = startServer(serverPort)
+  const server = startServer(serverPort, prepareMapPacks())
   try {
     const expo = startExpo(serverPort, process.argv.slice(2))
     addTerminationListener(() => expo.kill())

@@ -5,15 +5,13 @@ import { apiErrorSchema, describeJsonResponse, errorResponses } from '@/schemas/
 
 export const packFileParametersSchema = z.object({
   buildId: z.string().regex(/^\w[\w-]*$/),
-  fileName: z.string().regex(/^\w[\w.-]*$/),
+  fileName: z.string().regex(/^\w[\w.@-]*$/),
 })
 
-const manifestSchema = z
-  .record(z.string(), z.unknown())
-  .meta({
-    id: 'MapPackManifest',
-    description: 'Written by the map builder. Its formatVersion determines the other fields.',
-  })
+const manifestSchema = z.record(z.string(), z.unknown()).meta({
+  id: 'MapPackManifest',
+  description: 'Written by the map builder. Its formatVersion determines the other fields.',
+})
 
 const describeBinaryResponse = (description: string): ResponseConfig => ({
   description,

@@ -1,10 +1,10 @@
+import { openMapSearch } from '@/domain/mapSearch/openMapSearch'
+import { SEARCH_FILE_NAMES } from '@/domain/mapSearch/searchFormat'
+import { openRouter } from '@/domain/routing/openRouter'
+import { ROUTING_FILE_NAMES } from '@/domain/routing/routingFormat'
 import type { MapPackDependencies } from '@/runtime/features/mapPack'
 
-const open = (): never => {
-  throw new Error('The engine is not linked')
-}
-
 export const mapPackOpeners: MapPackDependencies['mapPackOpeners'] = {
-  router: { fileNames: { base: 'routing.bin', streetNames: 'road-names.bin' }, open },
-  search: { fileNames: { base: 'search.bin', streetNames: 'street-search.bin' }, open },
+  router: { fileNames: ROUTING_FILE_NAMES, open: openRouter },
+  search: { fileNames: SEARCH_FILE_NAMES, open: openMapSearch },
 }

@@ -9,7 +9,7 @@ export const PACK_IDS = ['base', 'streetNames'] as const
 export type PackId = (typeof PACK_IDS)[number]
 
 const packFileSchema = z.object({
-  name: z.string().regex(/^\w[\w.-]*$/),
+  name: z.string().regex(/^\w[\w.@-]*$/),
   sizeBytes: z.int().nonnegative(),
   /** The hexadecimal SHA-256 of each `MAP_PACK_CHUNK_BYTES`, so that a download is verified as it arrives. */
   chunkSha256: z.array(z.string().regex(/^[\da-f]{64}$/)),

@@ -60,7 +60,6 @@ const listLineLabels = (palette: MapPalette): Label[] => [
       'icon-text-fit': 'both',
       'icon-text-fit-padding': [2, 5, 1, 5],
       'symbol-sort-key': selectByKind({ international: 0, national: 1 }),
-      'text-field': ['get', 'number'],
       'text-font': MEDIUM_FONT,
       'text-padding': 20,
       'text-size': 10.5,

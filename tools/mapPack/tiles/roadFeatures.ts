@@ -1,0 +1,122 @@
+import type { LatLon } from '../../../mobile/domain/geo/LatLon'
+import { toMercator } from '../../../mobile/domain/geo/mercator'
+import type { RoadKind, RoadLevel } from '../../../mobile/domain/mapStyle/tileSchema'
+import type { OsmData } from '../osm/OsmData'
+import type { OsmTags } from '../osm/OsmElement'
+import { createTagClassifier } from './createTagClassifier'
+import { getLabelNames } from './labelText'
+import { type TileFeature, toLineString, toPoint } from './TileFeature'
+
+const ROADS = createTagClassifier<RoadKind>({
+  motorway: ['highway=motorway|motorway_link'],
+  trunk: ['highway=trunk|trunk_link'],
+  primary: ['highway=primary|primary_link'],
+  secondary: ['highway=secondary|secondary_link'],
+  tertiary: ['highway=tertiary|tertiary_link'],
+  minor: ['highway=unclassified|residential|living_street|road'],
+  service: ['highway=service|pedestrian'],
+  track: ['highway=track'],
+})
+
+const MIN_ZOOMS: Record<RoadKind, { line: number; label: number }> = {
+  motorway: { line: 4, label: 13 },
+  trunk: { line: 4, label: 12 },
+  primary: { line: 6, label: 12 },
+  secondary: { line: 7, label: 13 },
+  tertiary: { line: 9, label: 13 },
+  minor: { line: 11, label: 14 },
+  service: { line: 14, label: 15 },
+  track: { line: 13, label: 15 },
+}
+
+const LINK_MIN_ZOOM = 10
+const MAX_SHIELD_ZOOM = 14
+
+/** Georgia's international roads are `ს 1`, and its national ones `შ 1`. */
+const ROAD_NUMBER = /(?:^|;)\s*(ს|შ|S|Sh)[\s-]?(\d+)/
+
+interface Road {
+  kind: RoadKind
+  tags: OsmTags
+  points: LatLon[]
+}
+
+function* readRoads(osm: OsmData): Generator<Road> {
+  for (const { tags, nodeIndexes } of osm.getWays(ROADS.keys)) {
+    const kind = ROADS.findKind(tags)
+    if (kind && tags.area !== 'yes') {
+      yield { kind, tags, points: osm.getPoints(nodeIndexes) }
+    }
+  }
+}
+
+const getLevel = ({ bridge = 'no', tunnel = 'no' }: OsmTags): RoadLevel => {
+  if (bridge !== 'no') {
+    return 'bridge'
+  }
+  return tunnel === 'no' ? 'ground' : 'tunnel'
+}
+
+const createRoadLine = ({ kind, tags, points }: Road): TileFeature => {
+  const isLink = tags.highway?.endsWith('_link')
+  const isOneWay = tags.oneway === 'yes' || tags.oneway === '-1'
+  const isUnpaved = /^(unpaved|gravel|dirt|ground|earth|compacted)$/.test(tags.surface ?? '')
+  return {
+    layer: 'road',
+    minZoom: Math.max(MIN_ZOOMS[kind].line, isLink ? LINK_MIN_ZOOM : 0),
+    geometry: toLineString(tags.oneway === '-1' ? points.toReversed() : points),
+    properties: {
+      kind,
+      level: getLevel(tags),
+      ...(isLink && { isLink }),
+      ...(isOneWay && { isOneWay }),
+      ...(isUnpaved && { isUnpaved }),
+    },
+  }
+}
+
+/** Gives a road one shield in each tile that it crosses. `claimedTiles` records the tiles that have one. */
+function* createShields({ tags, points }: Road, claimedTiles: Set<string>): Generator<TileFeature> {
+  const [, prefix, digits] = ROAD_NUMBER.exec(tags.ref ?? '') ?? []
+  if (!prefix) {
+    return
+  }
+  const isInternational = prefix === 'ს' || prefix === 'S'
+  const properties = isInternational
+    ? { kind: 'international', ka: `ს ${digits}`, en: `S${digits}`, ru: `S${digits}` }
+    : { kind: 'national', ka: `შ ${digits}`, en: `Sh${digits}`, ru: `Sh${digits}` }
+
+  for (const point of points) {
+    const { x, y } = toMercator(point)
+    let minZoom = Infinity
+    for (let zoom = MAX_SHIELD_ZOOM; zoom >= (isInternational ? 7 : 10); zoom--) {
+      const key = `${properties.en} ${zoom} ${Math.floor(x * 2 ** zoom)} ${Math.floor(y * 2 ** zoom)}`
+      if (claimedTiles.has(key)) {
+        break
+      }
+      claimedTiles.add(key)
+      minZoom = zoom
+    }
+    if (minZoom <= MAX_SHIELD_ZOOM) {
+      yield { layer: 'roadNumber', minZoom, geometry: toPoint(point), properties }
+    }
+  }
+}
+
+export function* createRoadFeatures(osm: OsmData): Generator<TileFeature> {
+  const claimedTiles = new Set<string>()
+  for (const road of readRoads(osm)) {
+    yield createRoadLine(road)
+    yield* createShields(road, claimedTiles)
+  }
+}
+
+export function* createStreetNameFeatures(osm: OsmData): Generator<TileFeature> {
+  for (const { kind, tags, points } of readRoads(osm)) {
+    const names = getLabelNames(tags)
+    if (names) {
+      const minZoom = MIN_ZOOMS[kind].label
+      yield { layer: 'street', minZoom, geometry: toLineString(points), properties: { ...names, rank: minZoom } }
+    }
+  }
+}
