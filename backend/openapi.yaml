@@ -737,7 +737,7 @@ paths:
           in: path
         - schema:
             type: string
-            pattern: ^\w[\w.-]*$
+            pattern: ^\w[\w.@-]*$
           required: true
           name: fileName
           in: path
