@@ -1,0 +1,138 @@
+import fc from 'fast-check'
+import { createNoisyReceiver } from '@/dev/simulation/gpsNoise'
+import { simulateDrive } from '@/dev/simulation/simulateDrive'
+import { applyReroute } from '@/domain/guidance/guidanceMachine'
+import { createCornerRoute, createGridRoute, createStraightRoute, getGridPoint, startDrive } from '../../support/drives'
+
+const SIDE_STREET = createGridRoute([
+  [0, 1000],
+  [-1000, 1000],
+])
+
+const turnIntoSideStreet = (durationS) =>
+  startDrive(createStraightRoute())
+    .followRoute(500, 1000, 10)
+    .followRoad(SIDE_STREET, 10, 10 * durationS, 10)
+
+describe('deviation', () => {
+  it('arrives without a reroute under 10 m of noise', () => {
+    const route = createCornerRoute()
+    const cars = [...simulateDrive(route)]
+
+    fc.assert(
+      fc.property(fc.integer({ min: 1, max: 1e6 }), (seed) => {
+        const receiveFix = createNoisyReceiver({ jitterM: 10, driftM: 3 }, seed)
+        const drive = startDrive(route)
+
+        cars.forEach((car, second) => drive.sendFix(receiveFix(car, second * 1000)))
+
+        expect([drive.state.status, drive.rerouteRequests]).toEqual(['arrived', []])
+      }),
+      { numRuns: 25 },
+    )
+  })
+
+  it('asks for a route along the new course within 5 s of a wrong turn', () => {
+    expect(turnIntoSideStreet(5).rerouteRequests).toEqual([
+      { origin: expect.anything(), headingDeg: expect.closeTo(270, 0) },
+    ])
+  })
+
+  it('field report 4: waits for several fixes before it asks', () => {
+    expect(turnIntoSideStreet(2).rerouteRequests).toEqual([])
+  })
+
+  it('asks within 5 s of a missed turn', () => {
+    const drive = startDrive(createCornerRoute()).followRoad(createStraightRoute(), 2000, 2550, 10)
+
+    expect(drive.rerouteRequests).toHaveLength(1)
+  })
+
+  it('asks when the car drives back along the route', () => {
+    const drive = startDrive(createStraightRoute()).followRoute(500, 1000, 10)
+
+    drive.followRoad(
+      createGridRoute([
+        [0, 1000],
+        [0, 0],
+      ]),
+      10,
+      50,
+      10,
+    )
+
+    expect(drive.rerouteRequests).toHaveLength(1)
+  })
+
+  it('lets a car leave a car park that is 100 m from the route', () => {
+    const drive = startDrive(createStraightRoute()).followRoad(
+      createGridRoute([
+        [100, 0],
+        [0, 0],
+        [0, 100],
+      ]),
+      0,
+      200,
+      4,
+    )
+
+    expect(drive.rerouteRequests).toEqual([])
+  })
+
+  it('ignores inaccurate fixes', () => {
+    const drive = startDrive(createStraightRoute()).followRoute(0, 300)
+
+    for (let second = 0; second < 8; second++) {
+      drive.sendFix({ location: getGridPoint(150, 300), accuracyM: 200 })
+    }
+
+    expect(drive.rerouteRequests).toEqual([])
+  })
+
+  it('does not arrive at the start of a loop that ends nearby', () => {
+    const loop = createGridRoute([
+      [0, 0],
+      [0, 300],
+      [200, 300],
+      [200, -200],
+      [0, -200],
+      [0, -20],
+    ])
+
+    expect(startDrive(loop).sendFix({ location: getGridPoint(0, -15), speedMps: 0 }).state.status).toBe('driving')
+  })
+})
+
+describe('applyReroute', () => {
+  it('announces the new route', () => {
+    const drive = turnIntoSideStreet(5)
+
+    expect(drive.applyStep(applyReroute(drive.state, SIDE_STREET)).sentences.at(-1)).toEqual(['rerouted'])
+  })
+
+  it('keeps counting the distance driven', () => {
+    const drive = turnIntoSideStreet(5)
+
+    drive.applyStep(applyReroute(drive.state, SIDE_STREET)).followRoute(60, 500, 10)
+
+    expect(drive.state.odometerM).toBeCloseTo(1500, -1)
+  })
+
+  it('field report 4: keeps the old route when no new one is found, and resumes on it', () => {
+    const drive = turnIntoSideStreet(5)
+
+    drive.applyStep(applyReroute(drive.state, null)).followRoute(1000, 5000)
+
+    expect(drive.state.status).toBe('arrived')
+  })
+
+  it('tries again after a failure, and reports the failure once', () => {
+    const drive = turnIntoSideStreet(5)
+
+    drive.applyStep(applyReroute(drive.state, null)).followRoad(SIDE_STREET, 60, 100, 10)
+    drive.applyStep(applyReroute(drive.state, null))
+
+    expect(drive.rerouteRequests).toHaveLength(2)
+    expect(drive.listSentencesWith('offRoute')).toHaveLength(1)
+  })
+})
