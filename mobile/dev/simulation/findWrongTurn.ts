@@ -8,7 +8,7 @@ import type { SimulatedCar } from './simulateDrive'
 
 const TARGET_DISTANCES_M = [400, 1500, 5000]
 const TARGET_ANGLES_DEG = [60, -60, 0]
-const SEARCH_LENGTH_M = 5000
+const MAX_SEARCH_LENGTH_M = 5000
 const SAMPLE_INTERVAL_M = 2
 const SAME_ROAD_OFFSET_M = 1
 const OTHER_ROAD_OFFSET_M = 100
@@ -18,11 +18,17 @@ export interface WrongTurn {
   detour: DrivingRoute
   /** Where `detour` leaves the planned route. */
   departureM: number
+  /** The distance from a point to the planned route. */
+  getOffsetM: (location: LatLon) => number
 }
 
-const findDepartureM = (detour: DrivingRoute, getOffsetM: (location: LatLon) => number): number | null => {
+const findDepartureM = (
+  detour: DrivingRoute,
+  searchLengthM: number,
+  getOffsetM: WrongTurn['getOffsetM'],
+): number | null => {
   let departureM = 0
-  for (let distanceM = 0; distanceM < Math.min(detour.distanceM, SEARCH_LENGTH_M); distanceM += SAMPLE_INTERVAL_M) {
+  for (let distanceM = 0; distanceM < Math.min(detour.distanceM, searchLengthM); distanceM += SAMPLE_INTERVAL_M) {
     const offsetM = getOffsetM(getPointAtDistance(detour.geometry, distanceM))
     if (offsetM >= OTHER_ROAD_OFFSET_M) {
       return departureM
@@ -36,7 +42,8 @@ const findDepartureM = (detour: DrivingRoute, getOffsetM: (location: LatLon) => 
 
 /** Finds real roads that take `car` off `route`, by routing to points beside it. */
 export const findWrongTurn = (router: Router, route: DrivingRoute, car: SimulatedCar): WrongTurn | null => {
-  const window = { startM: car.distanceM, endM: car.distanceM + SEARCH_LENGTH_M, expectedM: Infinity }
+  const searchLengthM = Math.min(route.distanceM - car.distanceM, MAX_SEARCH_LENGTH_M)
+  const window = { startM: car.distanceM, endM: car.distanceM + searchLengthM, expectedM: Infinity }
   const getOffsetM = (location: LatLon): number => matchToRoute(route.geometry, location, null, window).offsetM
 
   for (const targetDistanceM of TARGET_DISTANCES_M) {
@@ -48,9 +55,9 @@ export const findWrongTurn = (router: Router, route: DrivingRoute, car: Simulate
         destination,
         departureTimeMs: 0,
       })
-      const departureM = result.status === 'found' ? findDepartureM(result.route, getOffsetM) : null
+      const departureM = result.status === 'found' ? findDepartureM(result.route, searchLengthM, getOffsetM) : null
       if (result.status === 'found' && departureM) {
-        return { detour: result.route, departureM }
+        return { detour: result.route, departureM, getOffsetM }
       }
     }
   }

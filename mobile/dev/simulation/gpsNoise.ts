@@ -25,11 +25,10 @@ export const createRandom = (seed: number): (() => number) => {
   }
 }
 
-/** Returns a receiver, which expects one call a second. */
-export const createNoisyReceiver = (
-  { jitterM, driftM }: GpsNoise,
-  seed: number,
-): ((motion: Motion, timestampMs: number) => LocationFix) => {
+/** Expects one call a second. */
+export type Receiver = (motion: Motion, timestampMs: number) => LocationFix
+
+export const createNoisyReceiver = ({ jitterM, driftM }: GpsNoise, seed: number): Receiver => {
   const getRandom = createRandom(seed)
   const getGaussian = (): number => Math.sqrt(-2 * Math.log(getRandom())) * Math.cos(2 * Math.PI * getRandom())
   let driftsM = [driftM * getGaussian(), driftM * getGaussian()]

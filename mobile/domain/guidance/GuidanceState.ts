@@ -1,3 +1,4 @@
+import type { LatLon } from '../geo/LatLon'
 import type { DrivingRoute } from '../routing/DrivingRoute'
 import type { RouteRequest } from '../routing/Router'
 import type { Prompt } from '../voice/Prompt'
@@ -35,7 +36,7 @@ export interface GuidanceState extends TripPosition {
   /** Where and when a fix was last near the route. `timeMs` is null before the first one. */
   lastMatch: { distanceM: number; timeMs: number | null }
   deviation: Deviation
-  routeRequestTimeMs: number
+  lastRouteRequest: { origin: LatLon; timeMs: number } | null
   sectionEntry: SectionEntry | null
   /** What has been said about the road just ahead and just behind. */
   announced: { id: string; untilOdometerM: number }[]

@@ -6,7 +6,7 @@ const CONFIRMING_FIX_COUNT = 3
 /** A car that heads away from the route has left it at this offset. */
 const DEPARTURE_OFFSET_M = 20
 /** Any car has left the route at this offset, as on a parallel street. */
-const CORRIDOR_OFFSET_M = 50
+const CORRIDOR_OFFSET_M = 30
 /** The largest angle between the course and the direction straight away from the route. */
 const MAX_DEPARTURE_ANGLE_DEG = 75
 const MIN_REVERSAL_ANGLE_DEG = 135
@@ -16,7 +16,7 @@ const MAX_APPROACH_OFFSET_M = 150
 export interface Deviation {
   /** Consecutive fixes that disagree with the route. */
   fixCount: number
-  /** The nearest that the car has been to this route. Offsets count from here. */
+  /** The nearest that the car has been to this route, other than against its direction. Offsets count from here. */
   closestOffsetM: number
   isConfirmed: boolean
   isNearRoute: boolean
@@ -38,10 +38,10 @@ const isHeadingAway = (fix: LocationFix, match: RouteMatch): boolean => {
 }
 
 export const updateDeviation = (previous: Deviation, fix: LocationFix, match: RouteMatch): Deviation => {
-  const closestOffsetM = Math.min(previous.closestOffsetM, match.offsetM)
+  const isReversed = match.courseErrorDeg > MIN_REVERSAL_ANGLE_DEG
+  const closestOffsetM = isReversed ? previous.closestOffsetM : Math.min(previous.closestOffsetM, match.offsetM)
   const excessOffsetM = match.offsetM - closestOffsetM
   const corridorM = Math.max(CORRIDOR_OFFSET_M, 3 * fix.accuracyM)
-  const isReversed = match.courseErrorDeg > MIN_REVERSAL_ANGLE_DEG
   // The direction away from the route is undefined for a car that is exactly on it.
   const isLeaving = excessOffsetM > 1 && isHeadingAway(fix, match)
   const fixCount = isReversed || isLeaving || excessOffsetM > corridorM ? previous.fixCount + 1 : 0

@@ -4,7 +4,7 @@ import { createStatusPrompt } from '../voice/Prompt'
 import { announceRoadAhead } from './announcements/announceRoadAhead'
 import { updateSectionEntry } from './averageSpeed'
 import { estimateDistanceM } from './deadReckoning'
-import { hasJoinedRoute, NO_DEVIATION, updateDeviation } from './deviation'
+import { NO_DEVIATION, updateDeviation } from './deviation'
 import {
   toOdometerM,
   type GuidanceEvent,
@@ -14,8 +14,8 @@ import {
 } from './GuidanceState'
 import { getReliableCourseDeg, type LocationFix } from './LocationFix'
 import { matchToRoute, type RouteMatch } from './matchToRoute'
+import { requestReroute } from './rerouting'
 import { listRoadAlerts } from './roadAlerts'
-import { findSpan } from './routeLookup'
 import { MAX_SPEED_MPS, updateTrack } from './track'
 
 const FIRST_FIX_TIMEOUT_MS = 30_000
@@ -24,7 +24,6 @@ const MAX_FIX_AGE_MS = 2500
 const ARRIVAL_DISTANCE_M = 25
 const MATCH_MARGIN_M = 50
 const MAX_MATCH_ADVANCE_M = 30_000
-const REROUTE_INTERVAL_MS = 5000
 const MAX_STANDSTILL_SPEED_MPS = 0.5
 const MAX_STANDSTILL_DRIFT_M = 30
 
@@ -45,7 +44,7 @@ export const createGuidance = (
   track: null,
   lastMatch: { distanceM, timeMs: null },
   deviation: NO_DEVIATION,
-  routeRequestTimeMs: -Infinity,
+  lastRouteRequest: null,
   sectionEntry: null,
   announced: [],
 })
@@ -65,24 +64,13 @@ const matchFix = ({ route, lastMatch, timeMs }: GuidanceState, fix: LocationFix)
   })
 }
 
-const requestRoute = (state: GuidanceState, fix: LocationFix): GuidanceStep => {
-  if (state.timeMs - state.routeRequestTimeMs < REROUTE_INTERVAL_MS) {
-    return { state, prompts: [] }
-  }
-  return {
-    state: { ...state, routeRequestTimeMs: state.timeMs },
-    prompts: [],
-    rerouteFrom: { origin: fix.location, headingDeg: getReliableCourseDeg(fix) ?? undefined },
-  }
-}
-
 const advanceWithFix = (previous: GuidanceState, fix: LocationFix): GuidanceStep => {
   const { timeMs } = previous
   const match = matchFix(previous, fix)
   const deviation = updateDeviation(previous.deviation, fix, match)
   const located: GuidanceState = { ...previous, signal: 'good', fixTimeMs: timeMs, deviation }
   if (!deviation.isNearRoute) {
-    return deviation.isConfirmed ? requestRoute(located, fix) : { state: located, prompts: [] }
+    return deviation.isConfirmed ? requestReroute(located, fix) : { state: located, prompts: [] }
   }
 
   // At a red light, noise must not carry the car past its turn.
@@ -129,29 +117,4 @@ export const advanceGuidance = (state: GuidanceState, event: GuidanceEvent): Gui
   return state.signal === 'lost'
     ? { ...step, prompts: [createStatusPrompt('signalRestored', step.state.odometerM), ...step.prompts] }
     : step
-}
-
-/** Answers `rerouteFrom`. When `route` is null, the old route stays, and the request is repeated later. */
-export const applyReroute = (state: GuidanceState, route: DrivingRoute | null): GuidanceStep => {
-  // A car that never was on the route, as in a large car park, has made no mistake to be told about.
-  const isSpoken = hasJoinedRoute(state.deviation) && (route !== null || state.status !== 'offRoute')
-  const prompts = isSpoken ? [createStatusPrompt(route ? 'rerouted' : 'offRoute', state.odometerM)] : []
-  if (!route) {
-    return { state: { ...state, status: 'offRoute' }, prompts }
-  }
-
-  const section = findSpan(route.averageSpeedSections, 0)
-  return {
-    state: {
-      ...state,
-      route,
-      alerts: listRoadAlerts(route),
-      distanceM: 0,
-      status: 'driving',
-      lastMatch: { distanceM: 0, timeMs: state.routeRequestTimeMs },
-      deviation: NO_DEVIATION,
-      sectionEntry: section && state.sectionEntry && { ...state.sectionEntry, section },
-    },
-    prompts,
-  }
 }

@@ -5,6 +5,7 @@ import { findSegmentIndex, getPointAtDistance, type MeasuredLine } from '../rout
 /** Two manoeuvres are presented together when the second follows within this distance or time. */
 const CHAIN_DISTANCE_M = 100
 const CHAIN_TIME_S = 8
+const U_TURN_LENGTH_M = 15
 
 export interface UpcomingManeuvers {
   maneuver: Maneuver
@@ -12,9 +13,9 @@ export interface UpcomingManeuvers {
   chainedManeuver: Maneuver | null
 }
 
-/** A roundabout lasts until its exit. */
-export const getManeuverEndM = ({ distanceM, roundaboutExit }: Maneuver): number =>
-  roundaboutExit?.distanceM ?? distanceM
+/** A roundabout lasts until its exit, and a U-turn, which can open a route, until the car is on its way back. */
+export const getManeuverEndM = ({ type, distanceM, roundaboutExit }: Maneuver): number =>
+  roundaboutExit?.distanceM ?? distanceM + (type === 'uTurn' ? U_TURN_LENGTH_M : 0)
 
 export const findUpcomingManeuvers = (
   { maneuvers }: DrivingRoute,

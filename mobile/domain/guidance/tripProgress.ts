@@ -9,7 +9,6 @@ import {
   findSpan,
   findUpcomingManeuvers,
   getChordBearingDeg,
-  getManeuverEndM,
   getRemainingDurationS,
   type UpcomingManeuvers,
 } from './routeLookup'
@@ -56,8 +55,9 @@ export const getTripProgress = (state: GuidanceState): TripProgress => {
   const { route, distanceM, sectionEntry } = state
   const speedMps = getSpeedMps(state)
   const { maneuver, chainedManeuver } = findUpcomingManeuvers(route, distanceM, speedMps)
-  const maneuverPointM = maneuver.distanceM > distanceM ? maneuver.distanceM : getManeuverEndM(maneuver)
-  const maneuverDistanceM = Math.max(0, maneuverPointM - distanceM)
+  const maneuverPointM =
+    maneuver.distanceM > distanceM ? maneuver.distanceM : (maneuver.roundaboutExit?.distanceM ?? distanceM)
+  const maneuverDistanceM = maneuverPointM - distanceM
   const warnings = listWarningsAhead(state.alerts, distanceM, speedMps)
   const warning = warnings.find(({ type }) => isDanger(type)) ?? warnings.at(0)
 

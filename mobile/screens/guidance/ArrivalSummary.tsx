@@ -2,8 +2,10 @@ import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import ActionButton from '@/components/ActionButton'
 import AppText from '@/components/AppText'
+import Banner from '@/components/Banner'
 import IconBadge from '@/components/IconBadge'
 import { RADIUS, SPACING } from '@/config/theme.config'
+import { getDistanceM } from '@/domain/geo/distance'
 import type { Arrival } from '@/domain/guidance/trip'
 import { useColors } from '@/hooks/useColors'
 import { useLocale } from '@/hooks/useLocale'
@@ -16,13 +18,16 @@ interface ArrivalSummaryProps {
   onDone: () => void
 }
 
+const MAX_DESTINATION_OFFSET_M = 100
+
 const ArrivalSummary = ({
-  arrival: { destination, distanceM, durationS },
+  arrival: { destination, location, distanceM, durationS },
   onDone,
 }: ArrivalSummaryProps): ReactElement => {
   const colors = useColors()
   const { t } = useLocale()
   const { formatRoundedDistance, formatDuration } = useTravelFormat()
+  const remainingM = getDistanceM(location, destination.coordinate)
   const figures = [
     { label: t('guidance.distanceDriven'), value: formatRoundedDistance(distanceM) },
     { label: t('guidance.timeDriven'), value: formatDuration(durationS) },
@@ -51,6 +56,13 @@ const ArrivalSummary = ({
           </View>
         ))}
       </View>
+      {remainingM > MAX_DESTINATION_OFFSET_M && (
+        <Banner
+          tone="info"
+          icon="walk"
+          message={t('guidance.beyondRoad', { distance: formatRoundedDistance(remainingM) })}
+        />
+      )}
       <SaveParkingOffer />
       <ActionButton label={t('common.done')} onPress={onDone} />
     </ScrollView>

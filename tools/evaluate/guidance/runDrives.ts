@@ -19,6 +19,15 @@ export interface DriveResult {
   lateManeuvers: Maneuver[]
 }
 
+/** Twice the GPS noise. A slip road can stay closer to the route than this for many seconds. */
+export const CLEARANCE_M = 20
+
+export interface RerouteDelay {
+  fromJunctionS: number
+  /** From the moment when the car is `CLEARANCE_M` from the route. */
+  fromClearanceS: number
+}
+
 function* replayCars(
   route: DrivingRoute,
   cars: SimulatedCar[],
@@ -65,24 +74,36 @@ export const runDrive = (route: DrivingRoute, cars: SimulatedCar[], receiveFix: 
   return { hasArrived, hasRerouted, lateManeuvers: listLateManeuvers(route, spoken) }
 }
 
-/** Drives `approach` and then the detour. Returns the time from the junction to the request for a new route. */
-export const measureRerouteDelayS = (
+/** The time at which `values`, one a second, first exceed `threshold`. */
+const findCrossingS = (values: number[], threshold: number): number => {
+  const index = values.findIndex((value) => value > threshold)
+  return index - (values[index] - threshold) / (values[index] - values[index - 1])
+}
+
+/** Drives `approach` and then the detour, and measures how long guidance takes to ask for a new route. */
+export const measureRerouteDelay = (
   route: DrivingRoute,
   approach: SimulatedCar[],
-  { detour, departureM }: WrongTurn,
+  { detour, departureM, getOffsetM }: WrongTurn,
   receiveFix: Receiver,
-): number => {
-  const start = { ...approach[approach.length - 1], distanceM: 0 }
+): RerouteDelay => {
+  const startS = approach.length - 1
+  const start = { ...approach[startS], distanceM: 0 }
   const detourCars = [start, ...simulateDrive(detour, start)]
-  const index = detourCars.findIndex(({ distanceM }) => distanceM > departureM)
-  const [before, after] = detourCars.slice(index - 1)
-  const departureS =
-    approach.length + index - 2 + (departureM - before.distanceM) / (after.distanceM - before.distanceM)
+  const junctionS =
+    startS +
+    findCrossingS(
+      detourCars.map(({ distanceM }) => distanceM),
+      departureM,
+    )
+  const clearanceS =
+    startS +
+    findCrossingS(
+      detourCars.map(({ location }) => getOffsetM(location)),
+      CLEARANCE_M,
+    )
 
-  for (const { rerouteFrom, second } of replayCars(route, [...approach, ...detourCars.slice(1)], receiveFix)) {
-    if (rerouteFrom && second > departureS) {
-      return second - departureS
-    }
-  }
-  return Infinity
+  const steps = [...replayCars(route, [...approach, ...detourCars.slice(1)], receiveFix)]
+  const rerouteS = steps.find(({ rerouteFrom, second }) => rerouteFrom && second > junctionS)?.second ?? Infinity
+  return { fromJunctionS: rerouteS - junctionS, fromClearanceS: rerouteS - clearanceS }
 }

@@ -11,7 +11,7 @@ import { getPercentile } from '../../bench/timing'
 import { getPackDirectory } from '../../mapPack/packDirectory'
 import { openPackRouter } from '../../mapPack/routing/openPackRouter'
 import { type CaseResult, type EvaluationSuite, printCaseResults } from '../evaluation'
-import { type DriveResult, measureRerouteDelayS, runDrive } from '../guidance/runDrives'
+import { CLEARANCE_M, type DriveResult, measureRerouteDelay, type RerouteDelay, runDrive } from '../guidance/runDrives'
 
 const TOWN_RADIUS_M = 3000
 const MIN_ROUTE_LENGTH_M = 1000
@@ -50,11 +50,18 @@ const toCaseResult = (seed: number, { hasArrived, hasRerouted, lateManeuvers }: 
   return { outcome: faults.length > 0 ? 'mismatch' : 'match', description: `seed ${seed}: ${faults.join(', ')}` }
 }
 
+const printRerouteDelays = (startEvent: string, delaysS: number[]): void => {
+  const timelyCount = delaysS.filter((delayS) => delayS <= REROUTE_TARGET_S).length
+  const [medianS, maxS] = [50, 100].map((percentile) => getPercentile(delaysS, percentile).toFixed(1))
+  console.log(`Wrong turns, timed from ${startEvent}: median ${medianS} s, max ${maxS} s`)
+  console.log(`  ${timelyCount} of ${delaysS.length} rerouted within ${REROUTE_TARGET_S} s`)
+}
+
 const evaluateGuidance: EvaluationSuite = (casesPath) => {
   const { driveCount, noise, towns } = casesSchema.parse(JSON.parse(readFileSync(casesPath, 'utf8')))
   const router = openPackRouter(getPackDirectory())
   const results: CaseResult[] = []
-  const rerouteDelaysS: number[] = []
+  const rerouteDelays: RerouteDelay[] = []
   let totalKm = 0
   let maneuverCount = 0
 
@@ -68,18 +75,20 @@ const evaluateGuidance: EvaluationSuite = (casesPath) => {
     const approach = cars.slice(0, cars.length / 2)
     const wrongTurn = findWrongTurn(router, route, approach[approach.length - 1])
     if (wrongTurn) {
-      rerouteDelaysS.push(measureRerouteDelayS(route, approach, wrongTurn, createNoisyReceiver(noise, seed)))
+      rerouteDelays.push(measureRerouteDelay(route, approach, wrongTurn, createNoisyReceiver(noise, seed)))
     }
   }
 
   console.log(`${Math.round(totalKm)} km, ${maneuverCount} manoeuvres`)
-  if (rerouteDelaysS.length > 0) {
-    const timelyCount = rerouteDelaysS.filter((delayS) => delayS <= REROUTE_TARGET_S).length
-    const [medianS, p95S, maxS] = [50, 95, 100].map((percentile) =>
-      getPercentile(rerouteDelaysS, percentile).toFixed(1),
+  if (rerouteDelays.length > 0) {
+    printRerouteDelays(
+      'the junction',
+      rerouteDelays.map(({ fromJunctionS }) => fromJunctionS),
     )
-    console.log(`${timelyCount} of ${rerouteDelaysS.length} wrong turns rerouted within ${REROUTE_TARGET_S} s`)
-    console.log(`Time from the junction to the reroute: median ${medianS} s, p95 ${p95S} s, max ${maxS} s`)
+    printRerouteDelays(
+      `${CLEARANCE_M} m off the route`,
+      rerouteDelays.map(({ fromClearanceS }) => fromClearanceS),
+    )
   }
   printCaseResults(results)
 }

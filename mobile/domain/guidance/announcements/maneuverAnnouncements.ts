@@ -1,8 +1,8 @@
-import type { Maneuver } from '../../routing/DrivingRoute'
+import type { DrivingRoute, Maneuver } from '../../routing/DrivingRoute'
 import type { SentencePart } from '../../voice/Prompt'
 import { getManeuverClip, listFollowRoadClips, listLaneClips, roundToSpokenDistanceM } from '../../voice/sentences'
 import { getSpeedMps, type GuidanceState } from '../GuidanceState'
-import { findUpcomingManeuvers, type UpcomingManeuvers } from '../routeLookup'
+import { findUpcomingManeuvers, getManeuverEndM, type UpcomingManeuvers } from '../routeLookup'
 import type { Announcement } from './Announcement'
 
 /** A slower car is about to speed up, so it gets the distances of this speed. */
@@ -16,12 +16,22 @@ const MIN_STAGE_INTERVAL_S = 5
 /** From the trigger until the distance has been said. */
 const SPEECH_DELAY_S = 1
 const MIN_REPEATED_ROUNDABOUT_LENGTH_M = 100
+/** In a run of manoeuvres this close together, repeating one would make the next one late. */
+const MIN_REPETITION_GAP_M = 25
 const FOLLOW_ROAD_VALIDITY_M = 500
 
-const listFinalParts = ({ maneuver, chainedManeuver }: UpcomingManeuvers): SentencePart[] =>
-  chainedManeuver
-    ? [getManeuverClip(maneuver), 'afterThat', getManeuverClip(chainedManeuver)]
-    : [getManeuverClip(maneuver)]
+const listFinalParts = (
+  { maneuvers }: DrivingRoute,
+  { maneuver, chainedManeuver }: UpcomingManeuvers,
+): SentencePart[] => {
+  if (!chainedManeuver) {
+    return [getManeuverClip(maneuver)]
+  }
+  const previous = maneuvers[maneuvers.indexOf(maneuver) - 1]
+  const wasJustSpoken = previous.type !== 'depart' && maneuver.distanceM - previous.distanceM < MIN_REPETITION_GAP_M
+  const chainedParts: SentencePart[] = ['afterThat', getManeuverClip(chainedManeuver)]
+  return wasJustSpoken ? chainedParts : [getManeuverClip(maneuver), ...chainedParts]
+}
 
 const listDetailedParts = (maneuver: Maneuver): SentencePart[] => [
   getManeuverClip(maneuver),
@@ -35,6 +45,7 @@ export const listManeuverAnnouncements = (state: GuidanceState): Announcement[] 
   const upcoming = findUpcomingManeuvers(state.route, state.distanceM, speedMps)
   const { maneuver } = upcoming
   const subjectM = maneuver.distanceM
+  const endM = getManeuverEndM(maneuver)
   const remainingM = subjectM - state.distanceM
   const finalLeadM = FINAL_LEAD_TIME_S * speedMps
   const getLeadM = (leadTimeS: number): number =>
@@ -44,9 +55,9 @@ export const listManeuverAnnouncements = (state: GuidanceState): Announcement[] 
     {
       id: `final:${pointM}`,
       priority: 'immediate',
-      parts: listFinalParts(upcoming),
+      parts: listFinalParts(state.route, upcoming),
       subjectM: pointM,
-      expiryM: pointM,
+      expiryM: endM,
     },
   ]
   const announceInAdvance = (stage: string, parts: SentencePart[], nextLeadM: number): Announcement[] => {
@@ -54,10 +65,8 @@ export const listManeuverAnnouncements = (state: GuidanceState): Announcement[] 
     return [{ id: `${stage}:${subjectM}`, priority: 'maneuver', parts, subjectM, hasDistance: true, expiryM }]
   }
 
-  if (maneuver.roundaboutExit && remainingM < 0) {
-    const exitM = maneuver.roundaboutExit.distanceM
-    const isRepeated = exitM - subjectM >= MIN_REPEATED_ROUNDABOUT_LENGTH_M
-    return isRepeated && exitM - state.distanceM <= finalLeadM ? announceFinally(exitM) : []
+  if (remainingM < 0 && endM - subjectM >= MIN_REPEATED_ROUNDABOUT_LENGTH_M && endM - state.distanceM <= finalLeadM) {
+    return announceFinally(endM)
   }
   if (remainingM <= finalLeadM) {
     return maneuver.type === 'arrive' ? [] : announceFinally(subjectM)

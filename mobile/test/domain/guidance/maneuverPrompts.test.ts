@@ -59,6 +59,21 @@ describe('manoeuvre prompts', () => {
     expect(drive.sentences.at(-1)).toEqual(['turnRight', 'afterThat', 'makeUTurn'])
   })
 
+  it('does not repeat the middle one of three manoeuvres in a row', () => {
+    const maneuvers = ['right', 'left', 'slightRight'].map((direction, index) => ({
+      type: 'turn',
+      direction,
+      distanceM: 1000 + 20 * index,
+    }))
+
+    const drive = startDrive(createStraightRoute({ maneuvers })).followRoute(930, 1010)
+
+    expect(drive.sentences).toEqual([
+      ['turnRight', 'afterThat', 'turnLeft'],
+      ['afterThat', 'turnSlightRight'],
+    ])
+  })
+
   it('says how long to follow a long road', () => {
     expect(startDrive(createStraightRoute()).followRoute(100, 1000).sentences).toEqual([['followRoad', 'over3Km']])
   })

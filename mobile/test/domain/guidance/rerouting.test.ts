@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 import { createNoisyReceiver } from '@/dev/simulation/gpsNoise'
 import { simulateDrive } from '@/dev/simulation/simulateDrive'
-import { applyReroute } from '@/domain/guidance/guidanceMachine'
+import { applyReroute } from '@/domain/guidance/rerouting'
 import { createCornerRoute, createGridRoute, createStraightRoute, getGridPoint, startDrive } from '../../support/drives'
 
 const SIDE_STREET = createGridRoute([
@@ -108,6 +108,24 @@ describe('applyReroute', () => {
     const drive = turnIntoSideStreet(5)
 
     expect(drive.applyStep(applyReroute(drive.state, SIDE_STREET)).sentences.at(-1)).toEqual(['rerouted'])
+  })
+
+  it('asks once for the U-turn that opens a route, while the car drives on', () => {
+    const createRouteBack = (westM) =>
+      createGridRoute(
+        [
+          [-westM, 1000],
+          [0, 1000],
+          [0, 2000],
+        ],
+        { maneuvers: [{ type: 'uTurn', direction: 'uTurn', distanceM: 0 }] },
+      )
+    const drive = turnIntoSideStreet(5)
+
+    drive.applyStep(applyReroute(drive.state, createRouteBack(50))).followRoad(SIDE_STREET, 60, 100, 10)
+    drive.applyStep(applyReroute(drive.state, createRouteBack(100))).followRoad(SIDE_STREET, 110, 150, 10)
+
+    expect(drive.sentences.slice(1)).toEqual([['rerouted'], ['makeUTurn']])
   })
 
   it('keeps counting the distance driven', () => {

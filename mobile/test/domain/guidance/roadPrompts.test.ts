@@ -1,4 +1,4 @@
-import { applyReroute } from '@/domain/guidance/guidanceMachine'
+import { applyReroute } from '@/domain/guidance/rerouting'
 import { getTripProgress } from '@/domain/guidance/tripProgress'
 import { createGridRoute, createHazard, createStraightRoute, startDrive } from '../../support/drives'
 
