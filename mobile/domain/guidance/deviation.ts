@@ -7,6 +7,8 @@ const CONFIRMING_FIX_COUNT = 3
 const DEPARTURE_OFFSET_M = 20
 /** Any car has left the route at this offset, as on a parallel street. */
 const CORRIDOR_OFFSET_M = 30
+/** Guidance continues this far outside the corridor, because a road can be mapped beside where it runs. */
+const MAP_ERROR_M = 30
 /** The largest angle between the course and the direction straight away from the route. */
 const MAX_DEPARTURE_ANGLE_DEG = 75
 const MIN_REVERSAL_ANGLE_DEG = 135
@@ -47,5 +49,6 @@ export const updateDeviation = (previous: Deviation, fix: LocationFix, match: Ro
   const fixCount = isReversed || isLeaving || excessOffsetM > corridorM ? previous.fixCount + 1 : 0
   const hasLeft = isReversed || excessOffsetM > Math.max(DEPARTURE_OFFSET_M, 2 * fix.accuracyM)
   const isConfirmed = hasLeft && fixCount >= CONFIRMING_FIX_COUNT
-  return { fixCount, closestOffsetM, isConfirmed, isNearRoute: !isConfirmed && match.offsetM <= corridorM }
+  const isNearRoute = !isConfirmed && match.offsetM <= corridorM + MAP_ERROR_M
+  return { fixCount, closestOffsetM, isConfirmed, isNearRoute }
 }
