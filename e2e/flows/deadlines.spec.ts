@@ -49,7 +49,7 @@ test('a free user who subscribes from the calendar continues with the insurance 
   await app.selectOption('10 February')
   await app.getButton('Add deadline').first().click()
 
-  await app.selectOption('Insurance')
+  await app.selectOption('Insurance needs a subscription')
   await app.pressButton('Start free trial')
   await app.pressButton('Save deadline')
 

@@ -67,6 +67,18 @@ defineScene('deadline-form-denied', async (app, t) => {
   await app.pressButton(t('deadlines.saveDeadline'))
 })
 
+defineScene('deadline-form-date', async (app, t) => {
+  await app.startApp({ vehicleCount: 1, now: NOW })
+  await app.pressButton(t('deadlines.inspectionOffer'))
+  await app.pressButton(t('deadlines.dueDate'))
+})
+
+defineScene('settings-notifications', async (app, t) => {
+  await app.startApp({ controls: { permissions: { notifications: 'denied' } } })
+  await app.openScreen('Settings')
+  await app.getText(t('deadlines.deniedStatus')).evaluate((row) => row.scrollIntoView({ block: 'center' }))
+})
+
 defineScene('deadlines-on-home', startWithDeadlines)
 
 defineScene('deadlines-in-garage', async (app, t) => {

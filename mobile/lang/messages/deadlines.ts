@@ -139,7 +139,7 @@ export const deadlines = defineMessages({
     grantedStatus: 'ჩართულია. შეხსენება დაახლოებით 10:00-ზე მოდის.',
     undeterminedStatus: 'ჯერ არ არის ჩართული. შეეხეთ ჩასართავად.',
     deniedStatus: 'გამორთულია. ჩართეთ ტელეფონის პარამეტრებში.',
-    markDone: 'შესრულებულად მონიშვნა',
+    markDone: 'შესრულებულია',
     markNotDone: 'მონიშვნის გაუქმება',
     nextTitle: 'დავგეგმოთ შემდეგი?',
     nextDueDate: 'შემდეგი თარიღი',

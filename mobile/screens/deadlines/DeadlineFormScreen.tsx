@@ -14,7 +14,7 @@ import { useVehicle, useVehicles } from '@/hooks/useVehicles'
 import { joinCaption } from '@/lang/locale'
 import type { ScreenProps } from '@/navigation/routeTypes'
 import MissingVehicleScreen from '../vehicleDetail/MissingVehicleScreen'
-import DeadlineTypeChips from './DeadlineTypeChips'
+import DeadlineTypePicker from './DeadlineTypePicker'
 import DueDateField from './DueDateField'
 import ReminderChips from './ReminderChips'
 import { useDeadlineAccess } from './useDeadlineAccess'
@@ -65,7 +65,7 @@ const DeadlineFormScreen = ({ route }: ScreenProps<'DeadlineForm'>): ReactElemen
         />
       }
     >
-      <DeadlineTypeChips vehicle={vehicle} value={typeField.value} onChange={typeField.onChange} />
+      <DeadlineTypePicker vehicle={vehicle} value={typeField.value} onChange={typeField.onChange} />
       {vehicles.length > 1 && (
         <FormSelectField
           control={control}

@@ -80,7 +80,7 @@ describe('the deadline form', () => {
   ])('leads a free user who selects %s to %s', async (label, expected) => {
     await openNewForm()
 
-    await selectOption(label)
+    await selectOption(new RegExp(label))
 
     expect(navigationRef.getCurrentRoute().name).toBe(expected)
   })
