@@ -59,7 +59,9 @@ const isEnforced = ({ node, relationBearingsDeg }: Camera, { edge, bearingDeg }:
   if (relationBearingsDeg.length === 0 && (direction === 'forward' || direction === 'backward')) {
     return isForwardEdge(edge) === (direction === 'forward')
   }
-  const bearingsDeg = relationBearingsDeg.length > 0 ? relationBearingsDeg : parseBearingsDeg(direction)
+  // A bearing in `direction` is where the camera looks, which is towards the oncoming traffic that it measures.
+  const oncomingBearingsDeg = parseBearingsDeg(direction).map((lensBearingDeg) => lensBearingDeg + 180)
+  const bearingsDeg = relationBearingsDeg.length > 0 ? relationBearingsDeg : oncomingBearingsDeg
   return bearingsDeg.some((enforcedDeg) => getBearingDifferenceDeg(enforcedDeg, bearingDeg) <= MAX_AIM_ERROR_DEG)
 }
 

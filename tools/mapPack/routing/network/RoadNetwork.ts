@@ -8,6 +8,8 @@ import type { DirectionAttributes } from '../tags/parseWayAttributes'
 import { extractRoads, type Road, type RoadWay } from './extractRoads'
 import { sortRoads } from './sortRoads'
 
+const MIN_BEARING_LENGTH_M = 3
+
 /** The roads of an extract, numbered as in the pack, and how they meet. Nodes are `OsmData` node indexes. */
 export class RoadNetwork {
   readonly roads: Road[]
@@ -80,8 +82,11 @@ export class RoadNetwork {
     return getTurnAngleDeg(this.getStartBearingDeg(getOppositeEdge(fromEdge)) + 180, this.getStartBearingDeg(toEdge))
   }
 
+  /** A road that is too short to have a reliable bearing takes that of its only continuation. */
   private getStartBearingDeg(edge: number): number {
-    const road = this.getRoad(edge)
-    return isForwardEdge(edge) ? road.forwardBearingDeg : road.backwardBearingDeg
+    const nextEdges = this.getRoad(edge).lengthM < MIN_BEARING_LENGTH_M ? this.getNextEdges(edge) : []
+    const measuredEdge = nextEdges.length === 1 ? nextEdges[0] : edge
+    const road = this.getRoad(measuredEdge)
+    return isForwardEdge(measuredEdge) ? road.forwardBearingDeg : road.backwardBearingDeg
   }
 }

@@ -19,6 +19,8 @@ export interface WayAttributes extends Record<WayDirection, DirectionAttributes>
   isLink: boolean
   isOneWay: boolean
   isRoundabout: boolean
+  /** A driveway, parking aisle or drive-through. */
+  isPropertyAccess: boolean
   isBridge: boolean
   isTunnel: boolean
   isUnpaved: boolean
@@ -32,6 +34,8 @@ const OTHER_HIGHWAY_VALUES = new Map<string, RoadClass>([
   ['living_street', 'livingStreet'],
   ['road', 'unclassified'],
 ])
+
+const PROPERTY_ACCESS_SERVICES = ['driveway', 'parking_aisle', 'drive-through']
 
 const parseRoadClass = (highway: string): RoadClass | undefined =>
   OTHER_HIGHWAY_VALUES.get(highway) ?? ROAD_CLASSES.find((name) => highway === name || highway === `${name}_link`)
@@ -66,6 +70,7 @@ export const parseWayAttributes = (tags: OsmTags): WayAttributes | null => {
     isLink: highway.endsWith('_link'),
     isOneWay,
     isRoundabout: isRoundabout(tags),
+    isPropertyAccess: PROPERTY_ACCESS_SERVICES.includes(tags.service ?? ''),
     isBridge: bridge !== 'no',
     isTunnel: tunnel === 'yes' || tunnel === 'avalanche_protector',
     isUnpaved: isUnpaved(tags),

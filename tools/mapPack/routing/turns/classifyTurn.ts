@@ -1,6 +1,6 @@
 // Decides, once for every turn in the country, what a driver who takes it needs to be told.
 import type { TurnDirection } from '../../../../mobile/domain/routing/DrivingRoute'
-import { NO_INSTRUCTION, type RoundaboutTurn, type Turn } from '../../../../mobile/domain/routing/graph/turnCodes'
+import { NO_INSTRUCTION, type JunctionTurn } from '../../../../mobile/domain/routing/graph/turnCodes'
 import { ROAD_TIERS } from '../../../../mobile/domain/routing/roadClass'
 import { getTurnDirection } from '../../../../mobile/domain/routing/turnDirection'
 import type { WayAttributes } from '../tags/parseWayAttributes'
@@ -9,17 +9,6 @@ import { type Branch, findRivals, isObviousBranch } from './obviousBranch'
 const MAX_FORK_ANGLE_DEG = 50
 const MAX_FORK_SPREAD_DEG = 65
 const MIN_U_TURN_DEG = 150
-
-const classifyRoundaboutTurn = (from: WayAttributes, chosen: Branch, others: Branch[]): RoundaboutTurn => {
-  // Traffic circulates anticlockwise, so the exits that the car drives past are those to the right of its path.
-  const passedExitCount = others.filter(
-    ({ way, isDrivable, angleDeg }) => isDrivable && !way.isRoundabout && angleDeg > chosen.angleDeg,
-  ).length
-  if (chosen.way.isRoundabout) {
-    return { kind: from.isRoundabout ? 'stayOnRoundabout' : 'enterRoundabout', passedExitCount }
-  }
-  return { kind: from.isRoundabout ? 'exitRoundabout' : 'enterAndExitRoundabout', passedExitCount }
-}
 
 /** The side of `chosen` among the branches that also lead ahead, or null when it forms no fork with any. */
 const findForkSide = (chosen: Branch, branches: Branch[]): TurnDirection | null => {
@@ -47,11 +36,7 @@ const findRampKind = (from: WayAttributes, to: WayAttributes): 'onRamp' | 'offRa
 }
 
 /** `others` are the junction's remaining branches, without the road that the car arrives on. */
-export const classifyTurn = (from: WayAttributes, chosen: Branch, others: Branch[]): Turn => {
-  const touchesRoundabout = others.some(({ way }) => way.isRoundabout) && chosen.angleDeg > 0
-  if (from.isRoundabout || chosen.way.isRoundabout || touchesRoundabout) {
-    return classifyRoundaboutTurn(from, chosen, others)
-  }
+export const classifyTurn = (from: WayAttributes, chosen: Branch, others: Branch[]): JunctionTurn => {
   if (others.length === 0) {
     return NO_INSTRUCTION
   }

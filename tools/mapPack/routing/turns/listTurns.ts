@@ -3,6 +3,7 @@ import type { Turn } from '../../../../mobile/domain/routing/graph/turnCodes'
 import { ROAD_TIERS } from '../../../../mobile/domain/routing/roadClass'
 import type { RoadNetwork } from '../network/RoadNetwork'
 import type { WayAttributes } from '../tags/parseWayAttributes'
+import { classifyRoundaboutTurn } from './classifyRoundaboutTurn'
 import { classifyTurn } from './classifyTurn'
 import type { Branch } from './obviousBranch'
 import type { RestrictionAutomaton } from './RestrictionAutomaton'
@@ -32,6 +33,7 @@ export const listTurns = (network: RoadNetwork, automaton: RestrictionAutomaton,
   const way = network.getWay(edge)
   const isBlocked = network.getNodeAccess(network.getEndNode(edge)) === 'closed'
   const branches = (isBlocked ? [] : network.getNextEdges(edge)).map((nextEdge) => ({
+    edge: nextEdge,
     way: network.getWay(nextEdge),
     angleDeg: network.getTurnAngleDeg(edge, nextEdge),
     isDrivable: network.isDrivable(nextEdge),
@@ -43,7 +45,8 @@ export const listTurns = (network: RoadNetwork, automaton: RestrictionAutomaton,
     const { isDrivable, nextVertex, angleDeg } = branch
     if (isDrivable && nextVertex !== null) {
       const others = branches.filter((other) => other !== branch)
-      turns.push({ nextVertex, angleDeg, turn: classifyTurn(way, branch, others) })
+      const turn = classifyRoundaboutTurn(network, way, branch, others) ?? classifyTurn(way, branch, others)
+      turns.push({ nextVertex, angleDeg, turn })
     }
   }
 

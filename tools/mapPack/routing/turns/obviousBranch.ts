@@ -3,6 +3,7 @@ import type { WayAttributes } from '../tags/parseWayAttributes'
 
 /** A road that meets a junction, as seen by a car that arrives there. */
 export interface Branch {
+  edge: number
   way: WayAttributes
   /** Positive to the right. */
   angleDeg: number
