@@ -1,0 +1,98 @@
+import type { Page } from '@playwright/test'
+import { getManeuverClip } from '../../mobile/domain/voice/sentences'
+import { formatInstruction } from '../../mobile/lang/formatManeuver'
+import { LOCALES } from '../../mobile/lang/locale'
+import { searchFor } from '../support/destinations'
+import { expect, test } from '../support/fixtures'
+import { driveTo, pressStart, readRoute, readSentences, startGuidance } from '../support/guidance'
+import { installMapPack } from '../support/mapPack'
+import { SERVER_PORT } from '../support/ports'
+
+const DRIVE_TIMEOUT_MS = 300_000
+
+const removeRepetitions = (values: string[]) => values.filter((value, index) => value !== values[index - 1])
+
+/** Returns a handle to the list of instructions that the banner shows from now on. */
+const recordInstructions = (page: Page) =>
+  page.evaluateHandle(() => {
+    const instructions: string[] = []
+    const recordInstruction = () => {
+      const instruction = document.querySelector('[role="heading"][aria-live]')?.textContent
+      if (instruction && instruction !== instructions.at(-1)) {
+        instructions.push(instruction)
+      }
+    }
+    recordInstruction()
+    new MutationObserver(recordInstruction).observe(document.body, {
+      subtree: true,
+      childList: true,
+      characterData: true,
+    })
+    return instructions
+  })
+
+test('acceptance 6: offline and in English, Tbilisi to Batumi shows every instruction and speaks it in Georgian', async ({
+  app,
+  page,
+}) => {
+  test.setTimeout(2 * DRIVE_TIMEOUT_MS)
+  await app.startApp({
+    subscription: 'active',
+    controls: { permissions: { location: 'granted' }, location: { speedFactor: 0 } },
+  })
+  await installMapPack(app)
+  await app.setOnline(false)
+  await page.route(`http://localhost:${SERVER_PORT}/**`, (request) => request.abort())
+  await app.openTab('Navigator')
+  await searchFor(app, 'Batumi')
+  await app
+    .getButton(/^Batumi/)
+    .first()
+    .click()
+  await app.pressButton(/^Start$/)
+  await app.pressButton('Continue')
+  const maneuvers = (await readRoute(app)).maneuvers.slice(1)
+  const shownInstructions = await recordInstructions(page)
+
+  await app.setControls('location', { speedFactor: 5000 })
+  await expect(app.getText('You have arrived')).toBeVisible({ timeout: DRIVE_TIMEOUT_MS })
+
+  const expectedInstructions = maneuvers.map((maneuver) => formatInstruction(LOCALES.en, maneuver))
+  expect(await shownInstructions.jsonValue()).toEqual(removeRepetitions(expectedInstructions))
+  const expectedClips: string[] = ['depart', ...maneuvers.slice(0, -1).map(getManeuverClip), 'arrived']
+  const playedClips = (await readSentences(app)).flat()
+  expect(removeRepetitions(playedClips.filter((clipId) => expectedClips.includes(clipId)))).toEqual(
+    removeRepetitions(expectedClips),
+  )
+  expect(playedClips).toEqual(expect.arrayContaining(['in2000', 'speedCamera', 'bridge', 'tunnel']))
+})
+
+test('a wrong turn gets a new route, and the voice says so', async ({ app }) => {
+  await startGuidance(app)
+  await driveTo(app, 300)
+
+  await app.pressButton('Developer panel')
+  await app.page.getByText('Wrong turn').click()
+  await app.setControls('location', { speedFactor: 100, pauseAtM: null })
+
+  await expect.poll(() => readSentences(app), { timeout: 60_000 }).toContainEqual(['rerouted'])
+})
+
+test('the free drive survives a restart, and the next one opens the Paywall', async ({ app }) => {
+  await pressStart(app, 'none')
+  await app.pressButton('Use my free drive')
+  await readRoute(app)
+  await driveTo(app, 300)
+
+  await app.restartApp()
+  await app.pressButton('End trip')
+  await app.page.getByRole('alertdialog').getByRole('button', { name: 'End trip' }).click()
+  await app.pressButton('Where to?')
+  await app
+    .getButton(/^Batumi/)
+    .first()
+    .click()
+  await app.pressButton(/^Start$/)
+
+  await expect.poll(() => app.page.evaluate(() => testHandle.navigationRef.getCurrentRoute().name)).toBe('Paywall')
+})

@@ -1,0 +1,62 @@
+import type { DrivingRoute } from '../../mobile/domain/routing/DrivingRoute'
+import { defineScene } from '../support/defineScene'
+import { driveTo, pressStart, startGuidance } from '../support/guidance'
+import { waitForMap } from '../support/mapPack'
+
+const defineDriveScene = (name: string, getDistanceM: (route: DrivingRoute) => number) =>
+  defineScene(name, async (app) => {
+    await driveTo(app, getDistanceM(await startGuidance(app)))
+    await waitForMap(app)
+  })
+
+defineDriveScene('guidance-camera', ({ hazards }) => hazards.find(({ type }) => type === 'speedCamera').distanceM - 180)
+
+defineDriveScene('guidance-lanes', ({ maneuvers }) => maneuvers.find(({ lanes }) => lanes.length > 0).distanceM - 140)
+
+defineDriveScene(
+  'guidance-roundabout',
+  ({ maneuvers }) => maneuvers.find(({ type, distanceM }) => type === 'roundabout' && distanceM > 500).distanceM - 200,
+)
+
+defineDriveScene('guidance-section', ({ averageSpeedSections }) => averageSpeedSections[0].startM + 1200)
+
+defineDriveScene(
+  'guidance-tunnel',
+  ({ tunnels }) => tunnels.find(({ startM, endM }) => endM - startM > 500).startM + 300,
+)
+
+defineScene('guidance-overview', async (app) => {
+  await startGuidance(app, { backgroundLocation: 'denied' })
+  await app.pressButton('Mute voice')
+  await app.pressButton('Show the whole route')
+  await app.setControls('location', { pauseAtM: 0 })
+  await waitForMap(app)
+})
+
+defineScene('guidance-no-signal', async (app) => {
+  await startGuidance(app)
+  await app.setControls('location', { signal: 'none', speedFactor: 100, pauseAtM: 800 })
+  await app.getText('No GPS signal').waitFor()
+  await waitForMap(app)
+})
+
+defineScene('guidance-arrival', async (app) => {
+  const { maneuvers } = await startGuidance(app)
+  await app.setControls('location', { position: maneuvers.at(-2).location, speedFactor: 1000 })
+  await app.getText('You have arrived').waitFor()
+  await waitForMap(app)
+})
+
+defineScene('guidance-first-drive', (app) => pressStart(app, 'none'))
+
+defineScene('guidance-location-denied', async (app) => {
+  await pressStart(app)
+  await app.setControls('permissions', { location: 'denied' })
+  await app.pressButton('Continue')
+})
+
+defineScene('settings-voice', async (app) => {
+  await app.startApp()
+  await app.openScreen('Settings')
+  await app.getButton(/Play a sample/).evaluate((row) => row.scrollIntoView({ block: 'center' }))
+})
