@@ -54,7 +54,8 @@ export class TermDictionary {
     for (let position = 0; position < text.length && start < end; position++) {
       const code = text.charCodeAt(position)
       start = this.findLowerBound(start, end, depth + position, code)
-      end = this.findLowerBound(start, end, depth + position, code + 1)
+      const hasCode = this.codes[this.offsets[start] + depth + position] === code
+      end = hasCode ? this.findLowerBound(start, end, depth + position, code + 1) : start
     }
     return { start, end, depth: depth + text.length }
   }

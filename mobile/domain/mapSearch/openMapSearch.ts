@@ -9,6 +9,7 @@ import { openSearchIndex, readResult } from './SearchIndex'
 import { searchIndexes } from './searchIndexes'
 
 const MAX_QUERY_LENGTH = 300
+const MAX_NAMESAKE_RATIO = 0.2
 
 /** A query that is only the keyword of one of these lists its sites by distance. */
 const DISTANCE_RANKED_CATEGORIES: MapCategory[] = [...NEARBY_CATEGORIES, 'carParts', 'pharmacy', 'atm', 'police']
@@ -35,11 +36,13 @@ export const openMapSearch = (baseReader: ByteRangeReader, streetNamesReader: By
       const text = query.slice(0, MAX_QUERY_LENGTH)
       const { words, concept } = parseQuery(text)
       const category = DISTANCE_RANKED_CATEGORIES.find((rankedCategory) => rankedCategory === concept)
-      if (category && origin) {
-        return findNearest(category, { origin, language, limit })
+      const results = searchIndexes(indexes, text, words, origin, limit).map((hit) => readResult(hit, language))
+      if (!category || !origin) {
+        return removeDuplicates(results)
       }
-      const hits = searchIndexes(indexes, text, words, origin, limit)
-      return removeDuplicates(hits.map((hit) => readResult(hit, language)))
+      // A café that is named "Fuel" follows the fuel stations.
+      const namesakes = results.filter((result) => result.category !== category).slice(0, limit * MAX_NAMESAKE_RATIO)
+      return [...findNearest(category, { origin, language, limit: limit - namesakes.length }), ...namesakes]
     },
 
     describeCoordinate: (coordinate, language) => {

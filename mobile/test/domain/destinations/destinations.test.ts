@@ -1,0 +1,57 @@
+import { prependRecentDestination } from '@/domain/destinations/destination'
+import { listAvailableKinds, placeFormSchema } from '@/domain/destinations/place'
+import { summarizeMountainRoute } from '@/domain/destinations/routeSummary'
+
+const createDestination = (index) => ({
+  label: `${index}`,
+  detail: null,
+  coordinate: { lat: 41 + index / 100, lon: 44 },
+})
+const createProfile = (...elevationsM) => elevationsM.map((elevationM, index) => ({ distanceM: index, elevationM }))
+
+describe('prependRecentDestination', () => {
+  it('moves a repeated destination to the front', () => {
+    const recents = prependRecentDestination([1, 2].map(createDestination), createDestination(2))
+
+    expect(recents.map(({ label }) => label)).toEqual(['2', '1'])
+  })
+
+  it('keeps 20 destinations', () => {
+    const recents = Array.from({ length: 20 }, (_, index) => createDestination(index))
+
+    expect(prependRecentDestination(recents, createDestination(20))).toHaveLength(20)
+  })
+})
+
+describe('places', () => {
+  const home = { id: 'home-id', kind: 'home', ...createDestination(1) }
+
+  it('does not offer a second home', () => {
+    expect(listAvailableKinds([home])).toEqual(['work', 'custom'])
+  })
+
+  it('lets the home place keep its kind', () => {
+    expect(listAvailableKinds([home], 'home-id')).toContain('home')
+  })
+
+  it.each([
+    ['custom', false],
+    ['work', true],
+  ])('validates a blank label of a %s place as %s', (kind, isValid) => {
+    expect(placeFormSchema.safeParse({ kind, label: ' ', location: createDestination(1) }).success).toBe(isValid)
+  })
+})
+
+describe('summarizeMountainRoute', () => {
+  it('returns null for a lowland route', () => {
+    expect(summarizeMountainRoute(createProfile(400, 800, 500))).toBeNull()
+  })
+
+  it('finds the highest point of a climb', () => {
+    expect(summarizeMountainRoute(createProfile(400, 2380, 1750)).highest.elevationM).toBe(2380)
+  })
+
+  it('counts a level road above 1,500 m', () => {
+    expect(summarizeMountainRoute(createProfile(2000, 2050))).not.toBeNull()
+  })
+})
