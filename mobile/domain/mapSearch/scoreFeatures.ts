@@ -9,9 +9,9 @@ import type { IndexEntry, SearchIndex } from './SearchIndex'
 const STREET_CATEGORY = MAP_CATEGORIES.indexOf('street')
 
 const COVERAGE_POINTS = 50
-/** For a query of several words that covers a whole name, such as "Tbilisi Mall". */
+/** For a query of several words that covers a whole name, such as "Tbilisi Mall". Street names repeat in every town. */
 const FULL_NAME_POINTS = 12
-const MISSING_OPTIONAL_WORD_QUALITY = 70
+const MISSING_OPTIONAL_WORD_QUALITY = 80
 const PROXIMITY_POINTS = 36
 /** Each doubling of the distance, counted from 1 km, costs this many points. */
 const DISTANCE_PENALTY = 6
@@ -33,6 +33,7 @@ const scoreText = (
   const nameEnd = index.nameTermOffsets[featureIndex + 1]
   const contextStart = index.contextTermOffsets[featureIndex]
   const contextEnd = matches.length > 1 ? index.contextTermOffsets[featureIndex + 1] : contextStart
+  const isStreet = index.categories[featureIndex] === STREET_CATEGORY
   let qualitySum = 0
   let coverage = 0
   let missingWordCount = 0
@@ -59,7 +60,6 @@ const scoreText = (
     }
 
     if (quality === 0) {
-      const isStreet = index.categories[featureIndex] === STREET_CATEGORY
       if (word.optionalFor === 'all' || (word.optionalFor === 'streets' && isStreet)) {
         qualitySum += MISSING_OPTIONAL_WORD_QUALITY
       } else if (++missingWordCount > missingWordLimit) {
@@ -74,7 +74,7 @@ const scoreText = (
       hasNameMatch ||= wordCoverage > 0
     }
   }
-  const fullNamePoints = matches.length > 1 && coverage >= 1 ? FULL_NAME_POINTS : 0
+  const fullNamePoints = matches.length > 1 && coverage >= 1 && !isStreet ? FULL_NAME_POINTS : 0
   const score = qualitySum / matches.length + COVERAGE_POINTS * Math.min(1, coverage) + fullNamePoints
   return hasNameMatch ? { index, featureIndex, score, hasTypo } : null
 }
