@@ -1,6 +1,8 @@
-import { describeUnlistedCode } from '../../domain/troubleCodes/describeUnlistedCode'
+import { createCatalog } from '../../domain/troubleCodes/createCatalog'
 import type { TroubleCodeCatalog } from '../../domain/troubleCodes/troubleCode'
 
-const catalog: TroubleCodeCatalog = { describeCode: describeUnlistedCode }
+let catalog: TroubleCodeCatalog | undefined
 
-export const loadTroubleCodeCatalog = (): TroubleCodeCatalog => catalog
+/** Metro evaluates the tables on the first call, so they cost nothing at startup. */
+export const loadTroubleCodeCatalog = (): TroubleCodeCatalog =>
+  (catalog ??= createCatalog(require('../../assets/troubleCodes/catalog.json')))

@@ -1,4 +1,5 @@
 import type { Language } from '../settings/settings'
+import type { Symptom } from '../symptoms/symptom'
 
 export type LocalizedText = Record<Language, string>
 
@@ -53,6 +54,13 @@ export interface TroubleCode {
 }
 
 export interface TroubleCodeCatalog {
+  /** Every standard code, sorted. */
+  codes: string[]
+  /** One code for each common fault, the most frequent first. */
+  commonCodes: string[]
+  symptoms: Symptom[]
   /** `code` is five upper-case characters, such as `P0420`. Every such code has a description. */
   describeCode(code: string): TroubleCode
+  /** Finds codes by a whole or partial code, or by words in any language. The best match is first. */
+  searchCodes(query: string): string[]
 }

@@ -25,7 +25,7 @@ export const troubleCodes = defineMessages({
     urgency_high: 'Urgent',
     urgencyTitle_low: 'It can wait',
     urgencyTitle_medium: 'Have it checked soon',
-    urgencyTitle_high: 'Have it checked today',
+    urgencyTitle_high: 'Needs attention now',
     urgencyMessage_low: 'You can keep driving. Mention it at your next service.',
     urgencyMessage_medium: 'If the car behaves normally, drive gently and see a mechanic within a week or two.',
     urgencyMessage_high:
@@ -79,7 +79,7 @@ export const troubleCodes = defineMessages({
     urgency_high: 'სასწრაფო',
     urgencyTitle_low: 'სასწრაფო არ არის',
     urgencyTitle_medium: 'მალე შეამოწმეთ',
-    urgencyTitle_high: 'დღესვე შეამოწმეთ',
+    urgencyTitle_high: 'სასწრაფოდ მიხედეთ',
     urgencyMessage_low: 'მოძრაობის გაგრძელება შეგიძლიათ. ხელოსანს მომდევნო მომსახურებისას უთხარით.',
     urgencyMessage_medium: 'თუ მანქანა ჩვეულებრივად მუშაობს, იარეთ ფრთხილად და ერთ-ორ კვირაში ხელოსანს აჩვენეთ.',
     urgencyMessage_high:
@@ -133,7 +133,7 @@ export const troubleCodes = defineMessages({
     urgency_high: 'Срочно',
     urgencyTitle_low: 'Может подождать',
     urgencyTitle_medium: 'Проверьте в ближайшее время',
-    urgencyTitle_high: 'Проверьте сегодня',
+    urgencyTitle_high: 'Нельзя откладывать',
     urgencyMessage_low: 'Ехать можно. Скажите об этом мастеру на ближайшем ТО.',
     urgencyMessage_medium:
       'Если машина ведёт себя как обычно, ездите спокойно и покажите её мастеру в течение одной-двух недель.',

@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react'
 import AppText from '@/components/AppText'
-import Card from '@/components/Card'
 import IconButton from '@/components/IconButton'
 import LanguageControl from '@/components/LanguageControl'
 import ScrollScreen from '@/components/layout/ScrollScreen'
-import SectionHeader from '@/components/SectionHeader'
 import RepairSections from '@/components/troubleCodes/RepairSections'
+import TextSection from '@/components/troubleCodes/TextSection'
 import UrgencyCard from '@/components/troubleCodes/UrgencyCard'
 import { useDependencies } from '@/context/RuntimeContext'
 import { useAsyncAction } from '@/hooks/useAsyncAction'
@@ -43,18 +42,8 @@ const CodeDetailScreen = ({ route }: ScreenProps<'CodeDetail'>): ReactElement =>
           message={t(stopReason ? `troubleCodes.stop_${stopReason}` : `troubleCodes.urgencyMessage_${urgency}`)}
         />
       )}
-      <SectionHeader title={t('troubleCodes.explanation')} />
-      <Card>
-        <AppText>{explanation[language]}</AppText>
-      </Card>
-      {advice && (
-        <>
-          <SectionHeader title={t('troubleCodes.advice')} />
-          <Card>
-            <AppText>{advice[language]}</AppText>
-          </Card>
-        </>
-      )}
+      <TextSection title={t('troubleCodes.explanation')} text={explanation[language]} />
+      {advice && <TextSection title={t('troubleCodes.advice')} text={advice[language]} />}
       <RepairSections causes={causes} mechanic={mechanic} locale={locale} />
       <AppText variant="caption" color="textSecondary" isCentered>
         {t('troubleCodes.disclaimer')}
