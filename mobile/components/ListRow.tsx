@@ -6,6 +6,7 @@ import AppText from './AppText'
 import Icon, { type IconName } from './Icon'
 import IconBadge from './IconBadge'
 import LockMark from './LockMark'
+import StatusChip, { type StatusChipProps } from './StatusChip'
 import Touchable from './Touchable'
 
 interface ListRowProps {
@@ -13,20 +14,27 @@ interface ListRowProps {
   subtitle?: string
   icon?: IconName
   tone?: Tone
+  /** A chip on the title's line, which leaves the subtitle its full width. */
+  status?: StatusChipProps
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode
   isLocked?: boolean
   onPress?: () => void
 }
 
-const ListRow = ({ title, subtitle, icon, tone, trailing, isLocked, onPress }: ListRowProps): ReactElement => {
+const ListRow = ({ title, subtitle, icon, tone, status, trailing, isLocked, onPress }: ListRowProps): ReactElement => {
   const colors = useColors()
   const rowStyle = [styles.row, { borderColor: colors.outline }]
   const content = (
     <>
       {icon && <IconBadge icon={icon} tone={tone} />}
       <View style={styles.texts}>
-        <AppText variant="bodyStrong">{title}</AppText>
+        <View style={styles.titleLine}>
+          <AppText variant="bodyStrong" style={styles.title}>
+            {title}
+          </AppText>
+          {status && <StatusChip {...status} />}
+        </View>
         {!!subtitle && (
           <AppText variant="caption" color="textSecondary">
             {subtitle}
@@ -56,6 +64,14 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
   },
   texts: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  title: { flexShrink: 1 },
 })
 
 export default ListRow
