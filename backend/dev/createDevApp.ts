@@ -5,9 +5,11 @@ import { createApp } from '@/app'
 import type { Controller } from '@/controllers/controller'
 import type { Dependencies } from '@/dependencies'
 import { countListings } from '@/domain/priceDistribution'
+import { authenticateInstall, getInstallIdHash } from '@/middlewares/authentication'
 import { LISTINGS_DATASET } from '@/models/ListingImport'
 import { findSummaryDistribution } from '@/models/ListingPrice'
 
+import { createFakePushGateway } from './createFakePushGateway'
 import { hasImportedData } from './seeds/importSamples'
 
 interface DevStatus {
@@ -24,9 +26,15 @@ const getDevStatus: Controller<DevStatus> =
     })
   }
 
-/** The production app, plus CORS for the browser preview and the developer panel's route. */
-export const createDevApp = (dependencies: Dependencies): Express =>
-  express()
+/** The production app, plus CORS for the browser preview and the routes of the developer panel and browser tests. */
+export const createDevApp = (dependencies: Dependencies): Express => {
+  const pushGateway = createFakePushGateway(dependencies.pushGateway)
+  return express()
     .use(cors({ exposedHeaders: 'Retry-After' }))
     .get('/dev/status', getDevStatus(dependencies))
-    .use(createApp(dependencies))
+    .put('/dev/push-failure', authenticateInstall, (_request, response) => {
+      pushGateway.failingTokens.add(getInstallIdHash(response))
+      response.status(204).end()
+    })
+    .use(createApp({ ...dependencies, pushGateway }))
+}

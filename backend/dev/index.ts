@@ -32,7 +32,11 @@ runMain(async () => {
 
   if (values.throwaway) {
     await withThrowawayDatabase(config.DATABASE_URL, (throwawayUrl) =>
-      serveUntil(shutdownSignal, { ...config, DATABASE_URL: throwawayUrl }),
+      serveUntil(shutdownSignal, {
+        ...config,
+        DATABASE_URL: throwawayUrl,
+        PUBLIC_BASE_URL: `http://localhost:${config.PORT}`,
+      }),
     )
   } else {
     await prepareDatabase(config.DATABASE_URL)

@@ -3,6 +3,8 @@ import { z } from 'zod'
 
 import { formatIssues, OperatorError } from '@/utils/errors'
 
+export const DEFAULT_PORT = 4002
+
 const USD_RATE_MESSAGE = 'expected GEL per USD, from 1 to 10, such as 2.7'
 
 /** The range rejects an inverted rate (0.37) and a lost decimal point (27). */
@@ -17,8 +19,12 @@ const configSchema = z.object({
   DATABASE_URL: z
     .string('required')
     .regex(/^postgres(ql)?:\/\//, 'expected postgres://user:password@host:port/database'),
+  PUBLIC_BASE_URL: z
+    .string('required')
+    .regex(/^https?:\/\/[^/?#@\s]+\/?$/, 'expected an address without a path, such as https://api.example.com')
+    .transform((url) => url.replace(/\/$/, '')),
   DATABASE_POOL_SIZE: positiveIntegerSchema.default(10),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(4002),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(DEFAULT_PORT),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'http']).default('http'),
   INSTALL_REQUESTS_PER_MINUTE: positiveIntegerSchema.default(300),

@@ -1,8 +1,15 @@
-import type { ErrorRequestHandler, RequestHandler } from 'express'
+import type { ErrorRequestHandler, Request, RequestHandler, Response } from 'express'
 
 import { type ApiError, ERROR_STATUSES } from '@/schemas/errorSchemas'
 import { formatError, HttpError } from '@/utils/errors'
 import type { Logger } from '@/utils/logger'
+
+/** Writes the body of an error response, whose status is already set. */
+export type ErrorSender = (error: HttpError, request: Request, response: Response) => void
+
+export const sendErrorJson: ErrorSender = ({ code, message }, _request, response) => {
+  response.json({ error: { code, message } } satisfies ApiError)
+}
 
 const toHttpError = (error: unknown): HttpError => {
   if (error instanceof HttpError) {
@@ -24,15 +31,15 @@ export const rejectUnknownRoute: RequestHandler = () => {
 }
 
 export const createErrorHandler =
-  (logger: Logger): ErrorRequestHandler =>
+  (logger: Logger, sendError: ErrorSender): ErrorRequestHandler =>
   (error: unknown, request, response, _next) => {
-    const { code, message } = toHttpError(error)
-    if (code === 'internal_error') {
+    const httpError = toHttpError(error)
+    if (httpError.code === 'internal_error') {
       logger.log({ level: 'error', message: formatError(error), route: request.route?.path })
     }
     if (response.headersSent) {
       response.destroy()
       return
     }
-    response.status(ERROR_STATUSES[code]).json({ error: { code, message } } satisfies ApiError)
+    sendError(httpError, request, response.status(ERROR_STATUSES[httpError.code]))
   }

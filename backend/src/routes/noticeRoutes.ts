@@ -1,3 +1,7 @@
 import { Router } from 'express'
 
-export const createNoticeRoutes = (): Router => Router()
+import * as noticeController from '@/controllers/noticeController'
+import type { Dependencies } from '@/dependencies'
+
+export const createNoticeRoutes = (dependencies: Dependencies): Router =>
+  Router().get('/notices', noticeController.getNotices(dependencies))

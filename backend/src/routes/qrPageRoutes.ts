@@ -1,3 +1,16 @@
-import { Router } from 'express'
+import { Router, urlencoded } from 'express'
 
-export const createQrPageRoutes = (): Router => Router()
+import * as qrPageController from '@/controllers/qrPageController'
+import type { Dependencies } from '@/dependencies'
+
+const MAX_FORM_SIZE = '1kb'
+
+/** Everything under this path answers with a page, errors included. */
+export const QR_PAGE_PATH = '/qr/:token'
+
+export const createQrPageRoutes = (dependencies: Dependencies): Router =>
+  Router()
+    // A browser that restores a refused form's tab requests the form's target with GET.
+    .get(`${QR_PAGE_PATH}{/notice}`, qrPageController.getNoticeForm(dependencies))
+    .post(`${QR_PAGE_PATH}/notice`, urlencoded({ limit: MAX_FORM_SIZE }), qrPageController.sendNotice(dependencies))
+    .get(`${QR_PAGE_PATH}/sent`, qrPageController.getNoticeConfirmation)

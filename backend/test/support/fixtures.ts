@@ -1,6 +1,7 @@
 import type { ListingCsvRow } from '../../dev/listingCsv'
 
 export const INSTALL_ID = '3f2b8c1e-5a47-4d09-9b6e-7c1d2e3f4a5b'
+export const PUBLIC_BASE_URL = 'https://api.example.com'
 export const START_TIME = new Date('2027-01-08T08:00:00.000Z')
 
 /** The vehicle that a default listing matches. */

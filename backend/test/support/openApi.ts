@@ -18,11 +18,12 @@ const ajv = addFormats(new Ajv({ strict: false })).addSchema(document, 'openapi.
 
 /** Throws unless openapi.yaml documents the response's status and body for the route. */
 export const assertDocumentedResponse = (method: string, route: string, response: Response) => {
-  const schema = document.paths[route]?.[method]?.responses[response.status]?.content['application/json'].schema
-  if (!schema) {
+  const description = document.paths[route]?.[method]?.responses[response.status]
+  if (!description) {
     throw new Error(`openapi.yaml has no response ${response.status} for ${method} ${route}`)
   }
-  if (!ajv.validate(`openapi.yaml${schema.$ref}`, response.body)) {
+  const schema = description.content?.['application/json']?.schema
+  if (schema && !ajv.validate(`openapi.yaml${schema.$ref}`, response.body)) {
     throw new Error(`The response of ${method} ${route} differs from openapi.yaml: ${ajv.errorsText()}`)
   }
 }

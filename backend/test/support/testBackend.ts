@@ -8,24 +8,32 @@ import { createApp } from '@/app'
 import { type Config, parseConfig } from '@/config/env.config'
 import { importCsv, type ImportOptions } from '@/importers/csv/importCsv'
 import { createListingImporter } from '@/importers/listingImporter'
+import { createPostgresPushGateway } from '@/push/createPostgresPushGateway'
 import type { Listing } from '@/schemas/listingSchemas'
 import { createDatabasePool } from '@/utils/database'
 import { createLogger } from '@/utils/logger'
 
+import { createFakePushGateway } from '../../dev/createFakePushGateway'
 import { dropDatabase, generateThrowawayUrl, prepareDatabase } from '../../dev/databases'
 import { formatListingCsv, type ListingCsvRow } from '../../dev/listingCsv'
-import { buildListings, INSTALL_ID, START_TIME } from './fixtures'
+import { buildListings, INSTALL_ID, PUBLIC_BASE_URL, START_TIME } from './fixtures'
 import { assertDocumentedResponse } from './openApi'
 
 /** Sends authenticated requests and checks every response against openapi.yaml. */
-export const createClient = (app: Express) => {
-  const sendRequest = (method: 'get' | 'post', route: string) => {
-    const request = supertest(app)[method](route)
+export const createClient = (app: Express | string, installId: string = INSTALL_ID) => {
+  /** `route` is a path of openapi.yaml, and `parameters` fill its placeholders. */
+  const sendRequest = (
+    method: 'get' | 'post' | 'patch' | 'delete',
+    route: string,
+    parameters: Record<string, string> = {},
+  ) => {
+    const request = supertest(app)[method](route.replace(/\{(\w+)\}/g, (_placeholder, name) => parameters[name]))
     return request
-      .auth(INSTALL_ID, { type: 'bearer' })
+      .auth(installId, { type: 'bearer' })
       .expect((response) => assertDocumentedResponse(method, route, response))
   }
   return {
+    sendRequest,
     get: (route: string, query: object = {}) => sendRequest('get', route).query(query),
     post: (route: string, body: object | string) => sendRequest('post', route).type('json').send(body),
   }
@@ -33,7 +41,11 @@ export const createClient = (app: Express) => {
 
 /** Gives a test file its own migrated database. Tables, clock and log are reset before each test. */
 export const setUpBackend = () => {
-  const config = parseConfig({ DATABASE_URL: generateThrowawayUrl(process.env.DATABASE_URL ?? ''), PORT: '0' })
+  const config = parseConfig({
+    DATABASE_URL: generateThrowawayUrl(process.env.DATABASE_URL ?? ''),
+    PUBLIC_BASE_URL,
+    PORT: '0',
+  })
   const logLines: string[] = []
   const logger = createLogger(
     'http',
@@ -46,6 +58,7 @@ export const setUpBackend = () => {
     config: { ...config, ...overrides },
     database,
     logger,
+    pushGateway: createFakePushGateway(createPostgresPushGateway(config.DATABASE_URL, database, logger)),
     getCurrentTime: () => currentTime,
   })
   const client = createClient(createApp(createDependencies()))
