@@ -1,7 +1,35 @@
+import type { PeriodicTask } from '@/adapters/periodicTask/PeriodicTask'
+import type { Printer } from '@/adapters/printer/Printer'
+import { createNoticeStore, type NoticeStore } from '@/stores/noticeStore'
+import { createQrCardStore, type QrCardStore } from '@/stores/qrCardStore'
+import { startNoticeSync } from '@/stores/workflows/startNoticeSync'
+import { syncNotices } from '@/stores/workflows/syncNotices'
 import type { Feature } from '../Feature'
 
-export type NoticesDependencies = object
+export interface NoticesDependencies {
+  noticeTask: PeriodicTask
+  printer: Printer
+}
 
-export type NoticesStores = object
+export interface NoticesStores {
+  notices: NoticeStore
+  qrCards: QrCardStore
+}
 
-export const noticesFeature: Feature<NoticesStores> = { createStores: () => ({}) }
+export const noticesFeature: Feature<NoticesStores> = {
+  createStores: (dependencies) => ({
+    notices: createNoticeStore(dependencies),
+    qrCards: createQrCardStore(dependencies),
+  }),
+
+  loadStores: ({ notices, qrCards }) => Promise.all([notices.getState().loadNotices(), qrCards.getState().loadCards()]),
+
+  startEffects: startNoticeSync,
+
+  registerHeadlessTasks: (runtime) =>
+    runtime.dependencies.noticeTask.defineTask(async () => {
+      await runtime.ensureStarted()
+      const [hasSucceeded] = await Promise.all([syncNotices(runtime), runtime.stores.qrCards.getState().syncCards()])
+      return hasSucceeded
+    }),
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import AppText from '@/components/AppText'
+import IconButton from '@/components/IconButton'
+import type { VehicleDocument } from '@/domain/documents/document'
+import { useLocale } from '@/hooks/useLocale'
+
+interface DocumentPagerProps {
+  documents: VehicleDocument[]
+  index: number
+  onSelect: (documentId: string) => void
+}
+
+const DocumentPager = ({ documents, index, onSelect }: DocumentPagerProps): ReactElement => {
+  const { t, formatDate } = useLocale()
+  return (
+    <View style={styles.row}>
+      <IconButton
+        icon="chevron-left"
+        label={t('documents.previous')}
+        color="text"
+        isDisabled={index === 0}
+        onPress={() => onSelect(documents[index - 1].id)}
+      />
+      <View style={styles.texts}>
+        <AppText variant="bodyStrong">
+          {t('documents.position', { position: index + 1, total: documents.length })}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {formatDate(documents[index].createdAt)}
+        </AppText>
+      </View>
+      <IconButton
+        icon="chevron-right"
+        label={t('documents.next')}
+        color="text"
+        isDisabled={index === documents.length - 1}
+        onPress={() => onSelect(documents[index + 1].id)}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  texts: { flex: 1, alignItems: 'center' },
+})
+
+export default DocumentPager

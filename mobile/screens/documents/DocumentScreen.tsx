@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from 'react'
+import IconButton from '@/components/IconButton'
+import ScreenFrame from '@/components/layout/ScreenFrame'
+import ConfirmDialog from '@/components/overlays/ConfirmDialog'
+import PickerSheet from '@/components/overlays/PickerSheet'
+import { useStores } from '@/context/RuntimeContext'
+import { useAccess } from '@/hooks/useAccess'
+import { useAsyncAction } from '@/hooks/useAsyncAction'
+import { useLocale } from '@/hooks/useLocale'
+import type { ScreenProps } from '@/navigation/routeTypes'
+import DocumentPager from './DocumentPager'
+import DocumentPhoto from './DocumentPhoto'
+import { useDocuments, useDocumentTypeOptions } from './useDocuments'
+
+const DocumentScreen = ({ navigation, route }: ScreenProps<'Document'>): ReactElement => {
+  const { vehicleId, documentId } = route.params
+  const { t } = useLocale()
+  const store = useStores().documents
+  const { runWithAccess } = useAccess()
+  const typeOptions = useDocumentTypeOptions()
+  const documents = useDocuments(vehicleId)
+  const document = documents.find(({ id }) => id === documentId)
+  const [overlay, setOverlay] = useState<'type' | 'deletion' | null>(null)
+  const [saveType] = useAsyncAction(store.getState().setDocumentType)
+  const [confirmDeletion, isDeleting] = useAsyncAction(() =>
+    store.getState().deleteDocument(documentId).then(navigation.goBack),
+  )
+
+  // The screen stays mounted while it closes after a deletion.
+  if (!document) {
+    return <ScreenFrame title={t('documents.title')}>{null}</ScreenFrame>
+  }
+
+  return (
+    <ScreenFrame
+      title={t(`documents.${document.type}`)}
+      actions={
+        <>
+          <IconButton
+            icon="tag-edit-outline"
+            label={t('documents.changeType')}
+            color="onAppBar"
+            onPress={() => runWithAccess('documents', () => setOverlay('type'))}
+          />
+          <IconButton
+            icon="trash-can-outline"
+            label={t('documents.deleteDocument')}
+            color="onAppBar"
+            onPress={() => setOverlay('deletion')}
+          />
+        </>
+      }
+      footer={
+        <DocumentPager
+          documents={documents}
+          index={documents.indexOf(document)}
+          onSelect={(id) => navigation.setParams({ documentId: id })}
+        />
+      }
+    >
+      <DocumentPhoto key={document.photoPath} document={document} />
+      <PickerSheet
+        label={t('documents.type')}
+        options={typeOptions}
+        value={document.type}
+        isVisible={overlay === 'type'}
+        onChange={(type) => saveType(document, type)}
+        onClose={() => setOverlay(null)}
+      />
+      <ConfirmDialog
+        isVisible={overlay === 'deletion'}
+        isDestructive
+        title={t('documents.deleteTitle')}
+        message={t('documents.deleteMessage')}
+        confirmLabel={t('common.delete')}
+        isBusy={isDeleting}
+        onConfirm={confirmDeletion}
+        onCancel={() => setOverlay(null)}
+      />
+    </ScreenFrame>
+  )
+}
+
+export default DocumentScreen

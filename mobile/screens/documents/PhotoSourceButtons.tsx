@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import ActionButton from '@/components/ActionButton'
+import PermissionCard from '@/components/states/PermissionCard'
+import { SPACING } from '@/config/theme.config'
+import { useDependencies } from '@/context/RuntimeContext'
+import { useAccess } from '@/hooks/useAccess'
+import { useAsyncAction } from '@/hooks/useAsyncAction'
+import { useLocale } from '@/hooks/useLocale'
+import { usePermission } from '@/hooks/usePermission'
+
+interface PhotoSourceButtonsProps {
+  maxPhotoCount: number
+  /** Receives at least one URI. */
+  onSelect: (sourceUris: string[]) => Promise<void>
+}
+
+const PhotoSourceButtons = ({ maxPhotoCount, onSelect }: PhotoSourceButtonsProps): ReactElement => {
+  const { t } = useLocale()
+  const { photoPicker } = useDependencies()
+  const { runWithAccess } = useAccess()
+  const [cameraStatus, requestCamera] = usePermission(photoPicker.cameraPermission)
+
+  const [savePhotos] = useAsyncAction(async (sourceUris: string[]) => {
+    if (sourceUris.length > 0) {
+      await onSelect(sourceUris)
+    }
+  })
+  const [takePhoto, isTaking] = useAsyncAction(async () => {
+    if ((await requestCamera()) === 'granted') {
+      await savePhotos(await photoPicker.takePhoto())
+    }
+  }, 'common.actionFailed')
+  const [pickPhotos, isPicking] = useAsyncAction(
+    async () => savePhotos(await photoPicker.pickPhotos(maxPhotoCount)),
+    'common.actionFailed',
+  )
+
+  return (
+    <View style={styles.buttons}>
+      {cameraStatus !== 'denied' && (
+        <ActionButton
+          label={t('documents.takePhoto')}
+          icon="camera-outline"
+          isBusy={isTaking}
+          isDisabled={isPicking}
+          onPress={() => runWithAccess('documents', takePhoto)}
+        />
+      )}
+      <ActionButton
+        label={t('documents.pickPhotos')}
+        icon="image-outline"
+        variant="outlined"
+        isBusy={isPicking}
+        isDisabled={isTaking}
+        onPress={() => runWithAccess('documents', pickPhotos)}
+      />
+      {cameraStatus === 'denied' && (
+        <PermissionCard
+          icon="camera-off-outline"
+          title={t('documents.cameraDeniedTitle')}
+          message={t('documents.cameraDeniedMessage')}
+        />
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  buttons: { gap: SPACING.sm },
+})
+
+export default PhotoSourceButtons

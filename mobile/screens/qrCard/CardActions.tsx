@@ -1,0 +1,80 @@
+import { useState, type ReactElement } from 'react'
+import { ActivityIndicator } from 'react-native'
+import ListCard from '@/components/ListCard'
+import ListRow from '@/components/ListRow'
+import ConfirmDialog from '@/components/overlays/ConfirmDialog'
+import { showToast } from '@/components/ToastHost'
+import { useRuntime } from '@/context/RuntimeContext'
+import { getPaidFeatureAccess } from '@/domain/entitlement/access'
+import type { QrCard } from '@/domain/qrCard/qrCard'
+import { useAccess } from '@/hooks/useAccess'
+import { useAsyncAction } from '@/hooks/useAsyncAction'
+import { useColors } from '@/hooks/useColors'
+import { useLocale } from '@/hooks/useLocale'
+
+interface CardActionsProps {
+  card: QrCard
+}
+
+const CardActions = ({ card: { vehicleId, url, status } }: CardActionsProps): ReactElement => {
+  const colors = useColors()
+  const { t } = useLocale()
+  const { dependencies, stores } = useRuntime()
+  const { accessContext, runWithAccess } = useAccess()
+  const isLocked = getPaidFeatureAccess(accessContext) === 'locked'
+  const [isConfirming, setIsConfirming] = useState(false)
+
+  const [openPage] = useAsyncAction(() => dependencies.systemActions.openUrl(url), 'common.actionFailed')
+  const [pauseCard, isPausing] = useAsyncAction(
+    () => stores.qrCards.getState().setCardActive(vehicleId, false),
+    'qrCard.requestFailed',
+  )
+  const [replaceCard, isReplacing] = useAsyncAction(async () => {
+    await stores.qrCards.getState().replaceCard(vehicleId)
+    setIsConfirming(false)
+    showToast('success', t('qrCard.replaced'))
+  }, 'qrCard.requestFailed')
+
+  return (
+    <>
+      <ListCard>
+        {status === 'active' && (
+          <>
+            <ListRow
+              icon="open-in-new"
+              title={t('qrCard.openPage')}
+              subtitle={t('qrCard.openPageHint')}
+              onPress={openPage}
+            />
+            <ListRow
+              icon="pause"
+              title={t('qrCard.pause')}
+              subtitle={t(isLocked ? 'qrCard.pauseLockedHint' : 'qrCard.pauseHint')}
+              trailing={isPausing ? <ActivityIndicator aria-hidden color={colors.primary} /> : undefined}
+              onPress={pauseCard}
+            />
+          </>
+        )}
+        <ListRow
+          icon="autorenew"
+          title={t('qrCard.replace')}
+          subtitle={t('qrCard.replaceHint')}
+          isLocked={isLocked}
+          onPress={() => runWithAccess('qrCard', () => setIsConfirming(true))}
+        />
+      </ListCard>
+      <ConfirmDialog
+        isVisible={isConfirming}
+        isDestructive
+        title={t('qrCard.replaceTitle')}
+        message={t('qrCard.replaceMessage')}
+        confirmLabel={t('qrCard.replaceConfirm')}
+        isBusy={isReplacing}
+        onConfirm={replaceCard}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  )
+}
+
+export default CardActions
