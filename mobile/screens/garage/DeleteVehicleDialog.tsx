@@ -5,6 +5,7 @@ import { getVehicleName, type Vehicle } from '@/domain/vehicle/vehicle'
 import { useAsyncAction } from '@/hooks/useAsyncAction'
 import { useLocale } from '@/hooks/useLocale'
 import { deleteVehicle } from '@/stores/workflows/deleteVehicle'
+import { useDeletionMessage } from './useDeletionMessage'
 
 interface DeleteVehicleDialogProps {
   vehicle: Vehicle
@@ -16,6 +17,7 @@ interface DeleteVehicleDialogProps {
 const DeleteVehicleDialog = ({ vehicle, onClose, onDeleted = onClose }: DeleteVehicleDialogProps): ReactElement => {
   const { t } = useLocale()
   const runtime = useRuntime()
+  const message = useDeletionMessage(vehicle.id)
   const [confirmDeletion, isDeleting] = useAsyncAction(() => deleteVehicle(runtime, vehicle.id).then(onDeleted))
 
   return (
@@ -23,7 +25,7 @@ const DeleteVehicleDialog = ({ vehicle, onClose, onDeleted = onClose }: DeleteVe
       isVisible
       isDestructive
       title={t('garage.deleteTitle', { name: getVehicleName(vehicle) })}
-      message={t('garage.deleteMessage')}
+      message={message}
       confirmLabel={t('common.delete')}
       isBusy={isDeleting}
       onConfirm={confirmDeletion}

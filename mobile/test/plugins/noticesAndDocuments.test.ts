@@ -1,0 +1,46 @@
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import withBackupRules from '@/plugins/withBackupRules'
+import { getNativeConfig } from '../support/nativeConfig'
+
+describe('the native configuration', () => {
+  const { infoPlist, manifest } = getNativeConfig()
+
+  it('allows the periodic task on iOS', () => {
+    expect(infoPlist.UIBackgroundModes).toContain('processing')
+  })
+
+  it('asks for no microphone', () => {
+    expect(infoPlist.NSMicrophoneUsageDescription).toBeUndefined()
+  })
+
+  it('selects our backup rules on Android', () => {
+    expect(manifest.application[0].$).toMatchObject({
+      'android:fullBackupContent': '@xml/backup_rules',
+      'android:dataExtractionRules': '@xml/data_extraction_rules',
+    })
+  })
+})
+
+describe('withBackupRules', () => {
+  const { mods } = withBackupRules({})
+  const platformProjectRoot = mkdtempSync(join(tmpdir(), 'car-value-test-'))
+
+  afterAll(() => rmSync(platformProjectRoot, { recursive: true }))
+
+  it.each(['backup_rules', 'data_extraction_rules'])('excludes the directory in %s.xml', async (name) => {
+    await mods.android.dangerous({ mods, modResults: {}, modRequest: { platformProjectRoot } })
+
+    const xml = readFileSync(join(platformProjectRoot, `app/src/main/res/xml/${name}.xml`), 'utf8')
+    expect(xml).toContain('<exclude domain="file" path="no-backup"/>')
+  })
+
+  it('excludes the directory on iOS before launching ends', async () => {
+    const contents = 'return super.application(application, didFinishLaunchingWithOptions: launchOptions)'
+
+    const { modResults } = await mods.ios.appDelegate({ mods, modResults: { contents }, modRequest: {} })
+
+    expect(modResults.contents).toMatch(/"no-backup".*isExcludedFromBackup = true.*return super/s)
+  })
+})
