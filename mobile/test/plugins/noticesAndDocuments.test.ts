@@ -24,7 +24,7 @@ describe('the native configuration', () => {
 })
 
 describe('withBackupRules', () => {
-  const { mods } = withBackupRules({})
+  const { mods } = withBackupRules({ _internal: { projectRoot: __dirname } })
   const platformProjectRoot = mkdtempSync(join(tmpdir(), 'car-value-test-'))
 
   afterAll(() => rmSync(platformProjectRoot, { recursive: true }))
