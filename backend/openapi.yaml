@@ -300,6 +300,121 @@ components:
       additionalProperties: {}
       description: Written by the map builder. Its formatVersion determines the other
         fields.
+    NoticeReason:
+      type: string
+      enum:
+        - blocking
+        - lightsOn
+        - windowOpen
+        - alarm
+        - towing
+        - damage
+    QrCardList:
+      type: object
+      properties:
+        cards:
+          type: array
+          items:
+            $ref: "#/components/schemas/QrCard"
+      required:
+        - cards
+    QrCard:
+      type: object
+      properties:
+        vehicleId:
+          type: string
+          format: uuid
+          description: The app's random id of the vehicle.
+        url:
+          type: string
+          description: The address that the QR code holds.
+        isActive:
+          type: boolean
+      required:
+        - vehicleId
+        - url
+        - isActive
+    NoticeFeed:
+      type: object
+      properties:
+        qrNotices:
+          type: array
+          items:
+            $ref: "#/components/schemas/QrNotice"
+        news:
+          type: array
+          items:
+            $ref: "#/components/schemas/NewsItem"
+          description: Published in the last 30 days.
+        hasMore:
+          type: boolean
+          description: True when a list fills a page, so that another request may return
+            more.
+      required:
+        - qrNotices
+        - news
+        - hasMore
+    QrNotice:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        vehicleId:
+          type: string
+          format: uuid
+        reason:
+          $ref: "#/components/schemas/NoticeReason"
+        sentAt:
+          type: string
+          format: date-time
+      required:
+        - id
+        - vehicleId
+        - reason
+        - sentAt
+    NewsItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        texts:
+          type: object
+          properties:
+            ka:
+              $ref: "#/components/schemas/NewsText"
+            en:
+              $ref: "#/components/schemas/NewsText"
+            ru:
+              $ref: "#/components/schemas/NewsText"
+          required:
+            - ka
+            - en
+            - ru
+          additionalProperties: false
+        publishedAt:
+          type: string
+          format: date-time
+      required:
+        - id
+        - texts
+        - publishedAt
+    NewsText:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        body:
+          type: string
+          minLength: 1
+          maxLength: 600
+      required:
+        - title
+        - body
+      additionalProperties: false
   parameters: {}
 paths:
   /health:
@@ -778,6 +893,478 @@ paths:
           description: The range starts after the end of the file.
         "429":
           description: A rate limit is exceeded. See the Retry-After header.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+  /qr/{token}:
+    get:
+      operationId: getNoticeForm
+      summary: Serves the page that a passer-by opens
+      security: []
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[\w-]{21}$
+          required: true
+          name: token
+          in: path
+        - schema:
+            type: string
+            enum:
+              - ka
+              - en
+              - ru
+            description: Overrides the Accept-Language header.
+          required: false
+          description: Overrides the Accept-Language header.
+          name: lang
+          in: query
+      responses:
+        "200":
+          description: The form.
+          content:
+            text/html:
+              schema:
+                type: string
+        "404":
+          description: The card is paused, replaced, deleted or unknown. The page does not
+            say which.
+          content:
+            text/html:
+              schema:
+                type: string
+        "429":
+          description: The card has received 3 notices in the last hour.
+          headers:
+            Retry-After:
+              schema:
+                type: integer
+                description: Seconds until the card accepts a notice.
+              required: true
+              description: Seconds until the card accepts a notice.
+          content:
+            text/html:
+              schema:
+                type: string
+        "500":
+          description: The server failed.
+          content:
+            text/html:
+              schema:
+                type: string
+  /qr/{token}/notice:
+    post:
+      operationId: sendNotice
+      summary: Sends a preset notice to a card's owner
+      security: []
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[\w-]{21}$
+          required: true
+          name: token
+          in: path
+        - schema:
+            type: string
+            enum:
+              - ka
+              - en
+              - ru
+            description: Overrides the Accept-Language header.
+          required: false
+          description: Overrides the Accept-Language header.
+          name: lang
+          in: query
+      requestBody:
+        required: true
+        content:
+          application/x-www-form-urlencoded:
+            schema:
+              type: object
+              properties:
+                reason:
+                  $ref: "#/components/schemas/NoticeReason"
+                submissionId:
+                  type: string
+                  format: uuid
+                  description: A repeat with the same submissionId and reason stores nothing.
+              required:
+                - reason
+      responses:
+        "303":
+          description: The notice is stored. Location is the confirmation page.
+        "400":
+          description: The body is invalid. The page is the form.
+          content:
+            text/html:
+              schema:
+                type: string
+        "404":
+          description: The card is paused, replaced, deleted or unknown. The page does not
+            say which.
+          content:
+            text/html:
+              schema:
+                type: string
+        "429":
+          description: The card has received 3 notices in the last hour.
+          headers:
+            Retry-After:
+              schema:
+                type: integer
+                description: Seconds until the card accepts a notice.
+              required: true
+              description: Seconds until the card accepts a notice.
+          content:
+            text/html:
+              schema:
+                type: string
+        "500":
+          description: The server failed.
+          content:
+            text/html:
+              schema:
+                type: string
+  /qr/{token}/sent:
+    get:
+      operationId: getNoticeConfirmation
+      summary: Serves the confirmation page, which a reload does not submit again
+      security: []
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[\w-]{21}$
+          required: true
+          name: token
+          in: path
+        - schema:
+            type: string
+            enum:
+              - ka
+              - en
+              - ru
+            description: Overrides the Accept-Language header.
+          required: false
+          description: Overrides the Accept-Language header.
+          name: lang
+          in: query
+      responses:
+        "200":
+          description: The confirmation.
+          content:
+            text/html:
+              schema:
+                type: string
+        "404":
+          description: The card is paused, replaced, deleted or unknown. The page does not
+            say which.
+          content:
+            text/html:
+              schema:
+                type: string
+  /qr-cards:
+    get:
+      operationId: listQrCards
+      summary: Lists this install's cards
+      responses:
+        "200":
+          description: The cards.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/QrCardList"
+        "400":
+          description: A parameter or the body is invalid.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "401":
+          description: The bearer token is missing or is not a UUID.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "429":
+          description: A rate limit is exceeded. See the Retry-After header.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "500":
+          description: The server failed.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+    post:
+      operationId: createQrCard
+      summary: Creates a card, or returns the one that this install has for the vehicle
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                vehicleId:
+                  type: string
+                  format: uuid
+                  description: The app's random id of the vehicle.
+              required:
+                - vehicleId
+      responses:
+        "200":
+          description: The card.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/QrCard"
+        "400":
+          description: A parameter or the body is invalid.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "401":
+          description: The bearer token is missing or is not a UUID.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "429":
+          description: A rate limit is exceeded. See the Retry-After header.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "500":
+          description: The server failed.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+  /qr-cards/{vehicleId}:
+    patch:
+      operationId: updateQrCard
+      summary: Pauses or resumes a card
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            description: The app's random id of the vehicle.
+          required: true
+          description: The app's random id of the vehicle.
+          name: vehicleId
+          in: path
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                isActive:
+                  type: boolean
+              required:
+                - isActive
+      responses:
+        "200":
+          description: The card.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/QrCard"
+        "400":
+          description: A parameter or the body is invalid.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "401":
+          description: The bearer token is missing or is not a UUID.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "404":
+          description: This install has no card for the vehicle.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "429":
+          description: A rate limit is exceeded. See the Retry-After header.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "500":
+          description: The server failed.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+    delete:
+      operationId: deleteQrCard
+      summary: Deletes a card and its notices
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            description: The app's random id of the vehicle.
+          required: true
+          description: The app's random id of the vehicle.
+          name: vehicleId
+          in: path
+      responses:
+        "204":
+          description: The card is deleted.
+        "400":
+          description: A parameter or the body is invalid.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "401":
+          description: The bearer token is missing or is not a UUID.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "404":
+          description: This install has no card for the vehicle.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "429":
+          description: A rate limit is exceeded. See the Retry-After header.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "500":
+          description: The server failed.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+  /qr-cards/{vehicleId}/replacement:
+    post:
+      operationId: replaceQrCard
+      summary: Gives a card a new address and activates it. The old address stops
+        working
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            description: The app's random id of the vehicle.
+          required: true
+          description: The app's random id of the vehicle.
+          name: vehicleId
+          in: path
+      responses:
+        "200":
+          description: The card.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/QrCard"
+        "400":
+          description: A parameter or the body is invalid.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "401":
+          description: The bearer token is missing or is not a UUID.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "404":
+          description: This install has no card for the vehicle.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "429":
+          description: A rate limit is exceeded. See the Retry-After header.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "500":
+          description: The server failed.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+  /notices:
+    get:
+      operationId: getNotices
+      summary: Lists the notices of this install's cards and the news, oldest first
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+            description: The last id received. Without it, or if the server does not know
+              it, the list starts from the beginning.
+          required: false
+          description: The last id received. Without it, or if the server does not know
+            it, the list starts from the beginning.
+          name: afterQrNoticeId
+          in: query
+        - schema:
+            type: string
+            format: uuid
+            description: The last id received. Without it, or if the server does not know
+              it, the list starts from the beginning.
+          required: false
+          description: The last id received. Without it, or if the server does not know
+            it, the list starts from the beginning.
+          name: afterNewsId
+          in: query
+        - schema:
+            type: integer
+            minimum: 0
+            maximum: 25
+            description: If there is nothing new, the response waits up to this long for a
+              QR notice.
+          required: false
+          description: If there is nothing new, the response waits up to this long for a
+            QR notice.
+          name: waitSeconds
+          in: query
+      responses:
+        "200":
+          description: One page of each list.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/NoticeFeed"
+        "400":
+          description: A parameter or the body is invalid.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "401":
+          description: The bearer token is missing or is not a UUID.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "429":
+          description: A rate limit is exceeded. See the Retry-After header.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "500":
+          description: The server failed.
           content:
             application/json:
               schema:
