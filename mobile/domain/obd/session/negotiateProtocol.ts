@@ -30,11 +30,7 @@ const sendAtCommands = async (channel: CommandChannel, commands: string[]): Prom
 }
 
 export const resetAdapter = async (channel: CommandChannel): Promise<void> => {
-  let resetReply = await sendAtCommand(channel, 'ATZ')
-  if (resetReply.kind === 'error' && resetReply.error === 'UNKNOWN_COMMAND') {
-    // Bytes left in the adapter's input buffer spoil the first command.
-    resetReply = await sendAtCommand(channel, 'ATZ')
-  }
+  const resetReply = await sendAtCommand(channel, 'ATZ')
   const echoReply = await sendAtCommand(channel, 'ATE0')
   if (resetReply.kind !== 'identity' && echoReply.kind !== 'ok') {
     throw new ObdError('unsupportedDevice', 'The device acknowledged neither ATZ nor ATE0')

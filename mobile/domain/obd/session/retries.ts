@@ -5,16 +5,15 @@ const MAX_ATTEMPT_COUNT = 3
 /** The channel discards what arrives meanwhile, which realigns commands and replies after a stale one. */
 const RETRY_DELAY_MS = 200
 const NRC_BUSY = '21'
-const TRANSIENT_ERRORS: ReplyError[] = ['STOPPED', 'ADAPTER_ERROR', 'INCOMPLETE', 'MALFORMED']
-const UNSUPPORTED_ERRORS: ReplyError[] = ['NO_DATA', 'UNKNOWN_COMMAND']
+const TRANSIENT_ERRORS: ReplyError[] = ['STOPPED', 'UNKNOWN_COMMAND', 'ADAPTER_ERROR', 'INCOMPLETE', 'MALFORMED']
 
 const isTransient = (reply: Reply): boolean =>
   (reply.kind === 'error' && TRANSIENT_ERRORS.includes(reply.error)) ||
   (reply.kind === 'negative' && [NRC_RESPONSE_PENDING, NRC_BUSY].includes(reply.nrc))
 
-/** The request was ignored or refused, as opposed to an answer that was lost or damaged. */
+/** The car ignored or refused the request, as opposed to an answer that was lost or damaged. */
 export const isUnsupported = (reply: Reply): boolean =>
-  reply.kind === 'error' ? UNSUPPORTED_ERRORS.includes(reply.error) : reply.kind === 'negative' && !isTransient(reply)
+  reply.kind === 'error' ? reply.error === 'NO_DATA' : reply.kind === 'negative' && !isTransient(reply)
 
 /** Repeats `sendRequest` while the reply is damaged or the ECU is busy, and returns the last reply. */
 export const requestWithRetries = async (sendRequest: () => Promise<Reply>): Promise<Reply> => {

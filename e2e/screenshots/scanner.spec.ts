@@ -1,0 +1,87 @@
+import type { AppDriver } from '../support/AppDriver'
+import { defineScene } from '../support/defineScene'
+import { connectByWifi, openScanner } from '../support/scanner'
+
+const GAUGE_HISTORY_MS = 4000
+
+const runScan = async (app: AppDriver, scenario: string, entryButton?: string) => {
+  await openScanner(app, { scenario })
+  await connectByWifi(app, entryButton)
+}
+
+const searchDevices = async (app: AppDriver, link: string) => {
+  await openScanner(app, { link })
+  await app.pressButton('Scan a car')
+  await app.pressButton('Find my adapter')
+}
+
+const compareListing = async (app: AppDriver, scenario: string, mileage: string) => {
+  await runScan(app, scenario, 'Pre-purchase check')
+  await app.getField('Mileage in the listing').fill(mileage)
+  await app.pressButton(/^Compare$/)
+}
+
+defineScene('scanner', async (app) => {
+  await app.startApp({ vehicleCount: 1 })
+  await app.openTab('Scanner')
+})
+
+defineScene('scanner-connect-wifi', async (app) => {
+  await openScanner(app)
+  await app.pressButton('Scan a car')
+  await app.selectOption('Wi-Fi')
+})
+
+defineScene('scanner-connect-devices', (app) => searchDevices(app, 'available'))
+defineScene('scanner-connect-not-found', (app) => searchDevices(app, 'notFound'))
+defineScene('scanner-connect-denied', (app) => searchDevices(app, 'bluetoothDenied'))
+
+defineScene('scanner-connect-progress', async (app) => {
+  await openScanner(app)
+  await app.pressButton('Scan a car')
+  await app.page.evaluate(() => testHandle.runtime.stores.obdConnection.setState({ step: 'protocol' }))
+})
+
+defineScene('scanner-result-sample', async (app) => {
+  await openScanner(app)
+  await app.pressButton('Try a sample scan')
+})
+
+defineScene('scanner-result-ok', (app) => runScan(app, 'healthy'))
+defineScene('scanner-result-stop', (app) => runScan(app, 'misfire'))
+defineScene('scanner-result-overheating', (app) => runScan(app, 'overheating'))
+defineScene('scanner-result-unreadable', (app) => runScan(app, 'noPids'))
+
+defineScene('scanner-readiness', async (app) => {
+  await runScan(app, 'catalyst')
+  await app.pressButton('Self-tests')
+})
+
+defineScene('scanner-clear', async (app) => {
+  await runScan(app, 'catalyst')
+  await app.pressButton('Clear codes')
+})
+
+defineScene('scanner-live-data', async (app) => {
+  await runScan(app, 'overheating', 'Live data')
+  await app.page.waitForTimeout(GAUGE_HISTORY_MS)
+})
+
+defineScene('scanner-pre-purchase', (app) => compareListing(app, 'usedCar', '98000'))
+defineScene('scanner-pre-purchase-no-odometer', (app) => compareListing(app, 'healthy', '45000'))
+
+defineScene('scanner-history', async (app) => {
+  await openScanner(app)
+  for (const scenario of ['misfire', 'usedCar', 'catalyst', 'healthy']) {
+    await app.setControls('scanner', { scenario })
+    await connectByWifi(app)
+    await app.getText('Scan result').waitFor()
+    await app.pressButton('Back')
+  }
+  await app.pressButton('Show all')
+})
+
+defineScene('scanner-history-empty', async (app) => {
+  await openScanner(app)
+  await app.openScreen('ScanHistory', { vehicleId: app.vehicleIds[0] })
+})

@@ -1,0 +1,131 @@
+import { setTimeout } from 'node:timers/promises'
+import { fireEvent, screen } from '@testing-library/react-native'
+import { navigationRef } from '@/navigation/RootStack'
+import { actAndFlush, openScreen, pressButton, renderApp, typeText } from '../support/renderApp'
+import { PRIUS } from '../support/samples'
+
+const POLLING_CYCLE_MS = 200
+
+const selectOption = (name) => actAndFlush(() => fireEvent.press(screen.getByRole('radio', { name })))
+
+const openConnectScreen = async (controls = {}) => {
+  const context = await renderApp({ isSubscribed: true, vehicles: [PRIUS] })
+  context.fakes.scannerControls.setState(controls)
+  await openScreen('ObdConnect')
+  return context
+}
+
+const connectByWifi = async (controls?) => {
+  const context = await openConnectScreen(controls)
+  await selectOption('Wi-Fi')
+  await pressButton('Connect')
+  return context
+}
+
+describe('Connect', () => {
+  it.each([
+    ['bluetoothOff', 'Bluetooth is off'],
+    ['bluetoothDenied', 'Open phone settings'],
+    ['notFound', /may be a Classic Bluetooth adapter/],
+  ])('explains the search failure %s', async (link, text) => {
+    await openConnectScreen({ link })
+
+    await pressButton('Find my adapter')
+
+    expect(screen.getByText(text)).toBeOnTheScreen()
+  })
+
+  it.each([
+    [{ link: 'refused' }, 'The adapter refused to connect'],
+    [{ link: 'timeout' }, 'The adapter did not answer'],
+    [{ scenario: 'ignitionOff' }, 'The car is not answering'],
+    [{ scenario: 'dropMidReply' }, 'Connection lost'],
+  ])('explains the connection failure %j', async (controls, title) => {
+    await connectByWifi(controls)
+
+    expect(screen.getByText(title)).toBeOnTheScreen()
+  })
+
+  it('retries with the typed address', async () => {
+    const { fakes } = await openConnectScreen({ link: 'refused' })
+    await selectOption('Wi-Fi')
+    await typeText('Port', '3333')
+    await pressButton('Connect')
+
+    await pressButton('Try again')
+
+    expect(fakes.createObdLink.mock.calls.map(([{ port }]) => port)).toEqual([3333, 3333])
+  })
+})
+
+describe('Scan result', () => {
+  it('shows no verdict for a car that offers no PID', async () => {
+    await connectByWifi({ scenario: 'noPids' })
+
+    expect(screen.getByText('Could not read the car')).toBeOnTheScreen()
+  })
+
+  it('explains a refusal to clear', async () => {
+    await connectByWifi({ scenario: 'refusesClear' })
+
+    await pressButton('Clear codes')
+    await pressButton('Clear now')
+
+    expect(screen.getByText(/The car did not clear the codes/)).toBeOnTheScreen()
+  })
+
+  it('warns when the chosen vehicle has another VIN', async () => {
+    await connectByWifi({ scenario: 'usedCar' })
+
+    await pressButton(/Which car is this/)
+    await selectOption(/Toyota Prius/)
+
+    expect(screen.getByText(/VIN that was read differs/)).toBeOnTheScreen()
+  })
+
+  it('shares the report in the mechanic’s language', async () => {
+    const { fakes } = await connectByWifi()
+
+    await pressButton('Share')
+    await selectOption('Русский')
+
+    expect(fakes.systemActions.shareText.mock.lastCall[0]).toMatch(
+      /JTDKN3DU6E1800001.*2 кода ошибок:\nP0420.*за мастером/s,
+    )
+  })
+
+  it('disconnects the adapter on leaving', async () => {
+    const { stores } = await connectByWifi()
+    expect(stores.obdConnection.getState().session).not.toBeNull()
+
+    await actAndFlush(() => navigationRef.goBack())
+
+    expect(stores.obdConnection.getState().session).toBeNull()
+  })
+})
+
+describe('Live data', () => {
+  it.each([
+    ['on leaving', () => navigationRef.goBack()],
+    ['in the background', (fakes) => fakes.appLifecycle.setForeground(false)],
+  ])('stops polling %s', async (_title, leaveScreen) => {
+    const { fakes } = await connectByWifi()
+    await pressButton(/Live data/)
+    expect(screen.getByText('89')).toBeOnTheScreen()
+
+    await actAndFlush(() => leaveScreen(fakes))
+    const commandCount = fakes.obdCommands.length
+    await actAndFlush(() => setTimeout(POLLING_CYCLE_MS))
+
+    expect(fakes.obdCommands).toHaveLength(commandCount)
+  })
+})
+
+it('never shows the distance since clearing as the mileage', async () => {
+  await connectByWifi()
+
+  await pressButton(/Pre-purchase check/)
+
+  expect(screen.getByText('This car does not report its mileage')).toBeOnTheScreen()
+  expect(screen.getByText('at least 65,535 km')).toBeOnTheScreen()
+})
