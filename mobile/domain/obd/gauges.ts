@@ -1,6 +1,6 @@
 import type { PidName } from './values/pids'
 
-export interface GaugeDefinition {
+interface GaugeDefinition {
   /** The ends of the dial, in the PID's unit. */
   range: readonly [number, number]
   /** A value outside this range is marked as low or high. */
@@ -32,6 +32,8 @@ const GAUGE_DEFINITIONS = {
   timingAdvance: { range: [-20, 60] },
   intakeTemperature: { range: [-20, 80] },
   ambientTemperature: { range: [-30, 50] },
+  barometricPressure: { range: [60, 110] },
+  fuelPressure: { range: [0, 765] },
   fuelLevel: PERCENTAGE,
   fuelRate: { range: [0, 40], fractionDigitCount: 1 },
 } satisfies Partial<Record<PidName, GaugeDefinition>>

@@ -1,5 +1,6 @@
 import { setTimeout } from 'node:timers/promises'
 import { fireEvent, screen } from '@testing-library/react-native'
+import { describeUnlistedCode } from '@/domain/troubleCodes/describeUnlistedCode'
 import { navigationRef } from '@/navigation/RootStack'
 import { actAndFlush, openScreen, pressButton, renderApp, typeText } from '../support/renderApp'
 import { PRIUS } from '../support/samples'
@@ -63,6 +64,17 @@ describe('Scan result', () => {
     await connectByWifi({ scenario: 'noPids' })
 
     expect(screen.getByText('Could not read the car')).toBeOnTheScreen()
+  })
+
+  it('shows a code’s advice to stop although the light is off', async () => {
+    const { fakes } = await openConnectScreen({ scenario: 'overheating' })
+    const describeCode = (code) => ({ ...describeUnlistedCode(code), urgency: 'high', stopReason: 'overheating' })
+    fakes.loadTroubleCodeCatalog.mockReturnValue({ describeCode })
+
+    await selectOption('Wi-Fi')
+    await pressButton('Connect')
+
+    expect(screen.getByText(/The engine may be overheating/)).toBeOnTheScreen()
   })
 
   it('explains a refusal to clear', async () => {

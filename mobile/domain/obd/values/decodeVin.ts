@@ -19,10 +19,11 @@ const decodeEcuVin = (payloads: number[][]): Reply => {
   if (bytes.length < VIN_BYTE_COUNT) {
     return createErrorReply('INCOMPLETE')
   }
-  const vin = String.fromCharCode(...bytes)
-    .replace(OUTER_PADDING, '')
-    .slice(0, VIN_BYTE_COUNT)
-  return vin ? { kind: 'vin', vin, wellFormed: WELL_FORMED_VIN.test(vin) } : createErrorReply('MALFORMED')
+  const vin = String.fromCharCode(...bytes).replace(OUTER_PADDING, '')
+  if (vin.length === 0 || vin.length > VIN_BYTE_COUNT) {
+    return createErrorReply('MALFORMED')
+  }
+  return { kind: 'vin', vin, wellFormed: WELL_FORMED_VIN.test(vin) }
 }
 
 /** `answers` hold the bytes after the PID. The lowest ECU address with a well-formed VIN wins. */

@@ -63,7 +63,7 @@ export const connect = defineMessages({
     failure_connectionLost: 'Check that the adapter sits firmly in the port, and keep the phone near the car.',
   },
   ka: {
-    connectTitle: 'ადაპტერთან დაკავშირება',
+    connectTitle: 'დაკავშირება',
     adapterType: 'ადაპტერის ტიპი',
     transport_ble: 'Bluetooth LE',
     transport_wifi: 'Wi-Fi',

@@ -99,7 +99,7 @@ export const result = defineMessages({
       'პასუხების ნაწილი არ მოვიდა, ამიტომ დასკვნა არ არის. ეს არ ნიშნავს, რომ მანქანა გამართულია. ჩართეთ ანთება და თავიდან დაასკანერეთ.',
     light: 'ნათურა',
     lightOn: 'ანთია',
-    lightOff: 'არ ანთია',
+    lightOff: 'არა',
     battery: 'აკუმულატორი',
     testsReady: 'ტესტები',
     countOfTotal: '%{done} / %{total}',

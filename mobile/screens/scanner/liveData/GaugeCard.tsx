@@ -36,12 +36,9 @@ const GaugeCard = ({ name, size }: GaugeCardProps): ReactElement => {
 
   return (
     <Card style={[styles.card, { flexBasis }]}>
-      <View style={styles.header}>
-        <AppText variant="captionStrong" color="textSecondary" isCentered>
-          {t(`scanner.gauge_${name}`)}
-        </AppText>
-        {level !== 'normal' && <StatusChip tone="danger" label={t(`scanner.level_${level}`)} />}
-      </View>
+      <AppText variant="captionStrong" color="textSecondary" isCentered style={styles.label}>
+        {t(`scanner.gauge_${name}`)}
+      </AppText>
       <View style={styles.dial}>
         <Dial fraction={fractions.at(-1) ?? 0} width={dialWidth} color={color} />
         <View accessible style={[styles.reading, { paddingTop: dialWidth / 4 }]}>
@@ -54,13 +51,19 @@ const GaugeCard = ({ name, size }: GaugeCardProps): ReactElement => {
         </View>
       </View>
       <GaugeHistory fractions={fractions} height={historyHeight} color={color} />
+      {level !== 'normal' && (
+        <View style={styles.level}>
+          <StatusChip tone="danger" icon="alert-outline" label={t(`scanner.level_${level}`)} />
+        </View>
+      )}
     </Card>
   )
 }
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.md },
-  header: { flexGrow: 1, alignItems: 'center', gap: SPACING.xs },
+  label: { flexGrow: 1 },
+  level: { position: 'absolute', bottom: SPACING.md, alignSelf: 'center' },
   dial: { alignItems: 'center' },
   reading: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   value: { fontVariant: ['tabular-nums'] },

@@ -23,9 +23,8 @@ const ClearCodesButton = ({ scan, onCleared }: ClearCodesButtonProps): ReactElem
   const [isRefused, setIsRefused] = useState(false)
 
   const [clearCodes, isClearing] = useAsyncAction(async () => {
-    setIsConfirming(false)
     setIsRefused(false)
-    const nextScan = await clearCarCodes(runtime, scan)
+    const nextScan = await clearCarCodes(runtime, scan).finally(() => setIsConfirming(false))
     if (nextScan) {
       onCleared(nextScan.id)
     } else {
@@ -48,6 +47,7 @@ const ClearCodesButton = ({ scan, onCleared }: ClearCodesButtonProps): ReactElem
         title={t('scanner.clearTitle')}
         message={`${t('scanner.clearMessage')}\n\n${t(scan.isSample ? 'scanner.sampleNotice' : 'scanner.clearKeepsScan')}`}
         confirmLabel={t('scanner.clearConfirm')}
+        isBusy={isClearing}
         onConfirm={clearCodes}
         onCancel={() => setIsConfirming(false)}
       />
