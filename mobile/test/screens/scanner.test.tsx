@@ -1,6 +1,5 @@
 import { setTimeout } from 'node:timers/promises'
 import { fireEvent, screen } from '@testing-library/react-native'
-import { describeUnlistedCode } from '@/domain/troubleCodes/describeUnlistedCode'
 import { navigationRef } from '@/navigation/RootStack'
 import { actAndFlush, openScreen, pressButton, renderApp, typeText } from '../support/renderApp'
 import { PRIUS } from '../support/samples'
@@ -67,12 +66,7 @@ describe('Scan result', () => {
   })
 
   it('shows a code’s advice to stop although the light is off', async () => {
-    const { fakes } = await openConnectScreen({ scenario: 'overheating' })
-    const describeCode = (code) => ({ ...describeUnlistedCode(code), urgency: 'high', stopReason: 'overheating' })
-    fakes.loadTroubleCodeCatalog.mockReturnValue({ describeCode })
-
-    await selectOption('Wi-Fi')
-    await pressButton('Connect')
+    await connectByWifi({ scenario: 'overheating' })
 
     expect(screen.getByText(/The engine may be overheating/)).toBeOnTheScreen()
   })

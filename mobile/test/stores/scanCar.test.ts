@@ -32,6 +32,8 @@ describe('scanCar', () => {
     ['healthy', 'ok'],
     ['catalyst', 'caution'],
     ['lightWithoutCode', 'caution'],
+    ['overheating', 'caution'],
+    ['misfire', 'stop'],
     ['noPids', null],
     ['truncatedCodes', null],
   ])('gives the scenario %s the verdict %s', async (scenario, verdict) => {

@@ -5,7 +5,7 @@ import { useStore } from 'zustand'
 import Banner from '@/components/Banner'
 import StateCard from '@/components/states/StateCard'
 import { SPACING } from '@/config/theme.config'
-import { useStores } from '@/context/RuntimeContext'
+import { useDependencies, useStores } from '@/context/RuntimeContext'
 import type { ObdSession } from '@/domain/obd/session/openSession'
 import { listSupportedGauges } from '@/domain/obd/session/pollGauges'
 import { useLocale } from '@/hooks/useLocale'
@@ -20,6 +20,7 @@ interface GaugeGridProps {
 const GaugeGrid = ({ session }: GaugeGridProps): ReactElement => {
   const { t } = useLocale()
   const { liveData, device } = useStores()
+  const { keepScreenAwake } = useDependencies()
   const isFocused = useIsFocused()
   const isForeground = useStore(device, (state) => state.isForeground)
   const failure = useStore(liveData, (state) => state.failure)
@@ -30,6 +31,8 @@ const GaugeGrid = ({ session }: GaugeGridProps): ReactElement => {
     () => (isFocused && isForeground ? liveData.getState().startPolling(session) : undefined),
     [liveData, session, isFocused, isForeground, retryCount],
   )
+
+  useEffect(() => (isFocused && !failure ? keepScreenAwake() : undefined), [keepScreenAwake, isFocused, failure])
 
   if (gaugeNames.length === 0) {
     return <StateCard icon="gauge-empty" title={t('scanner.noGaugesTitle')} message={t('scanner.noGaugesMessage')} />

@@ -32,7 +32,7 @@ const ReadinessRow = ({ readiness }: ReadinessRowProps): ReactElement => {
         })}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet isTall title={t('scanner.readiness')} isVisible={isOpen} onClose={() => setIsOpen(false)}>
+      <Sheet title={t('scanner.readiness')} isVisible={isOpen} onClose={() => setIsOpen(false)}>
         <ScrollView>
           <AppText color="textSecondary" style={styles.hint}>
             {t('scanner.readinessHint')}

@@ -59,6 +59,14 @@ it.each(['catalyst', 'clone'])('scans the scenario %s to a verdict', async (scen
   })
 })
 
+it('reads codes that the catalogue describes in Georgian', async () => {
+  const { runtime, scan } = await scanOverTcp('catalyst')
+
+  const { title } = runtime.dependencies.loadTroubleCodeCatalog().describeCode(scan.codes.stored[0])
+
+  expect(title.ka).toBe('კატალიზატორი ცუდად მუშაობს')
+})
+
 it('clears the codes and reads the car again', async () => {
   const { runtime, scan } = await scanOverTcp('catalyst')
 

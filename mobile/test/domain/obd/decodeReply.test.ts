@@ -135,6 +135,10 @@ describe('VIN', () => {
     expect(decodeReply('0902', text, BARE_LEGACY).error).toBe('INCOMPLETE')
   })
 
+  it('does not guess which 17 of 18 characters are the VIN', () => {
+    expect(decodeReply('0902', `490201${'31'.repeat(18)}`, BARE_CAN).error).toBe('MALFORMED')
+  })
+
   it('marks a padded frame number as not well formed', () => {
     const text = '014\r0:490201474536\r1:2D313233343536\r2:37000000000000'
 
