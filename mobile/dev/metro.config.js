@@ -9,7 +9,7 @@ config.resolver.assetExts.push('wasm')
 
 // The browser's map view loads these from public/, which Git ignores.
 const mapLibreDirectory = path.dirname(require.resolve('maplibre-gl/dist/maplibre-gl.css'))
-for (const fileName of ['maplibre-gl.css', 'maplibre-gl.mjs', 'maplibre-gl-shared.mjs', 'maplibre-gl-worker.mjs']) {
+for (const fileName of ['maplibre-gl.css', 'maplibre-gl.mjs', 'maplibre-gl-worker.mjs']) {
   cpSync(path.join(mapLibreDirectory, fileName), path.join(__dirname, 'public/maplibre', fileName))
 }
 

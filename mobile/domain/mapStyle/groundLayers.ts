@@ -17,7 +17,7 @@ const createNatureLayers = (palette: MapPalette): LayerSpecification[] => [
     maxzoom: 14,
     paint: {
       'hillshade-exaggeration': interpolateByZoom([
-        [5, 0.4],
+        [5, 0.28],
         [9, 0.24],
         [12, 0.12],
         [14, 0],

@@ -40,7 +40,7 @@ const listLineLabels = (palette: MapPalette): Label[] => [
     color: palette.labelSecondary,
     layout: {
       'symbol-placement': 'line',
-      'symbol-spacing': 300,
+      'symbol-spacing': 220,
       'symbol-sort-key': ['get', 'rank'],
       'text-max-angle': 35,
       'text-pitch-alignment': 'viewport',
@@ -61,7 +61,7 @@ const listLineLabels = (palette: MapPalette): Label[] => [
       'icon-text-fit-padding': [2, 5, 1, 5],
       'symbol-sort-key': selectByKind({ international: 0, national: 1 }),
       'text-font': MEDIUM_FONT,
-      'text-padding': 20,
+      'text-padding': 8,
       'text-size': 10.5,
     },
     paint: { 'text-halo-width': 0, 'icon-opacity': palette.poiOpacity },

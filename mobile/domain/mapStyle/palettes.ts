@@ -43,7 +43,7 @@ export const DAY_PALETTE: MapPalette = {
     sand: '#F6EBC8',
     glacier: '#F7FBFF',
   },
-  hillShadow: '#55644E',
+  hillShadow: '#5C6B43',
   hillHighlight: '#FFFFFF',
   water: '#A2D2F0',
   building: '#E0DAD1',

@@ -1,5 +1,4 @@
-import { Directory, Paths } from 'expo-file-system'
-import { createDeviceMapPackFiles } from '@/adapters/mapPack/createDeviceMapPackFiles'
+import { deviceMapPackFiles } from '@/adapters/mapPack/deviceMapPackFiles'
 import { deviceMapPackTransfer } from '@/adapters/mapPack/deviceMapPackTransfer'
 import { mapPackOpeners } from '@/adapters/mapPack/mapPackOpeners'
 import MapLibreView from '@/adapters/mapView/MapLibreView'
@@ -7,7 +6,7 @@ import type { MapPackDependencies } from '../features/mapPack'
 
 export const createMapPackDependencies = (): MapPackDependencies => ({
   MapView: MapLibreView,
-  mapPackFiles: createDeviceMapPackFiles(() => new Directory(Paths.document, 'map-packs')),
+  mapPackFiles: deviceMapPackFiles,
   mapPackTransfer: deviceMapPackTransfer,
   mapPackOpeners,
 })

@@ -7,7 +7,7 @@ import { PASSES } from './highways'
 import { PEAKS } from './landscape'
 import { TOWNS } from './towns'
 
-const GRID = { south: 40, west: 39, stepDeg: 0.025, width: 340, height: 180 }
+const GRID = { south: 40.8, west: 39.7, stepDeg: 0.04, width: 182, height: 76 }
 
 const KNOWN_ELEVATIONS = [
   ...TOWNS.map(([, point, , elevationM]) => ({ point: parsePoint(point), elevationM })),

@@ -1,4 +1,4 @@
-import { getMetersPerLonDegree, METERS_PER_LAT_DEGREE } from '../../../mobile/domain/geo/distance'
+import { getDistanceM, getMetersPerLonDegree, METERS_PER_LAT_DEGREE } from '../../../mobile/domain/geo/distance'
 import type { Ring } from '../../../mobile/domain/geo/Polygon'
 import type { LandcoverKind } from '../../../mobile/domain/mapStyle/tileSchema'
 import type { OsmData } from '../osm/OsmData'
@@ -27,7 +27,7 @@ const BUILDINGS: TagClassifier<'building'> = {
 const BUILDING_MIN_ZOOM = 14
 
 /** An area appears at the zoom where it covers a square of this many points a side. */
-const MIN_VISIBLE_SIZE = 2
+const MIN_VISIBLE_SIZE = 3
 
 /** At Georgia's latitude. */
 const METERS_PER_POINT_AT_ZOOM_0 = 58_000
@@ -40,11 +40,19 @@ const getRingAreaM2 = (ring: Ring): number => {
   return (Math.abs(doubleArea) / 2) * METERS_PER_LAT_DEGREE * getMetersPerLonDegree(ring[0].lat)
 }
 
+const getRingLengthM = (ring: Ring): number =>
+  ring.reduce((sum, point, index) => sum + getDistanceM(ring[index - 1] ?? point, point), 0)
+
+const sumOverRings = (rings: Ring[], measureRing: (ring: Ring) => number): number =>
+  rings.reduce((sum, ring) => sum + measureRing(ring), 0)
+
 export function* createAreaFeatures(osm: OsmData): Generator<TileFeature> {
   for (const { kind, rings } of readAreas(osm, SURFACES)) {
-    const areaM2 = Math.ceil(rings.outerRings.reduce((sum, ring) => sum + getRingAreaM2(ring), 0))
+    const areaM2 = Math.round(sumOverRings(rings.outerRings, getRingAreaM2))
     if (areaM2 > 0) {
-      const minZoom = Math.ceil(Math.log2((MIN_VISIBLE_SIZE * METERS_PER_POINT_AT_ZOOM_0) / Math.sqrt(areaM2)))
+      // Water is measured by its width: simplified at a lower zoom, a river's banks would cross each other.
+      const sizeM = kind === 'water' ? (4 * areaM2) / sumOverRings(rings.outerRings, getRingLengthM) : Math.sqrt(areaM2)
+      const minZoom = Math.ceil(Math.log2((MIN_VISIBLE_SIZE * METERS_PER_POINT_AT_ZOOM_0) / sizeM))
       const layer = kind === 'water' ? 'water' : 'landcover'
       yield { layer, minZoom, areaM2, geometry: toMultiPolygon(rings), properties: { kind } }
     }

@@ -48,14 +48,14 @@ const POIS = createTagClassifier<PoiKind>({
 
 const POI_MIN_ZOOMS: Record<PoiKind, number> = {
   airport: 10,
-  pass: 11,
+  pass: 10,
   station: 13,
   fuel: 14,
   inspection: 14,
   charging: 15,
   landmark: 15,
   hospital: 15,
-  park: 14,
+  park: 15,
   peak: 11,
   mall: 15,
   worship: 16,

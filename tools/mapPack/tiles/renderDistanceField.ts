@@ -11,7 +11,10 @@ interface Point {
   y: number
 }
 
-type Segment = [start: Point, end: Point]
+interface Segment {
+  start: Point
+  end: Point
+}
 
 export interface DistanceField {
   /** The outline's box, without the border. `y` grows downwards from the baseline. */
@@ -55,7 +58,7 @@ const flattenOutline = (commands: PathCommand[]): Segment[] => {
     contour.push(end)
   }
   return contours.flatMap((contour) =>
-    contour.map((start, index): Segment => [start, contour[(index + 1) % contour.length]]),
+    contour.map((start, index): Segment => ({ start, end: contour[(index + 1) % contour.length] })),
   )
 }
 
@@ -63,15 +66,14 @@ const flattenOutline = (commands: PathCommand[]): Segment[] => {
 const getSignedDistance = (segments: Segment[], x: number, y: number): number => {
   let minSquaredDistance = Infinity
   let windingNumber = 0
-  for (const [start, end] of segments) {
+  for (const { start, end } of segments) {
     const deltaX = end.x - start.x
     const deltaY = end.y - start.y
     const projection = ((x - start.x) * deltaX + (y - start.y) * deltaY) / (deltaX * deltaX + deltaY * deltaY || 1)
     const fraction = Math.max(0, Math.min(1, projection))
-    minSquaredDistance = Math.min(
-      minSquaredDistance,
-      (start.x + deltaX * fraction - x) ** 2 + (start.y + deltaY * fraction - y) ** 2,
-    )
+    const gapX = start.x + deltaX * fraction - x
+    const gapY = start.y + deltaY * fraction - y
+    minSquaredDistance = Math.min(minSquaredDistance, gapX * gapX + gapY * gapY)
     if (start.y <= y !== end.y <= y && x < start.x + ((y - start.y) / deltaY) * deltaX) {
       windingNumber += Math.sign(deltaY)
     }
@@ -85,8 +87,8 @@ export const renderDistanceField = (commands: PathCommand[]): DistanceField | nu
   if (segments.length === 0) {
     return null
   }
-  const xs = segments.map(([start]) => start.x)
-  const ys = segments.map(([start]) => start.y)
+  const xs = segments.map(({ start }) => start.x)
+  const ys = segments.map(({ start }) => start.y)
   const x = Math.floor(Math.min(...xs))
   const y = Math.floor(Math.min(...ys))
   const width = Math.ceil(Math.max(...xs)) - x

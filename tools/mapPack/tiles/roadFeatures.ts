@@ -75,8 +75,8 @@ const createRoadLine = ({ kind, tags, points }: Road): TileFeature => {
   }
 }
 
-/** Gives a road one shield in each tile that it crosses. `claimedTiles` records the tiles that have one. */
-function* createShields({ tags, points }: Road, claimedTiles: Set<string>): Generator<TileFeature> {
+/** Gives a road one shield in each quarter of a tile that it crosses. `claimedCells` records those that have one. */
+function* createShields({ tags, points }: Road, claimedCells: Set<string>): Generator<TileFeature> {
   const [, prefix, digits] = ROAD_NUMBER.exec(tags.ref ?? '') ?? []
   if (!prefix) {
     return
@@ -90,11 +90,11 @@ function* createShields({ tags, points }: Road, claimedTiles: Set<string>): Gene
     const { x, y } = toMercator(point)
     let minZoom = Infinity
     for (let zoom = MAX_SHIELD_ZOOM; zoom >= (isInternational ? 7 : 10); zoom--) {
-      const key = `${properties.en} ${zoom} ${Math.floor(x * 2 ** zoom)} ${Math.floor(y * 2 ** zoom)}`
-      if (claimedTiles.has(key)) {
+      const key = `${properties.en} ${zoom} ${Math.floor(x * 2 ** (zoom + 1))} ${Math.floor(y * 2 ** (zoom + 1))}`
+      if (claimedCells.has(key)) {
         break
       }
-      claimedTiles.add(key)
+      claimedCells.add(key)
       minZoom = zoom
     }
     if (minZoom <= MAX_SHIELD_ZOOM) {
@@ -104,10 +104,10 @@ function* createShields({ tags, points }: Road, claimedTiles: Set<string>): Gene
 }
 
 export function* createRoadFeatures(osm: OsmData): Generator<TileFeature> {
-  const claimedTiles = new Set<string>()
+  const claimedCells = new Set<string>()
   for (const road of readRoads(osm)) {
     yield createRoadLine(road)
-    yield* createShields(road, claimedTiles)
+    yield* createShields(road, claimedCells)
   }
 }
 

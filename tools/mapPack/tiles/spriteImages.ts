@@ -78,7 +78,7 @@ const POI_IMAGES: Record<`poi-${PoiKind}`, SpriteImage> = {
   'poi-charging': createBadge(icons.mdiEvStation, COLORS.car),
   'poi-landmark': createBadge(icons.mdiStar, COLORS.culture),
   'poi-hospital': createBadge(icons.mdiHospital, COLORS.health),
-  'poi-park': createBadge(icons.mdiTree, COLORS.nature),
+  'poi-park': createBadge(icons.mdiPineTree, COLORS.nature),
   'poi-peak': createSquareImage(12, drawIcon(icons.mdiTriangle, 6, 11, COLORS.mountain)),
   'poi-mall': createBadge(icons.mdiShopping, COLORS.commerce),
   'poi-worship': createBadge(icons.mdiCandle, COLORS.civic),

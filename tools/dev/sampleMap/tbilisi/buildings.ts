@@ -10,9 +10,17 @@ const PLOT_WIDTH_M = 37
 const SETBACK_M = 32
 const HALF_DIAGONAL_M = 19
 const CORNER_ANGLES_DEG = [40, 140, 220, 320]
+const CLEARANCE_M = SETBACK_M - 1
 
-const isNearLine = (point: LatLon, line: LatLon[], distanceM: number): boolean =>
-  line.some((start, index) => projectOnSegment(point, start, line[index + 1] ?? start).distanceM < distanceM)
+/** No segment of a street is longer, so one that starts further away is not near. */
+const MAX_SEGMENT_LAT_DEG = 0.003
+
+const isNearLine = (point: LatLon, line: LatLon[]): boolean =>
+  line.some(
+    (start, index) =>
+      Math.abs(start.lat - point.lat) < MAX_SEGMENT_LAT_DEG &&
+      projectOnSegment(point, start, line[index + 1] ?? start).distanceM < CLEARANCE_M,
+  )
 
 /** Lines the named streets with numbered houses, clear of other streets, each other and `openAreas`. */
 export const addBuildings = (osm: SampleOsm, streets: Street[], openAreas: LatLon[][]): void => {
@@ -21,7 +29,7 @@ export const addBuildings = (osm: SampleOsm, streets: Street[], openAreas: LatLo
   const houseCounts = new Map<string, number>()
 
   const addHouse = (streetName: string, center: LatLon, bearingDeg: number): void => {
-    if (openGround.containsPoint(center) || obstacles.some((line) => isNearLine(center, line, SETBACK_M - 1))) {
+    if (openGround.containsPoint(center) || obstacles.some((line) => isNearLine(center, line))) {
       return
     }
     const houseNumber = (houseCounts.get(streetName) ?? 0) + 1

@@ -1,4 +1,5 @@
 import { File, FileMode, Paths, type Directory } from 'expo-file-system'
+import { getNoBackupDirectory } from '../files/getNoBackupDirectory'
 import type { MapPackFiles } from './MapPackFiles'
 
 type FileHandle = ReturnType<File['open']>
@@ -18,7 +19,9 @@ const accessFile = <Result>(
   }
 }
 
-export const createDeviceMapPackFiles = (getDirectory: () => Directory): MapPackFiles => ({
+const getDirectory = (): Directory => getNoBackupDirectory('map-packs')
+
+export const deviceMapPackFiles: MapPackFiles = {
   getDirectoryUrl: () => getDirectory().uri.replace(/\/?$/, '/'),
 
   getFreeBytes: async () => Paths.availableDiskSpace,
@@ -58,4 +61,4 @@ export const createDeviceMapPackFiles = (getDirectory: () => Directory): MapPack
   },
 
   deleteFile: async (name) => new File(getDirectory(), name).delete(),
-})
+}
