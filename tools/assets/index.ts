@@ -3,13 +3,16 @@ import { ROOT_DIRECTORY } from '../utils/paths'
 import { runCommand } from '../utils/runCommand'
 import { buildFonts } from './buildFonts'
 import { buildImages } from './buildImages'
+import { buildPageFonts } from './buildPageFonts'
 import { buildWidgetArtwork } from './buildWidgetArtwork'
 
 const ASSET_DIRECTORY = path.join(ROOT_DIRECTORY, 'mobile/assets')
+const PAGE_FONT_DIRECTORY = path.join(ROOT_DIRECTORY, 'backend/public/fonts')
 
 runCommand(async () => {
   await buildFonts(path.join(ASSET_DIRECTORY, 'fonts'))
+  await buildPageFonts(path.join(ASSET_DIRECTORY, 'fonts'), PAGE_FONT_DIRECTORY)
   await buildImages(path.join(ASSET_DIRECTORY, 'images'))
   await buildWidgetArtwork(path.join(ASSET_DIRECTORY, 'widgets'))
-  console.log(`Wrote fonts and images to ${ASSET_DIRECTORY}`)
+  console.log(`Wrote fonts and images to ${ASSET_DIRECTORY} and ${PAGE_FONT_DIRECTORY}`)
 })

@@ -7,7 +7,7 @@ import { type Language, LANGUAGES } from '@/domain/notices'
 import type { ErrorSender } from '@/middlewares/errorHandler'
 import { noticeFormSchema } from '@/schemas/qrPageSchemas'
 import { type PageContext, renderStatusPage } from '@/views/qrPage'
-import { STYLESHEET } from '@/views/stylesheet'
+import { getStylesheet } from '@/views/stylesheet'
 
 /** A browser that accepts none of the three languages most likely belongs to a visitor to Georgia. */
 const FALLBACK_LANGUAGE = 'en'
@@ -26,7 +26,8 @@ export const pageHeaders: RequestHandler[] = [
     useDefaults: false,
     directives: {
       defaultSrc: "'none'",
-      styleSrc: `'sha256-${hash('sha256', STYLESHEET, 'base64')}'`,
+      styleSrc: LANGUAGES.map((language) => `'sha256-${hash('sha256', getStylesheet(language), 'base64')}'`),
+      fontSrc: "'self'",
       imgSrc: 'data:',
       formAction: "'self'",
       baseUri: "'none'",

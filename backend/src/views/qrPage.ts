@@ -2,7 +2,8 @@ import { type Language, LANGUAGES, NOTICE_REASONS } from '@/domain/notices'
 import { translateMessage } from '@/lang/i18n'
 import type { MessageKey } from '@/lang/messages'
 import type { NoticeForm } from '@/schemas/qrPageSchemas'
-import { ICON_PATHS, type IconName } from '@/views/icons'
+import { type IconName, renderIcon } from '@/views/icons'
+import { getStylesheet } from '@/views/stylesheet'
 import { templates } from '@/views/templates'
 
 type PageStatus = 'sent' | 'tryLater' | 'inactive' | 'failure'
@@ -39,7 +40,8 @@ const renderPage = (templateName: string, { language, cardPath }: PageContext, v
     cardPath,
     formAction: `${cardPath}/notice?lang=${language}`,
     languageLinks: LANGUAGE_LINKS,
-    iconPaths: ICON_PATHS,
+    stylesheet: getStylesheet(language),
+    renderIcon,
     t: (key: MessageKey) => translateMessage(language, key),
     ...values,
   })

@@ -1,5 +1,7 @@
+import type { Language } from '@/domain/notices'
+
 /** The colours, radii and sizes are those of the app's theme. */
-export const STYLESHEET = `
+const RULES = `
 :root { color-scheme: light dark; --bar: #C2490A; --primary: #C2490A; --primary-tint: #FFF3EA; --on-primary: #FFF;
   --background: #F5F5F5; --surface: #FFF; --outline: #E4E3E5; --text: #1C1B1F; --secondary: #62666D;
   --success: #1B7A43; --success-tint: #E6F5EC; --warning: #8A5A00; --warning-tint: #FFF4D6;
@@ -46,3 +48,9 @@ p.danger { margin-top: 12px; padding: 12px; border-radius: 10px }
 .emergency { font-size: .8125rem }
 .emergency a { display: inline-block; margin-left: -12px; padding: 13px 12px; color: inherit; font-weight: 600 }
 `
+
+/** Each font file holds one alphabet. */
+export const getStylesheet = (language: Language): string => `
+@font-face { font-family: FiraGO; font-display: swap; src: url(/fonts/FiraGO-Regular-${language}.woff2) }
+@font-face { font-family: FiraGO; font-display: swap; font-weight: 600; src: url(/fonts/FiraGO-SemiBold-${language}.woff2) }
+${RULES}`

@@ -2,14 +2,8 @@
 import { Eta } from 'eta'
 
 import { CAR_ARTWORK } from '@/views/carArtwork'
-import { STYLESHEET } from '@/views/stylesheet'
 
 export const templates = new Eta()
-
-templates.loadTemplate(
-  '@icon',
-  '<svg class="icon" viewBox="0 0 24 24" aria-hidden="true"><path d="<%= it.iconPaths[it.icon] %>"/></svg>',
-)
 
 templates.loadTemplate(
   '@layout',
@@ -22,7 +16,7 @@ templates.loadTemplate(
 <meta name="theme-color" content="#C2490A">
 <title><%= it.title %> · Car Value Navigator</title>
 <link rel="icon" href="data:,">
-<style>${STYLESHEET}</style>
+<style><%~ it.stylesheet %></style>
 </head>
 <body>
 <header><div>
@@ -54,13 +48,13 @@ ${CAR_ARTWORK}
   <fieldset class="card" aria-labelledby="title">
     <%_ for (const reason of it.reasons) { %>
     <label>
-      <span class="badge"><%~ include('@icon', { iconPaths: it.iconPaths, icon: reason }) %></span>
+      <span class="badge"><%~ it.renderIcon(reason) %></span>
       <%= it.t(reason) %>
       <input type="radio" name="reason" value="<%= reason %>" required>
     </label>
     <%_ } %>
   </fieldset>
-  <button class="button"><%~ include('@icon', { iconPaths: it.iconPaths, icon: 'send' }) %><%= it.t('send') %></button>
+  <button class="button"><%~ it.renderIcon('send') %><%= it.t('send') %></button>
 </form>`,
 )
 
@@ -68,7 +62,7 @@ templates.loadTemplate(
   '@status',
   `<% layout('@layout') %>
 <div class="card status">
-  <span class="badge <%= it.tone %>"><%~ include('@icon', it) %></span>
+  <span class="badge <%= it.tone %>"><%~ it.renderIcon(it.icon) %></span>
   <h1><%= it.title %></h1>
   <p><%= it.message %></p>
   <% if (it.failedForm) { %>

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 
 import { Pool } from 'pg'
+import supertest from 'supertest'
 
 import { createApp } from '@/app'
 
@@ -29,10 +30,13 @@ describe('GET /qr/{token}', () => {
     ])
   })
 
-  it.each(['ka', 'en', 'ru'])('is under 30 kB before compression in %s', async (lang) => {
+  it.each(['ka', 'en', 'ru'])('is under 30 kB in %s, uncompressed and with its fonts', async (lang) => {
     const { text } = await getFormPage(client, card).query({ lang })
+    const [regularFont, semiBoldFont] = await Promise.all(
+      text.match(/\/fonts\/[\w.-]+/g).map((path) => supertest(createApp(createDependencies())).get(path).expect(200)),
+    )
 
-    expect(Buffer.byteLength(text)).toBeLessThan(30_000)
+    expect(Buffer.byteLength(text) + regularFont.body.length + semiBoldFont.body.length).toBeLessThan(30_000)
   })
 
   it.each([
