@@ -30,7 +30,7 @@ test('a notice from the page of a scanned card reaches the bell with push failin
   await app.restartApp()
   await app.pressButton('Notifications, 1 unread')
 
-  await expect(app.getText('Your lights are on')).toBeVisible()
+  await expect(app.getText(/^Your lights are on$/)).toBeVisible()
 })
 
 test('a running app shows one notice from a page that is reloaded without JavaScript', async ({ app, browser }) => {

@@ -50,7 +50,7 @@ export const garage = defineMessages({
     deletedDeadlines: '%{count} ვადა შეხსენებებით',
     deletedDocuments: 'საბუთის %{count} ფოტო',
     deletedScans: '%{count} სკანირება',
-    deletedQrCard: 'QR ბარათი შეტყობინებებით',
+    deletedQrCard: 'QR ბარათი',
     missingTitle: 'ეს მანქანა წაშლილია',
     missingMessage: 'დანარჩენი მანქანები გარაჟშია.',
     openGarage: 'გარაჟის გახსნა',

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import ActionButton from '@/components/ActionButton'
-import PermissionCard from '@/components/states/PermissionCard'
+import Banner from '@/components/Banner'
 import { SPACING } from '@/config/theme.config'
 import { useDependencies } from '@/context/RuntimeContext'
 import { useAccess } from '@/hooks/useAccess'
@@ -17,10 +17,11 @@ interface PhotoSourceButtonsProps {
 
 const PhotoSourceButtons = ({ maxPhotoCount, onSelect }: PhotoSourceButtonsProps): ReactElement => {
   const { t } = useLocale()
-  const { photoPicker } = useDependencies()
+  const { photoPicker, systemActions } = useDependencies()
   const { runWithAccess } = useAccess()
   const [cameraStatus, requestCamera] = usePermission(photoPicker.cameraPermission)
 
+  const [openSettings] = useAsyncAction(() => systemActions.openAppSettings(), 'common.actionFailed')
   const [savePhotos] = useAsyncAction(async (sourceUris: string[]) => {
     if (sourceUris.length > 0) {
       await onSelect(sourceUris)
@@ -38,7 +39,14 @@ const PhotoSourceButtons = ({ maxPhotoCount, onSelect }: PhotoSourceButtonsProps
 
   return (
     <View style={styles.buttons}>
-      {cameraStatus !== 'denied' && (
+      {cameraStatus === 'denied' ? (
+        <Banner
+          tone="warning"
+          icon="camera-off-outline"
+          message={t('documents.cameraDenied')}
+          action={{ label: t('common.openSettings'), onPress: openSettings }}
+        />
+      ) : (
         <ActionButton
           label={t('documents.takePhoto')}
           icon="camera-outline"
@@ -55,13 +63,6 @@ const PhotoSourceButtons = ({ maxPhotoCount, onSelect }: PhotoSourceButtonsProps
         isDisabled={isTaking}
         onPress={() => runWithAccess('documents', pickPhotos)}
       />
-      {cameraStatus === 'denied' && (
-        <PermissionCard
-          icon="camera-off-outline"
-          title={t('documents.cameraDeniedTitle')}
-          message={t('documents.cameraDeniedMessage')}
-        />
-      )}
     </View>
   )
 }

@@ -1,4 +1,5 @@
 import type { IconName } from '@/components/Icon'
+import { DEADLINE_ICONS } from '@/config/deadlineStyles.config'
 import type { Tone } from '@/config/theme.config'
 import type { Notice, QrNoticeReason } from '@/domain/notices/notice'
 
@@ -7,7 +8,7 @@ interface NoticeBadge {
   tone: Tone
 }
 
-const BADGES: Record<QrNoticeReason | Exclude<Notice['kind'], 'qr'>, NoticeBadge> = {
+const BADGES: Record<QrNoticeReason | 'unlinkedCard' | 'news', NoticeBadge> = {
   blocking: { icon: 'car-multiple', tone: 'primary' },
   lightsOn: { icon: 'car-light-high', tone: 'primary' },
   windowOpen: { icon: 'car-door', tone: 'primary' },
@@ -15,9 +16,12 @@ const BADGES: Record<QrNoticeReason | Exclude<Notice['kind'], 'qr'>, NoticeBadge
   towing: { icon: 'tow-truck', tone: 'danger' },
   damage: { icon: 'alert-outline', tone: 'danger' },
   unlinkedCard: { icon: 'qrcode-remove', tone: 'danger' },
-  reminder: { icon: 'calendar-clock-outline', tone: 'warning' },
   news: { icon: 'bullhorn-outline', tone: 'info' },
 }
 
-export const getNoticeBadge = (notice: Notice): NoticeBadge =>
-  BADGES[notice.kind === 'qr' ? notice.reason : notice.kind]
+export const getNoticeBadge = (notice: Notice): NoticeBadge => {
+  if (notice.kind === 'reminder') {
+    return { icon: DEADLINE_ICONS[notice.reminder.deadline.type], tone: 'warning' }
+  }
+  return BADGES[notice.kind === 'qr' ? notice.reason : notice.kind]
+}

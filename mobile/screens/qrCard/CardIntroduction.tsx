@@ -26,9 +26,9 @@ const CardIntroduction = ({ bodyType }: CardIntroductionProps): ReactElement => 
     <>
       <Card style={styles.card}>
         <View aria-hidden style={styles.artwork}>
-          <VehicleArtwork bodyType={bodyType} width={180} />
+          <VehicleArtwork bodyType={bodyType} width={164} />
           <View style={styles.sampleCard}>
-            <CardPreview content="Car Value Navigator" width={84} />
+            <CardPreview content="Car Value Navigator" width={80} />
           </View>
         </View>
         <AppText role="heading" variant="heading" isCentered>
@@ -47,7 +47,7 @@ const CardIntroduction = ({ bodyType }: CardIntroductionProps): ReactElement => 
 const styles = StyleSheet.create({
   card: { gap: SPACING.lg },
   artwork: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center', paddingTop: SPACING.sm },
-  sampleCard: { marginLeft: -SPACING.lg, transform: [{ rotate: '6deg' }] },
+  sampleCard: { marginLeft: SPACING.sm, transform: [{ rotate: '6deg' }] },
 })
 
 export default CardIntroduction

@@ -5,38 +5,36 @@ import ScrollScreen from '@/components/layout/ScrollScreen'
 import EmptyGarageCard from '@/components/states/EmptyGarageCard'
 import ReadOnlyBanner from '@/components/states/ReadOnlyBanner'
 import StateCard from '@/components/states/StateCard'
-import { useRuntime } from '@/context/RuntimeContext'
+import { useStores } from '@/context/RuntimeContext'
 import { getPaidFeatureAccess } from '@/domain/entitlement/access'
 import { getVehicleName } from '@/domain/vehicle/vehicle'
 import { useAccess } from '@/hooks/useAccess'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { useLocale } from '@/hooks/useLocale'
-import { usePermission } from '@/hooks/usePermission'
 import { useVehicle, useVehicles } from '@/hooks/useVehicles'
 import { joinCaption } from '@/lang/locale'
 import type { ScreenProps } from '@/navigation/routeTypes'
 import { runInBackground } from '@/utils/logError'
+import { useReminderPermission } from '../deadlines/useReminderPermission'
 import MissingVehicleScreen from '../vehicleDetail/MissingVehicleScreen'
 import CardActions from './CardActions'
 import CardIntroduction from './CardIntroduction'
 import CardSummary from './CardSummary'
 import CreateCardButton from './CreateCardButton'
-import NotificationBanner from './NotificationBanner'
 import { useQrCard } from './useQrCard'
 
 const QrCardScreen = ({ route }: ScreenProps<'QrCard'>): ReactElement => {
   const { t } = useLocale()
-  const { dependencies, stores } = useRuntime()
+  const { qrCards } = useStores()
   const { accessContext } = useAccess()
   const isOnline = useIsOnline()
   const vehicles = useVehicles()
   const [selectedId, setSelectedId] = useState<string>()
   const vehicle = useVehicle(route.params?.vehicleId ?? selectedId ?? vehicles.at(0)?.id)
   const card = useQrCard(vehicle?.id)
-  const [permissionStatus, requestAccess] = usePermission(dependencies.localNotifications.permission)
-  const requestPermission = (): void => runInBackground('Requesting the notification permission', requestAccess())
+  const { status: permissionStatus, requestPermission, changePermission } = useReminderPermission()
 
-  useEffect(() => void stores.qrCards.getState().syncCards(), [stores])
+  useEffect(() => void qrCards.getState().syncCards(), [qrCards])
 
   if (!vehicle) {
     return route.params ? (
@@ -53,7 +51,7 @@ const QrCardScreen = ({ route }: ScreenProps<'QrCard'>): ReactElement => {
     <CreateCardButton
       vehicleId={vehicle.id}
       label={t(card ? 'qrCard.replace' : 'qrCard.create')}
-      onCreated={requestPermission}
+      onCreated={() => runInBackground('Requesting the notification permission', requestPermission())}
     />
   )
 
@@ -70,7 +68,15 @@ const QrCardScreen = ({ route }: ScreenProps<'QrCard'>): ReactElement => {
       {getPaidFeatureAccess(accessContext, isLinked) === 'readOnly' && <ReadOnlyBanner feature="qrCard" />}
       {!isOnline && <Banner tone="warning" icon="cloud-off-outline" message={t('qrCard.offline')} />}
       {card?.status === 'active' && permissionStatus && permissionStatus !== 'granted' && (
-        <NotificationBanner isDenied={permissionStatus === 'denied'} onRequestAccess={requestPermission} />
+        <Banner
+          tone="warning"
+          icon="bell-off-outline"
+          message={t('qrCard.notificationsOff')}
+          action={{
+            label: t(permissionStatus === 'denied' ? 'common.openSettings' : 'deadlines.allowNotifications'),
+            onPress: changePermission,
+          }}
+        />
       )}
       {!card && <CardIntroduction bodyType={vehicle.bodyType} />}
       {card?.status === 'unlinked' && (
@@ -78,7 +84,7 @@ const QrCardScreen = ({ route }: ScreenProps<'QrCard'>): ReactElement => {
           icon="qrcode-remove"
           tone="danger"
           title={t('qrCard.unlinkedTitle')}
-          message={t('qrCard.unlinkedMessage')}
+          message={t('qrCard.unlinkedMessage', { name: getVehicleName(vehicle) })}
         />
       )}
       {isLinked && (
