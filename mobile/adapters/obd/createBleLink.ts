@@ -5,6 +5,10 @@ import { ObdError } from '@/domain/obd/transport/ObdError'
 import type { ObdLink, ObdLinkListener } from '@/domain/obd/transport/ObdLink'
 import { convertBleError, getReadyBleManager } from './bleManager'
 
+// Hermes provides both functions, but React Native's types do not declare them.
+declare const atob: (base64: string) => string
+declare const btoa: (text: string) => string
+
 const discoverSerialCharacteristics = async (device: Device): Promise<SerialCharacteristics<Characteristic>> => {
   await device.discoverAllServicesAndCharacteristics()
   const services = await device.services()

@@ -1,5 +1,5 @@
 /** The adapter's reply to each command. A command with several replies cycles through them. */
-export type ReplyTable = Partial<Record<string, string[]>>
+type ReplyTable = Partial<Record<string, string[]>>
 
 const listReplies = (prefix: string, values: string): string[] => values.split(' ').map((value) => prefix + value)
 

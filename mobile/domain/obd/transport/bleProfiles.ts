@@ -4,7 +4,7 @@ export interface BleDevice {
   signalDbm: number
 }
 
-export interface GattCharacteristic {
+interface GattCharacteristic {
   serviceUUID: string
   uuid: string
   isNotifiable: boolean
