@@ -8,11 +8,12 @@ const BRAND_COLOR = '#C2490A'
 const FEATURE_PLUGINS = [
   'withMap',
   'withGuidance',
+  // Before withSharedLinks: both add the same iOS app group, and only this order adds it once.
+  'withWidgets',
   'withSharedLinks',
   'withCarScreen',
   'withScanner',
   'withReminders',
-  'withWidgets',
   'withNotices',
   'withDocuments',
 ]
