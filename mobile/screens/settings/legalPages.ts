@@ -10,9 +10,13 @@ export const LEGAL_PAGES = {
     { topic: 'renewal', icon: 'autorenew' },
     { topic: 'expiry', icon: 'archive-outline' },
     { topic: 'estimates', icon: 'scale-balance' },
+    { topic: 'safety', icon: 'road-variant' },
   ],
   credits: [
     { topic: 'vehicleData', icon: 'car-info' },
+    { topic: 'mapData', icon: 'map-outline' },
+    { topic: 'troubleCodeData', icon: 'engine-outline' },
+    { topic: 'priceData', icon: 'chart-line' },
     { topic: 'design', icon: 'format-font' },
   ],
 } as const
