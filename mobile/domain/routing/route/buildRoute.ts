@@ -7,7 +7,8 @@ import { getDurationsS } from './getDurationsS'
 import { getElevationProfile } from './getElevationProfile'
 import { getHazards } from './getHazards'
 import { getManeuvers } from './getManeuvers'
-import { getProfileSpans, getRoadWarnings, getSpeedLimits, joinSpans } from './profileSpans'
+import { getSpeedLimits } from './getSpeedLimits'
+import { getProfileSpans, getRoadWarnings, joinSpans } from './profileSpans'
 import { tracePath } from './tracePath'
 
 const OCCUPATION_LINE_WARNING_DISTANCE_M = 1000

@@ -1,4 +1,4 @@
-import type { RoadWarningType, RouteSpan, RouteWarning, SpeedLimitSpan } from '../DrivingRoute'
+import type { RoadWarningType, RouteSpan, RouteWarning } from '../DrivingRoute'
 import type { EdgeProfile, EdgeProfiles } from '../graph/EdgeProfiles'
 import type { TracedPath } from './tracePath'
 
@@ -46,20 +46,6 @@ export const joinSpans = (spans: RouteSpan[]): RouteSpan[] => {
     }
   }
   return joinedSpans
-}
-
-export const getSpeedLimits = (spans: ProfileSpan[]): SpeedLimitSpan[] => {
-  const speedLimits: SpeedLimitSpan[] = []
-  let previous: SpeedLimitSpan | undefined
-  for (const { startM, endM, profile } of spans) {
-    if (previous?.limitKmh === profile.limitKmh && previous.isDefault === profile.isDefaultLimit) {
-      previous.endM = endM
-    } else {
-      previous = { startM, endM, limitKmh: profile.limitKmh, isDefault: profile.isDefaultLimit }
-      speedLimits.push(previous)
-    }
-  }
-  return speedLimits
 }
 
 export const getRoadWarnings = (spans: ProfileSpan[]): RouteWarning[] => {

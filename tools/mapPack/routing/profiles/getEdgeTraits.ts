@@ -14,8 +14,9 @@ export const getEdgeTraits = (osm: OsmData, roads: Road[]): EdgeTraits[] => {
 
   return roads.flatMap((road) => {
     const { way, midpoint } = road
-    const isBuiltUp = way.roadClass !== 'motorway' && isInBuiltUpArea(midpoint)
-    const trafficZone = findCityZone(midpoint) ?? (isBuiltUp ? 'settlement' : 'rural')
+    const cityZone = findCityZone(midpoint)
+    const isBuiltUp = way.roadClass !== 'motorway' && (cityZone !== undefined || isInBuiltUpArea(midpoint))
+    const trafficZone = cityZone ?? (isBuiltUp ? 'settlement' : 'rural')
     const isSeasonal = way.isSeasonal || isOnSeasonalPass(midpoint)
 
     return [way.forward, way.backward].map((direction) => {

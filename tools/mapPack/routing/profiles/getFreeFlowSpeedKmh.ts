@@ -6,21 +6,21 @@ import type { Road } from '../network/extractRoads'
 const CLASS_SPEEDS_KMH: Record<RoadClass, { rural: number; builtUp: number }> = {
   motorway: { rural: 100, builtUp: 100 },
   trunk: { rural: 80, builtUp: 65 },
-  primary: { rural: 70, builtUp: 50 },
-  secondary: { rural: 60, builtUp: 45 },
-  tertiary: { rural: 45, builtUp: 35 },
-  unclassified: { rural: 30, builtUp: 25 },
-  residential: { rural: 22, builtUp: 22 },
+  primary: { rural: 65, builtUp: 52 },
+  secondary: { rural: 55, builtUp: 46 },
+  tertiary: { rural: 42, builtUp: 36 },
+  unclassified: { rural: 27, builtUp: 25 },
+  residential: { rural: 24, builtUp: 24 },
   livingStreet: { rural: 10, builtUp: 10 },
   service: { rural: 15, builtUp: 12 },
   track: { rural: 15, builtUp: 15 },
 }
 
-const AVERAGE_SHARE_OF_LIMIT = 0.88
+const AVERAGE_SHARE_OF_LIMIT = 0.85
 const LINK_SPEED_FACTOR = 0.6
 const UNPAVED_SPEED_KMH = 30
 const FOUR_WHEEL_DRIVE_SPEED_KMH = 15
-const LATERAL_ACCELERATION_MPS2 = 1.8
+const LATERAL_ACCELERATION_MPS2 = 2.2
 const HAIRPIN_SPEED_KMH = 25
 const CURVE_SPEED_STEP_KMH = 5
 

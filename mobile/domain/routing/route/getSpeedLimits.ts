@@ -1,0 +1,36 @@
+import type { SpeedLimitSpan } from '../DrivingRoute'
+import type { ProfileSpan } from './profileSpans'
+
+const MAX_GAP_LENGTH_M = 500
+
+const joinEqualLimits = (spans: SpeedLimitSpan[]): SpeedLimitSpan[] => {
+  const joinedSpans: SpeedLimitSpan[] = []
+  let previous: SpeedLimitSpan | undefined
+  for (const { startM, endM, limitKmh, isDefault } of spans) {
+    if (previous?.limitKmh === limitKmh && previous.isDefault === isDefault) {
+      previous.endM = endM
+    } else {
+      previous = { startM, endM, limitKmh, isDefault }
+      joinedSpans.push(previous)
+    }
+  }
+  return joinedSpans
+}
+
+/** A short default between two lower limits is a gap in the data, not permission to speed up. */
+const lowerShortDefault = (span: SpeedLimitSpan, index: number, spans: SpeedLimitSpan[]): SpeedLimitSpan => {
+  if (!span.isDefault || span.endM - span.startM > MAX_GAP_LENGTH_M || index === 0 || index === spans.length - 1) {
+    return span
+  }
+  return { ...span, limitKmh: Math.min(span.limitKmh, Math.max(spans[index - 1].limitKmh, spans[index + 1].limitKmh)) }
+}
+
+export const getSpeedLimits = (profileSpans: ProfileSpan[]): SpeedLimitSpan[] => {
+  const spans = profileSpans.map(({ startM, endM, profile }) => ({
+    startM,
+    endM,
+    limitKmh: profile.limitKmh,
+    isDefault: profile.isDefaultLimit,
+  }))
+  return joinEqualLimits(joinEqualLimits(spans).map(lowerShortDefault))
+}
