@@ -39,7 +39,7 @@ test('marking an overdue inspection done proposes the next one', async ({ app })
   await app.pressButton('Mark as done')
   await app.pressButton('Save next date')
 
-  await expect(app.getButton(/Inspection 5 January 2028/)).toBeVisible()
+  await expect(app.getButton(/Inspection In 362.days 5 January 2028/)).toBeVisible()
 })
 
 test('a free user who subscribes from the calendar continues with the insurance date', async ({ app }) => {
@@ -53,7 +53,7 @@ test('a free user who subscribes from the calendar continues with the insurance 
   await app.pressButton('Start free trial')
   await app.pressButton('Save deadline')
 
-  await expect(app.getButton(/Insurance 10 February In 33.days/)).toBeVisible()
+  await expect(app.getButton(/Insurance In 33.days 10 February/)).toBeVisible()
 })
 
 test('an edited date shows in the calendar', async ({ app }) => {
