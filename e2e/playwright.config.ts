@@ -21,7 +21,11 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'flows' },
-    { name: 'screenshots', testDir: 'screenshots', use: { deviceScaleFactor: 2 } },
+    {
+      name: 'screenshots',
+      testDir: 'screenshots',
+      use: { deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
+    },
   ],
   webServer: [
     {
