@@ -3,6 +3,8 @@ import { expect } from './fixtures'
 
 /** Downloads the packs that the server offers, without the download screen. The app must be online. */
 export const installMapPack = async (app: AppDriver, { hasStreetNames = true } = {}) => {
+  // The camera then jumps. Without a GPU, an animated map takes a whole core.
+  await app.page.emulateMedia({ reducedMotion: 'reduce' })
   const status = await app.page.evaluate(async (includesStreetNames) => {
     const { mapPack } = testHandle.runtime.stores
     await mapPack.getState().checkForUpdate()

@@ -1,7 +1,15 @@
 import { Camera, GeoJSONSource, Layer, Map, type CameraRef, type LngLatBounds } from '@maplibre/maplibre-react-native'
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react'
+import { Platform } from 'react-native'
 import { runInBackground } from '@/utils/logError'
-import { GEORGIA_BOUNDS, MAX_CAMERA_ZOOM, MIN_CAMERA_ZOOM, type MapOverlay, type MapViewProps } from './MapView'
+import {
+  GEORGIA_BOUNDS,
+  MAX_CAMERA_ZOOM,
+  MIN_CAMERA_ZOOM,
+  type CameraMove,
+  type MapOverlay,
+  type MapViewProps,
+} from './MapView'
 
 const CENTER_BOUNDS: LngLatBounds = [
   GEORGIA_BOUNDS.west,
@@ -19,18 +27,31 @@ const OverlaySource = memo(({ sourceId, data, layers, beforeLayerId }: MapOverla
   </GeoJSONSource>
 ))
 
+const moveCamera = async (
+  camera: CameraRef,
+  previousView: CameraMove['view'],
+  { view, durationMs, easing }: CameraMove,
+): Promise<void> => {
+  // iOS converts the zoom to an altitude at the pitch that the camera had before the move.
+  if (Platform.OS === 'ios' && view.pitch !== previousView.pitch) {
+    await camera.setStop({ pitch: view.pitch, padding: previousView.padding, duration: 0 })
+  }
+  await camera.setStop({ ...view, duration: durationMs, easing })
+}
+
 const MapLibreView = ({ mapStyle, overlays, cameraMove, onLongPress, onUserPan }: MapViewProps): ReactElement => {
   const cameraRef = useRef<CameraRef>(null)
-  const [initialMove] = useState(cameraMove)
+  const [initialView] = useState(cameraMove.view)
+  const latestMoveRef = useRef(cameraMove)
   // The native camera discards a move that arrives before the map has loaded its style.
   const [isLoaded, setIsLoaded] = useState(false)
 
   useEffect(() => {
-    if (isLoaded && cameraRef.current && cameraMove !== initialMove) {
-      const { view, durationMs, easing } = cameraMove
-      runInBackground('Moving the map camera', cameraRef.current.setStop({ ...view, duration: durationMs, easing }))
+    if (isLoaded && cameraRef.current && cameraMove !== latestMoveRef.current) {
+      runInBackground('Moving the map camera', moveCamera(cameraRef.current, latestMoveRef.current.view, cameraMove))
+      latestMoveRef.current = cameraMove
     }
-  }, [isLoaded, cameraMove, initialMove])
+  }, [isLoaded, cameraMove])
 
   return (
     <Map
@@ -48,7 +69,7 @@ const MapLibreView = ({ mapStyle, overlays, cameraMove, onLongPress, onUserPan }
     >
       <Camera
         ref={cameraRef}
-        initialViewState={initialMove.view}
+        initialViewState={initialView}
         minZoom={MIN_CAMERA_ZOOM}
         maxZoom={MAX_CAMERA_ZOOM}
         maxBounds={CENTER_BOUNDS}

@@ -21,7 +21,7 @@ const MapPackPrompt = (): ReactElement => {
   if (download) {
     return (
       <StateCard
-        artwork={<GeorgiaArtwork height={ARTWORK_HEIGHT} filledPercent={getDownloadPercent(download)} />}
+        artwork={<GeorgiaArtwork height={ARTWORK_HEIGHT} progressPercent={getDownloadPercent(download)} />}
         title={t(download.status === 'running' ? 'mapPack.downloading' : 'mapPack.paused')}
         message={t('mapPack.benefit')}
       >

@@ -27,7 +27,7 @@ const MapStorageSection = (): ReactElement => {
   const locale = useLocale()
   const { t } = locale
   const navigation = useAppNavigation()
-  const map = usePublishedMap()
+  const map = usePublishedMap('whenInstalled')
   const { requestRemoval, removalDialog } = useRemovalDialog()
   const openDownload = (): void => navigation.navigate('MapDownload')
 

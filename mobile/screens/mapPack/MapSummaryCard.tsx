@@ -52,7 +52,7 @@ const MapSummaryCard = ({ map }: MapSummaryCardProps): ReactElement => {
   const { figure, message, chip } = getSummary(useLocale(), map)
   return (
     <Card style={styles.card}>
-      <GeorgiaArtwork filledPercent={map.download ? getDownloadPercent(map.download) : 100} />
+      <GeorgiaArtwork progressPercent={map.download ? getDownloadPercent(map.download) : 100} />
       <View style={styles.texts}>
         <AppText variant="figure">{figure}</AppText>
         {chip && <StatusChip {...chip} />}

@@ -16,7 +16,7 @@ export interface MapDownloadModel extends PublishedMap {
 }
 
 export const useMapDownload = (): MapDownloadModel => {
-  const map = usePublishedMap()
+  const map = usePublishedMap('always')
   const { status, installed, published, download, freeBytes } = map
   const [selection, setIncludesStreetNames] = useState<boolean | null>(null)
 

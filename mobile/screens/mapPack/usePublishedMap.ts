@@ -10,16 +10,20 @@ export interface PublishedMap extends MapPackState {
   installedBytes: number
 }
 
-/** The map pack's state. It asks the server what is published, on mount and whenever the app or the connection returns. */
-export const usePublishedMap = (): PublishedMap => {
+/** The map pack's state. It asks the server for its manifest on mount, and when the app or the connection returns. */
+export const usePublishedMap = (checkPolicy: 'always' | 'whenInstalled'): PublishedMap => {
   const { mapPack, device } = useStores()
   const state = useStore(mapPack)
   const { status, installed, published, checkForUpdate } = state
+  const isCheckNeeded = checkPolicy === 'always' || installed !== null
 
   useEffect(() => {
+    if (!isCheckNeeded) {
+      return undefined
+    }
     void checkForUpdate()
     return subscribeToResume(device, checkForUpdate)
-  }, [device, checkForUpdate])
+  }, [isCheckNeeded, device, checkForUpdate])
 
   return {
     ...state,

@@ -35,9 +35,15 @@ export const createInstallationSlice = (
     setState({ installed, status, hasStreetNames: installed?.hasStreetNames ?? false })
   }
 
-  const reportAndRethrow = (error: unknown): never => {
-    getState().reportFailure(error)
-    throw error
+  const openPart = <Part>(getPart: (source: OpenInstallation) => Promise<Part>): Promise<Part> => {
+    const source = opened
+    return getPart(source).catch((error: unknown) => {
+      // An update may have replaced the files meanwhile, and the failure says nothing about the new ones.
+      if (source === opened) {
+        getState().reportFailure(error)
+      }
+      throw error
+    })
   }
 
   return {
@@ -66,9 +72,9 @@ export const createInstallationSlice = (
       activateInstallation(installation, installation ? 'ready' : 'missing')
     },
 
-    getRouter: () => opened.getRouter().catch(reportAndRethrow),
-    getSearch: () => opened.getSearch().catch(reportAndRethrow),
-    getFileReader: (fileName) => opened.getFileReader(fileName).catch(reportAndRethrow),
+    getRouter: () => openPart((source) => source.getRouter()),
+    getSearch: () => openPart((source) => source.getSearch()),
+    getFileReader: (fileName) => openPart((source) => source.getFileReader(fileName)),
 
     reportFailure: (error) => {
       if (getState().status === 'ready') {

@@ -71,7 +71,7 @@ const HIGHWAYS: [tags: OsmTags, points: string][] = [
   [{ highway: 'trunk', ref: 'ს 11' }, 'Akhaltsikhe 41.57,43.24 41.48,43.3 Akhalkalaki'],
   [{ highway: 'primary' }, '41.72,45.86 Gurjaani 41.85,45.63 Telavi'],
   [{ highway: 'secondary' }, '41.66,45.68 41.62,45.83 Sighnaghi'],
-  [{ highway: 'primary', ref: 'შ 2' }, '42.1,42.22 42.01,42.2 Ozurgeti Kobuleti'],
+  [{ highway: 'secondary', ref: 'შ 2', maxspeed: '40' }, '42.1,42.22 42.01,42.2 Ozurgeti Kobuleti'],
   [{ highway: 'primary', ref: 'შ 7' }, 'Zugdidi 42.7,42.07 42.92,42.11 43.01,42.33 43.04,42.58 Mestia'],
   [{ highway: 'primary', ref: 'შ 17' }, 'Kutaisi 42.35,42.99 42.42,43.06 Ambrolauri'],
   [{ highway: 'primary', ref: 'შ 1' }, '41.615,41.61 41.55,41.73 41.6,41.94 41.645,42.31'],

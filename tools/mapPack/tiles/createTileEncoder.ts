@@ -7,7 +7,7 @@ import type { TileAddress } from './tileGrid'
 
 const TILE_EXTENT = 4096
 const BUFFER_UNITS = 64
-const SIMPLIFY_TOLERANCE_UNITS = 4
+const SIMPLIFY_TOLERANCE_UNITS = 6
 
 /** How far a tile's geometry reaches into its neighbours. */
 export const BUFFER_TILES = BUFFER_UNITS / TILE_EXTENT

@@ -1,8 +1,8 @@
-import { getBounds } from '../../../mobile/domain/geo/bounds'
 import type { LatLon } from '../../../mobile/domain/geo/LatLon'
 import { type AreaRings, assembleRings } from '../osm/assembleRings'
 import type { OsmData } from '../osm/OsmData'
 import type { OsmTags } from '../osm/OsmElement'
+import { locateElements } from '../search/locateElements'
 import type { TagClassifier } from './createTagClassifier'
 
 interface Classified<Kind> {
@@ -30,19 +30,15 @@ export function* readAreas<Kind>(
   }
 }
 
-/** The nodes that have a kind, and the centres of such areas. */
+/** The nodes that have a kind, and the centres of such ways and multipolygons. */
 export function* readPoints<Kind>(
   osm: OsmData,
   classifier: TagClassifier<Kind>,
 ): Generator<Classified<Kind> & { point: LatLon }> {
-  for (const node of osm.getNodes(classifier.keys)) {
-    const kind = classifier.findKind(node.tags)
+  for (const { tags, point } of locateElements(osm, classifier.keys)) {
+    const kind = classifier.findKind(tags)
     if (kind) {
-      yield { kind, tags: node.tags, point: node }
+      yield { kind, tags, point }
     }
-  }
-  for (const { kind, tags, rings } of readAreas(osm, classifier)) {
-    const { west, south, east, north } = getBounds(rings.outerRings[0])
-    yield { kind, tags, point: { lat: (south + north) / 2, lon: (west + east) / 2 } }
   }
 }

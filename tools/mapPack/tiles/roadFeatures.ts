@@ -3,6 +3,8 @@ import { toMercator } from '../../../mobile/domain/geo/mercator'
 import type { RoadKind, RoadLevel } from '../../../mobile/domain/mapStyle/tileSchema'
 import type { OsmData } from '../osm/OsmData'
 import type { OsmTags } from '../osm/OsmElement'
+import { getWayAccess } from '../routing/tags/access'
+import { isUnpaved } from '../routing/tags/roadCondition'
 import { createTagClassifier } from './createTagClassifier'
 import { getLabelNames } from './labelText'
 import { type TileFeature, toLineString, toPoint } from './TileFeature'
@@ -24,7 +26,7 @@ const MIN_ZOOMS: Record<RoadKind, { line: number; label: number }> = {
   primary: { line: 6, label: 12 },
   secondary: { line: 7, label: 13 },
   tertiary: { line: 9, label: 13 },
-  minor: { line: 11, label: 14 },
+  minor: { line: 12, label: 14 },
   service: { line: 14, label: 15 },
   track: { line: 13, label: 15 },
 }
@@ -59,18 +61,18 @@ const getLevel = ({ bridge = 'no', tunnel = 'no' }: OsmTags): RoadLevel => {
 
 const createRoadLine = ({ kind, tags, points }: Road): TileFeature => {
   const isLink = tags.highway?.endsWith('_link')
-  const isOneWay = tags.oneway === 'yes' || tags.oneway === '-1'
-  const isUnpaved = /^(unpaved|gravel|dirt|ground|earth|compacted)$/.test(tags.surface ?? '')
+  const isForwardClosed = getWayAccess(tags, 'forward') === 'closed'
+  const isOneWay = isForwardClosed !== (getWayAccess(tags, 'backward') === 'closed')
   return {
     layer: 'road',
     minZoom: Math.max(MIN_ZOOMS[kind].line, isLink ? LINK_MIN_ZOOM : 0),
-    geometry: toLineString(tags.oneway === '-1' ? points.toReversed() : points),
+    geometry: toLineString(isForwardClosed ? points.toReversed() : points),
     properties: {
       kind,
       level: getLevel(tags),
       ...(isLink && { isLink }),
       ...(isOneWay && { isOneWay }),
-      ...(isUnpaved && { isUnpaved }),
+      ...(isUnpaved(tags) && { isUnpaved: true }),
     },
   }
 }

@@ -15,7 +15,9 @@ const createFakeProgram = (name, portVariable) => `
   console.log('${name} started', process.env.${portVariable}, ...process.argv.slice(2))
 `
 
-const FAKE_SERVER = createFakeProgram('server', 'PORT')
+const FAKE_SERVER = `console.log('serving', require('node:path').basename(process.env.MAP_PACK_DIR))
+  ${createFakeProgram('server', 'PORT')}
+`
 const FAKE_EXPO = `${createFakeProgram('expo', 'EXPO_PUBLIC_DEV_SERVER_PORT')}
   process.stdin.on('data', () => process.exit())
 `
@@ -30,7 +32,10 @@ const writeProjectFile = (relativePath, content) => {
 
 /** Runs `npm run dev` until it has printed `expectedTexts`, calls `stop`, and returns the output of every process. */
 const runDevCommand = async (expectedTexts, { stop = (npm) => npm.stdin.write('\x03'), port = '' } = {}) => {
-  const npm = spawn('npm', ['run', 'dev'], { cwd: projectDirectory, env: { ...process.env, PORT: port } })
+  const npm = spawn('npm', ['run', 'dev'], {
+    cwd: projectDirectory,
+    env: { ...process.env, PORT: port, MAP_PACK_DIR: '' },
+  })
   let output = ''
   npm.stdout.on('data', (chunk) => (output += chunk))
   npm.stderr.on('data', (chunk) => (output += chunk))
@@ -49,11 +54,18 @@ describe('npm run dev', () => {
 
   beforeEach(() => {
     projectDirectory = mkdtempSync(path.join(tmpdir(), 'dev-command-'))
-    for (const relativePath of ['package.json', 'tools/dev', 'tools/utils']) {
+    for (const relativePath of [
+      'package.json',
+      'tools/dev',
+      'tools/utils',
+      'tools/mapPack/packDirectory.ts',
+      'mobile/domain/mapPack',
+    ]) {
       cpSync(path.join(ROOT_DIRECTORY, relativePath), path.join(projectDirectory, relativePath), { recursive: true })
     }
     symlinkSync(path.join(ROOT_DIRECTORY, 'node_modules'), path.join(projectDirectory, 'node_modules'))
     writeProjectFile('mobile/node_modules/expo/bin/cli', FAKE_EXPO)
+    writeProjectFile('tools/dev/sampleMap/index.ts', 'console.log("sample built")')
     writeProjectFile('backend/package.json', JSON.stringify({ scripts: { dev: 'node server.js' } }))
     writeProjectFile('backend/server.js', FAKE_SERVER)
     mkdirSync(path.join(projectDirectory, 'backend/node_modules'))
@@ -72,6 +84,20 @@ describe('npm run dev', () => {
 
     expect(output).toContain('server started 4100')
     expect(output).toContain('expo started 4100')
+  })
+
+  it('builds and serves the sample map on a fresh clone', async () => {
+    const output = await runDevCommand(BOTH_STARTED)
+
+    expect(output).toMatch(/sample built.*serving map-packs-sample/s)
+  })
+
+  it('serves the real packs once they have been built', async () => {
+    writeProjectFile('map-packs/manifest.json', '{}')
+
+    const output = await runDevCommand(BOTH_STARTED)
+
+    expect(output).toContain('serving map-packs\n')
   })
 
   it('stops the server when Expo exits on Ctrl-C', async () => {

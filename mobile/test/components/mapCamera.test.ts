@@ -1,0 +1,54 @@
+import { renderHook } from '@testing-library/react-native'
+import { GEORGIA_CAMERA } from '@/adapters/mapView/MapView'
+import { getCameraMove } from '@/components/map/getCameraMove'
+import { useCameraMove } from '@/components/map/useCameraMove'
+
+const SIZE = { width: 390, height: 800 }
+const PADDING = { top: 100, right: 0, bottom: 300, left: 0 }
+const TBILISI = { lat: 41.7, lon: 44.8 }
+
+describe('getCameraMove', () => {
+  it('fits Georgia to the width of a phone', () => {
+    expect(getCameraMove(GEORGIA_CAMERA, PADDING, SIZE).view.zoom).toBeCloseTo(5.14, 2)
+  })
+
+  it('limits the zoom for bounds of a single point', () => {
+    const bounds = { west: 44.8, east: 44.8, south: 41.7, north: 41.7 }
+
+    expect(getCameraMove({ mode: 'fit', bounds }, PADDING, SIZE).view.zoom).toBe(16.5)
+  })
+
+  it('shrinks a padding that would cover the whole map', () => {
+    const { padding } = getCameraMove(GEORGIA_CAMERA, { ...PADDING, top: 500, bottom: 500 }, SIZE).view
+
+    expect(padding).toMatchObject({ top: 352, bottom: 352 })
+  })
+
+  it('puts a followed car three quarters down the visible area', () => {
+    const { view } = getCameraMove({ mode: 'follow', center: TBILISI, headingDeg: 90, zoom: 16 }, PADDING, SIZE)
+
+    expect(view).toMatchObject({ center: [44.8, 41.7], bearing: 90, padding: { top: 300, bottom: 300 } })
+  })
+})
+
+describe('useCameraMove', () => {
+  const camera = { mode: 'center', center: TBILISI, zoom: 15 }
+
+  const countMoves = (...laterCameras) => {
+    const { result, rerender } = renderHook((props) => useCameraMove(props.camera, PADDING, SIZE), {
+      initialProps: { camera },
+    })
+    const moves = new Set([result.current])
+    for (const laterCamera of laterCameras) {
+      rerender({ camera: laterCamera })
+      moves.add(result.current)
+    }
+    return moves.size - 1
+  }
+
+  it('does not move for an equal camera', () => expect(countMoves({ ...camera })).toBe(0))
+
+  it('does not move for null', () => expect(countMoves(null)).toBe(0))
+
+  it('moves when the same camera returns after null', () => expect(countMoves(null, camera)).toBe(1))
+})
