@@ -4,6 +4,7 @@ import type { VoicePlayer, VoiceSource } from '@/adapters/voice/VoicePlayer'
 import type { ClipId, Voice } from '@/domain/voice/phrases'
 import { createControls } from '../createControls'
 import { getTimeFactor } from './driveSimulator'
+import { locationControls } from './simulatedLocation'
 
 const MAX_SENTENCE_COUNT = 1000
 
@@ -24,14 +25,19 @@ const getSourceUrl = (voice: Voice, source: VoiceSource): string =>
 const playUrl = (url: string, signal: AbortSignal): Promise<unknown> =>
   new Promise((resolve) => {
     const audio = new Audio(url)
-    signal.addEventListener('abort', () => audio.pause())
-    audio.onpause = resolve
+    signal.addEventListener('abort', () => resolve(audio.pause()))
+    audio.onended = resolve
     audio.play().catch(resolve)
   })
 
 /** Records each sentence. It stays silent while the simulated drive runs faster than speech could follow. */
 export const createBrowserVoicePlayer = (): VoicePlayer => {
   let playback: AbortController | null = null
+  locationControls.subscribe(() => {
+    if (getTimeFactor() > 1) {
+      playback?.abort()
+    }
+  })
 
   return {
     playSentence: async (voice, sources) => {

@@ -1,12 +1,13 @@
 import { matchToRoute } from '@/domain/guidance/matchToRoute'
-import { findSpan } from '@/domain/guidance/routeLookup'
-import type { DrivingRoute } from '@/domain/routing/DrivingRoute'
+import { findSpan, findUpcomingManeuvers } from '@/domain/guidance/routeLookup'
+import type { DrivingRoute, Maneuver } from '@/domain/routing/DrivingRoute'
 import type { Runtime } from '@/runtime/createRuntime'
 import { findWrongTurn } from '../simulation/findWrongTurn'
 import { simulateDrive, type SimulatedCar } from '../simulation/simulateDrive'
 import { advanceSimulatedSecond, getStandstill, locationControls } from './simulatedLocation'
 
-const FRAMES_PER_SECOND = 10
+const FRAME_INTERVAL_MS = 100
+const FIX_INTERVAL_MS = 1000
 const FAST_FORWARD_FACTOR = 1000
 const MAX_ROUTE_OFFSET_M = 200
 
@@ -53,12 +54,16 @@ export const getTimeFactor = (): number => {
 
 /** Runs the simulated time, and drives the simulated car along the route of each trip. */
 export const startDriveSimulator = ({ stores }: Runtime): void => {
-  let dueFrameCount = 0
-  // Speech and rerouting are asynchronous, so a frame ends as soon as either is due.
-  stores.trip.subscribe(({ prompts, rerouteFrom }) => {
-    if (prompts.length > 0 || rerouteFrom) {
-      dueFrameCount = 0
+  let dueTimeMs = 0
+  let lastPosition = locationControls.getState().position
+  let shownManeuver: Maneuver | null = null
+  // Speech, rerouting and rendering are asynchronous, so a frame ends as soon as one of them is due.
+  stores.trip.subscribe(({ guidance, prompts, rerouteFrom }) => {
+    const maneuver = guidance && findUpcomingManeuvers(guidance.route, guidance.distanceM, 0).maneuver
+    if (prompts.length > 0 || rerouteFrom || maneuver !== shownManeuver) {
+      dueTimeMs = 0
     }
+    shownManeuver = maneuver
   })
 
   setInterval(() => {
@@ -67,20 +72,21 @@ export const startDriveSimulator = ({ stores }: Runtime): void => {
       return
     }
     const route = stores.trip.getState().guidance?.route ?? null
-    if (route !== plannedRoute || (car && position !== car.location)) {
+    if (route !== plannedRoute || position !== lastPosition) {
       followPlannedRoute(route)
     }
     const timeFactor = getTimeFactor()
-    dueFrameCount += timeFactor
-    while (dueFrameCount >= FRAMES_PER_SECOND && getTimeFactor() === timeFactor) {
-      dueFrameCount -= FRAMES_PER_SECOND
+    dueTimeMs += FRAME_INTERVAL_MS * timeFactor
+    while (dueTimeMs >= FIX_INTERVAL_MS && getTimeFactor() === timeFactor) {
+      dueTimeMs -= FIX_INTERVAL_MS
       simulateSecond()
     }
-    dueFrameCount %= FRAMES_PER_SECOND
+    dueTimeMs %= FIX_INTERVAL_MS
     if (car && position !== car.location) {
       locationControls.setState({ position: car.location })
     }
-  }, 1000 / FRAMES_PER_SECOND)
+    lastPosition = locationControls.getState().position
+  }, FRAME_INTERVAL_MS)
 }
 
 /** Drives at full speed until the car is `leadM` before the first of `distancesM` that is further away than that. */

@@ -22,6 +22,8 @@ const FIRST_FIX_TIMEOUT_MS = 30_000
 /** Fixes arrive once a second, so one or two can be late without a change of state. */
 const MAX_FIX_AGE_MS = 2500
 const ARRIVAL_DISTANCE_M = 25
+/** A car that leaves the route this close to its end is looking for a place to park. */
+const PARKING_DISTANCE_M = 60
 const MATCH_MARGIN_M = 50
 const MAX_MATCH_ADVANCE_M = 30_000
 const MAX_STANDSTILL_SPEED_MPS = 0.5
@@ -64,13 +66,22 @@ const matchFix = ({ route, lastMatch, timeMs }: GuidanceState, fix: LocationFix)
   })
 }
 
+const finishGuidance = (state: GuidanceState): GuidanceStep => ({
+  state: { ...state, status: 'arrived' },
+  prompts: [createStatusPrompt('arrived', state.odometerM)],
+})
+
 const advanceWithFix = (previous: GuidanceState, fix: LocationFix): GuidanceStep => {
   const { timeMs } = previous
   const match = matchFix(previous, fix)
   const deviation = updateDeviation(previous.deviation, fix, match)
   const located: GuidanceState = { ...previous, signal: 'good', fixTimeMs: timeMs, deviation }
+  if (deviation.isConfirmed) {
+    const isParking = previous.route.distanceM - previous.lastMatch.distanceM <= PARKING_DISTANCE_M
+    return isParking ? finishGuidance(located) : requestReroute(located, fix)
+  }
   if (!deviation.isNearRoute) {
-    return deviation.isConfirmed ? requestReroute(located, fix) : { state: located, prompts: [] }
+    return { state: located, prompts: [] }
   }
 
   // At a red light, noise must not carry the car past its turn.
@@ -81,7 +92,7 @@ const advanceWithFix = (previous: GuidanceState, fix: LocationFix): GuidanceStep
   const distanceM = isStanding ? previous.distanceM : match.distanceM
   const state = moveAlongRoute({ ...located, status: 'driving', lastMatch: { distanceM, timeMs } }, distanceM)
   if (state.route.distanceM - distanceM <= ARRIVAL_DISTANCE_M) {
-    return { state: { ...state, status: 'arrived' }, prompts: [createStatusPrompt('arrived', state.odometerM)] }
+    return finishGuidance(state)
   }
   return announceRoadAhead(state)
 }

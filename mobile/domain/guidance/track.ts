@@ -7,6 +7,8 @@ import { interpolatePoint } from '../geo/segment'
 import type { LocationFix } from './LocationFix'
 
 const MAX_ACCURACY_M = 50
+/** The foreground subscription and the background task both deliver each fix. */
+const MIN_FIX_INTERVAL_MS = 500
 export const MAX_SPEED_MPS = 70
 const JUMP_TOLERANCE_M = 150
 /** After this many jumps in a row, it is the earlier position that was wrong. */
@@ -25,7 +27,7 @@ export interface Track {
 
 interface TrackUpdate {
   track: Track | null
-  /** The smoothed fix, or null for one that is inaccurate or an impossible jump. */
+  /** The smoothed fix, or null for a duplicate, an inaccurate fix or an impossible jump. */
   acceptedFix: LocationFix | null
 }
 
@@ -57,8 +59,8 @@ const smoothFix = (track: Track, fix: LocationFix, intervalS: number): TrackUpda
 }
 
 export const updateTrack = (track: Track | null, fix: LocationFix): TrackUpdate => {
-  // The foreground subscription and the background task deliver the same fixes.
-  if (fix.accuracyM > MAX_ACCURACY_M || fix.timestampMs === track?.fix.timestampMs) {
+  const isDuplicate = track !== null && Math.abs(fix.timestampMs - track.fix.timestampMs) < MIN_FIX_INTERVAL_MS
+  if (isDuplicate || fix.accuracyM > MAX_ACCURACY_M) {
     return { track, acceptedFix: null }
   }
   if (!track) {

@@ -19,7 +19,7 @@ interface DriveNoticeSheetProps {
 
 const NOTICE_BADGES: Record<DriveNotice, { icon: IconName; tone: Tone }> = {
   freeDrive: { icon: 'gift-outline', tone: 'primary' },
-  signs: { icon: 'sign-caution', tone: 'warning' },
+  signs: { icon: 'alert-outline', tone: 'warning' },
   location: { icon: 'crosshairs-gps', tone: 'info' },
   background: { icon: 'cellphone-lock', tone: 'info' },
 }

@@ -4,11 +4,12 @@ import { useEffect, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
-import { FLOATING_SHADOW, RADIUS, SPACING } from '@/config/theme.config'
+import { RADIUS, SPACING } from '@/config/theme.config'
 import { useRuntime } from '@/context/RuntimeContext'
 import { getTripProgress } from '@/domain/guidance/tripProgress'
 import { useColors } from '@/hooks/useColors'
 import type { ScreenProps } from '@/navigation/routeTypes'
+import { useLayoutHeight } from '../map/layout/useLayoutHeight'
 import ArrivalSummary from './ArrivalSummary'
 import EndTripDialog from './EndTripDialog'
 import GuidanceMap, { type MapMode } from './GuidanceMap'
@@ -17,17 +18,19 @@ import MapControls from './MapControls'
 import RoadNotices from './RoadNotices'
 import SpeedPanel from './SpeedPanel'
 import TripBar from './TripBar'
+import { useFloatingSurface } from './useFloatingSurface'
 
 const GuidanceScreen = ({ navigation }: ScreenProps<'Guidance'>): ReactElement => {
   const { dependencies, stores } = useRuntime()
   const colors = useColors()
+  const surface = useFloatingSurface()
   const insets = useSafeAreaInsets()
   const isFocused = useIsFocused()
   const { guidance, arrival, isForegroundOnly, dismissArrival } = useStore(stores.trip)
   const [mapMode, setMapMode] = useState<MapMode>('follow')
   const [isEnding, setIsEnding] = useState(false)
-  const [bannerHeight, setBannerHeight] = useState(0)
-  const [panelHeight, setPanelHeight] = useState(0)
+  const [bannerHeight, measureBanner] = useLayoutHeight()
+  const [panelHeight, measurePanel] = useLayoutHeight()
   const progress = guidance && getTripProgress(guidance)
   const isDriving = guidance !== null
   const isFinished = !isDriving && !arrival
@@ -55,7 +58,7 @@ const GuidanceScreen = ({ navigation }: ScreenProps<'Guidance'>): ReactElement =
       />
       {guidance && progress && (
         <View style={[styles.overlay, { paddingTop: topMargin }]}>
-          <View onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}>
+          <View onLayout={measureBanner}>
             <ManeuverBanner guidance={guidance} progress={progress} />
           </View>
           <View style={styles.noticeRow}>
@@ -65,10 +68,7 @@ const GuidanceScreen = ({ navigation }: ScreenProps<'Guidance'>): ReactElement =
           <SpeedPanel progress={progress} />
         </View>
       )}
-      <View
-        onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
-        style={[styles.panel, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
-      >
+      <View onLayout={measurePanel} style={[styles.panel, surface, { paddingBottom: insets.bottom }]}>
         {progress && <TripBar progress={progress} onEnd={() => setIsEnding(true)} />}
         {arrival && <ArrivalSummary arrival={arrival} onDone={dismissArrival} />}
       </View>
@@ -85,7 +85,6 @@ const styles = StyleSheet.create({
     maxHeight: '75%',
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
-    boxShadow: FLOATING_SHADOW,
   },
 })
 

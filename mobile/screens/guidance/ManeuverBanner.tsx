@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import AppText from '@/components/AppText'
 import IconBadge from '@/components/IconBadge'
 import LaneArrows from '@/components/maneuver/LaneArrows'
@@ -11,15 +11,20 @@ import { useColors } from '@/hooks/useColors'
 import { useLocale } from '@/hooks/useLocale'
 import { useTravelFormat } from '@/hooks/useTravelFormat'
 import { formatInstruction, formatRoadName } from '@/lang/formatManeuver'
+import { useFloatingSurface } from './useFloatingSurface'
 
 interface ManeuverBannerProps {
   guidance: GuidanceState
   progress: TripProgress
 }
 
+const MIN_REGULAR_WIDTH = 360
+
 /** The next manoeuvre, or the reason why there is none to show. */
 const ManeuverBanner = ({ guidance, progress }: ManeuverBannerProps): ReactElement => {
   const colors = useColors()
+  const surface = useFloatingSurface()
+  const isCompact = useWindowDimensions().width < MIN_REGULAR_WIDTH
   const locale = useLocale()
   const { formatRoundedDistance } = useTravelFormat()
   const { maneuver, chainedManeuver, maneuverDistanceM, lanes } = progress
@@ -28,7 +33,7 @@ const ManeuverBanner = ({ guidance, progress }: ManeuverBannerProps): ReactEleme
   if (guidance.signal === 'lost' || guidance.status === 'offRoute') {
     const problem = guidance.signal === 'lost' ? 'lost' : 'offRoute'
     return (
-      <View role="alert" style={[styles.banner, styles.main, { backgroundColor: colors.surface }]}>
+      <View role="alert" style={[styles.banner, styles.main, surface]}>
         <IconBadge icon={problem === 'lost' ? 'crosshairs-off' : 'map-marker-off'} tone="warning" />
         <View style={styles.texts}>
           <AppText variant="heading">{locale.t(`guidance.${problem}`)}</AppText>
@@ -41,16 +46,21 @@ const ManeuverBanner = ({ guidance, progress }: ManeuverBannerProps): ReactEleme
   return (
     <View style={[styles.banner, { backgroundColor: colors.guidanceBannerShade }]}>
       <View style={[styles.main, { backgroundColor: colors.guidanceBanner }]}>
-        <ManeuverIcon maneuver={maneuver} size={68} color="onGuidanceBanner" />
+        <ManeuverIcon maneuver={maneuver} size={isCompact ? 56 : 68} color="onGuidanceBanner" />
         <View style={styles.texts}>
           <AppText variant="figure" color="onGuidanceBanner">
             {formatRoundedDistance(maneuverDistanceM)}
           </AppText>
-          <AppText role="heading" aria-live="polite" variant="heading" color="onGuidanceBanner">
+          <AppText
+            role="heading"
+            aria-live="polite"
+            variant={isCompact ? 'subheading' : 'heading'}
+            color="onGuidanceBanner"
+          >
             {formatInstruction(locale, maneuver)}
           </AppText>
           {roadName !== null && (
-            <AppText variant="input" color="onGuidanceBanner" numberOfLines={2}>
+            <AppText variant={isCompact ? 'body' : 'input'} color="onGuidanceBanner" numberOfLines={2}>
               {roadName}
             </AppText>
           )}
@@ -81,9 +91,8 @@ const styles = StyleSheet.create({
   main: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.lg,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
+    gap: SPACING.md,
+    padding: SPACING.md,
   },
   texts: { flex: 1 },
   strip: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import IconButton from '@/components/IconButton'
-import { CONTROL_HEIGHT, FLOATING_SHADOW, RADIUS, SPACING } from '@/config/theme.config'
+import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/config/theme.config'
 import { useStores } from '@/context/RuntimeContext'
 import { useAsyncAction } from '@/hooks/useAsyncAction'
 import { useColors } from '@/hooks/useColors'
 import { useLocale } from '@/hooks/useLocale'
 import type { MapMode } from './GuidanceMap'
+import { useFloatingSurface } from './useFloatingSurface'
 
 interface MapControlsProps {
   mode: MapMode
@@ -16,6 +17,7 @@ interface MapControlsProps {
 
 const MapControls = ({ mode, onChangeMode }: MapControlsProps): ReactElement => {
   const colors = useColors()
+  const surface = useFloatingSurface()
   const { t } = useLocale()
   const { isMuted, updateSettings } = useStore(useStores().guidanceSettings)
   const [toggleMute] = useAsyncAction(() => updateSettings({ isMuted: !isMuted }))
@@ -27,7 +29,7 @@ const MapControls = ({ mode, onChangeMode }: MapControlsProps): ReactElement => 
         label={t(isMuted ? 'guidance.unmute' : 'guidance.mute')}
         color={isMuted ? 'danger' : 'text'}
         onPress={toggleMute}
-        style={[styles.button, { backgroundColor: colors.surface }]}
+        style={[styles.button, surface]}
       />
       {mode === 'follow' ? (
         <IconButton
@@ -35,7 +37,7 @@ const MapControls = ({ mode, onChangeMode }: MapControlsProps): ReactElement => 
           label={t('guidance.overview')}
           color="text"
           onPress={() => onChangeMode('overview')}
-          style={[styles.button, { backgroundColor: colors.surface }]}
+          style={[styles.button, surface]}
         />
       ) : (
         <IconButton
@@ -43,7 +45,7 @@ const MapControls = ({ mode, onChangeMode }: MapControlsProps): ReactElement => 
           label={t('guidance.recenter')}
           color="onPrimary"
           onPress={() => onChangeMode('follow')}
-          style={[styles.button, { backgroundColor: colors.primary }]}
+          style={[styles.button, surface, { backgroundColor: colors.primary }]}
         />
       )}
     </View>
@@ -52,7 +54,7 @@ const MapControls = ({ mode, onChangeMode }: MapControlsProps): ReactElement => 
 
 const styles = StyleSheet.create({
   controls: { gap: SPACING.md },
-  button: { width: CONTROL_HEIGHT, height: CONTROL_HEIGHT, borderRadius: RADIUS.pill, boxShadow: FLOATING_SHADOW },
+  button: { width: CONTROL_HEIGHT, height: CONTROL_HEIGHT, borderRadius: RADIUS.pill },
 })
 
 export default MapControls

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import AppText from '@/components/AppText'
 import Icon, { type IconName } from '@/components/Icon'
-import { FLOATING_SHADOW, RADIUS, SPACING, TOUCH_TARGET } from '@/config/theme.config'
+import { RADIUS, SPACING, TOUCH_TARGET } from '@/config/theme.config'
 import { useColors } from '@/hooks/useColors'
+import { useFloatingSurface } from './useFloatingSurface'
 
 interface NoticePillProps {
   icon: IconName
@@ -13,9 +14,10 @@ interface NoticePillProps {
 
 const NoticePill = ({ icon, label, isWarning }: NoticePillProps): ReactElement => {
   const colors = useColors()
+  const surface = useFloatingSurface()
   const color = isWarning ? 'onRoadSign' : 'text'
   return (
-    <View style={[styles.pill, { backgroundColor: isWarning ? colors.roadSignWarning : colors.surface }]}>
+    <View style={[styles.pill, surface, isWarning && { backgroundColor: colors.roadSignWarning }]}>
       <Icon name={icon} size={22} color={color} />
       <AppText variant={isWarning ? 'bodyStrong' : 'captionStrong'} color={color} style={styles.label}>
         {label}
@@ -35,7 +37,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.lg,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.sheet,
-    boxShadow: FLOATING_SHADOW,
   },
   label: { flexShrink: 1 },
 })

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import AppText from '@/components/AppText'
 import Icon from '@/components/Icon'
-import { FLOATING_SHADOW, RADIUS, SPACING } from '@/config/theme.config'
+import { RADIUS, SPACING } from '@/config/theme.config'
 import { isOverLimit } from '@/domain/guidance/averageSpeed'
 import type { TripProgress } from '@/domain/guidance/tripProgress'
-import { useColors } from '@/hooks/useColors'
 import { useLocale } from '@/hooks/useLocale'
 import { useTravelFormat } from '@/hooks/useTravelFormat'
+import { useFloatingSurface } from './useFloatingSurface'
 
 interface SectionAverageProps {
   section: NonNullable<TripProgress['section']>
@@ -15,14 +15,14 @@ interface SectionAverageProps {
 
 /** The running average inside an average-speed section. */
 const SectionAverage = ({ section: { averageKmh, limitKmh, remainingM } }: SectionAverageProps): ReactElement => {
-  const colors = useColors()
+  const surface = useFloatingSurface()
   const { t } = useLocale()
   const { convertSpeed, formatRoundedDistance } = useTravelFormat()
   const isTooFast = isOverLimit(averageKmh, limitKmh)
   const tone = isTooFast ? 'danger' : 'success'
 
   return (
-    <View accessible style={[styles.card, { backgroundColor: colors.surface }]}>
+    <View accessible style={[styles.card, surface]}>
       <AppText variant="captionStrong">{t('guidance.sectionAverage')}</AppText>
       <View style={styles.figure}>
         <AppText variant="title" color={tone}>
@@ -42,7 +42,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.card,
-    boxShadow: FLOATING_SHADOW,
   },
   figure: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 })

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import AppText from '@/components/AppText'
-import { FLOATING_SHADOW, RADIUS, SPACING } from '@/config/theme.config'
+import { RADIUS, SPACING } from '@/config/theme.config'
 import { isOverLimit } from '@/domain/guidance/averageSpeed'
 import type { TripProgress } from '@/domain/guidance/tripProgress'
 import { useColors } from '@/hooks/useColors'
 import { useLocale } from '@/hooks/useLocale'
 import { useTravelFormat } from '@/hooks/useTravelFormat'
 import SectionAverage from './SectionAverage'
+import { useFloatingSurface } from './useFloatingSurface'
 
 interface SpeedPanelProps {
   progress: TripProgress
@@ -19,6 +20,7 @@ const MAX_FONT_SCALE = 1.1
 /** The sign has a grey ring when its limit is only the legal default for this kind of road. */
 const SpeedPanel = ({ progress: { speedKmh, speedLimit, section } }: SpeedPanelProps): ReactElement => {
   const colors = useColors()
+  const surface = useFloatingSurface()
   const { t } = useLocale()
   const { convertSpeed, speedUnit } = useTravelFormat()
   const speed = speedKmh === null ? '–' : convertSpeed(speedKmh)
@@ -35,7 +37,7 @@ const SpeedPanel = ({ progress: { speedKmh, speedLimit, section } }: SpeedPanelP
           aria-label={t(isSpeeding ? 'guidance.overLimit' : 'guidance.currentSpeed', {
             speed: `${speed} ${speedUnit}`,
           })}
-          style={[styles.circle, styles.speedometer, { backgroundColor: isSpeeding ? colors.danger : colors.surface }]}
+          style={[styles.circle, styles.speedometer, surface, isSpeeding && { backgroundColor: colors.danger }]}
         >
           <AppText variant="title" color={speedColor} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.speed}>
             {speed}
@@ -54,6 +56,7 @@ const SpeedPanel = ({ progress: { speedKmh, speedLimit, section } }: SpeedPanelP
             style={[
               styles.circle,
               styles.sign,
+              surface,
               {
                 backgroundColor: colors.roadSign,
                 borderColor: speedLimit.isDefault ? colors.textSecondary : colors.roadSignBorder,
@@ -73,7 +76,7 @@ const SpeedPanel = ({ progress: { speedKmh, speedLimit, section } }: SpeedPanelP
 const styles = StyleSheet.create({
   panel: { alignItems: 'flex-start', gap: SPACING.sm, pointerEvents: 'none' },
   gauges: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill, boxShadow: FLOATING_SHADOW },
+  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
   speedometer: { width: 66, height: 66 },
   speed: { fontSize: 26 },
   unit: { fontSize: 11, lineHeight: 13 },

@@ -79,6 +79,19 @@ describe('deviation', () => {
     expect(drive.rerouteRequests).toEqual([])
   })
 
+  it('arrives when the car turns into a car park just before the destination', () => {
+    const drive = startDrive(
+      createGridRoute([
+        [0, 0],
+        [0, 1050],
+      ]),
+    )
+
+    drive.followRoute(500, 1000, 10).followRoad(SIDE_STREET, 10, 50, 10)
+
+    expect([drive.state.status, drive.rerouteRequests]).toEqual(['arrived', []])
+  })
+
   it('ignores inaccurate fixes', () => {
     const drive = startDrive(createStraightRoute()).followRoute(0, 300)
 
