@@ -35,6 +35,7 @@ label input { flex: none; width: 22px; height: 22px; margin-left: auto; accent-c
 label:has(:checked) .badge { background: var(--primary); color: var(--on-primary) }
 .button { display: flex; align-items: center; justify-content: center; gap: 8px; width: 100%; min-height: 54px; margin-top: 12px; padding: 8px 16px;
   border: 0; border-radius: 10px; background: var(--primary); color: var(--on-primary); font: inherit; font-size: 1.0625rem; font-weight: 600; text-decoration: none; cursor: pointer }
+fieldset + .button { position: sticky; bottom: 12px }
 .button:active, label:active { opacity: .65 }
 .outlined { border: 1px solid var(--outline); background: none; color: var(--primary) }
 .status { margin-top: 0; padding: 24px 16px 16px }
