@@ -1,6 +1,5 @@
-import { openNavigator, searchFor } from '../support/destinations'
+import { markPoint, openNavigator, searchFor } from '../support/destinations'
 import { expect, test } from '../support/fixtures'
-import { getMap, waitForMap } from '../support/mapPack'
 
 test('acceptance 7: a destination beyond the occupation line gives "No route available"', async ({ app }) => {
   await openNavigator(app)
@@ -44,9 +43,8 @@ test('a geo: link opens the route preview from a cold start', async ({ app }) =>
 
 test('a long press saves home, which opens its route with one tap after a restart', async ({ app }) => {
   await openNavigator(app)
-  await waitForMap(app)
 
-  await getMap(app).click({ delay: 700, position: { x: 120, y: 200 } })
+  await markPoint(app)
   await app.pressButton(/^Save$/)
   await app.selectOption('Home')
   await app.pressButton('Save place')

@@ -1,7 +1,7 @@
 import type { AppDriver } from '../support/AppDriver'
 import { defineScene } from '../support/defineScene'
-import { openNavigator, searchFor } from '../support/destinations'
-import { getMap, waitForMap } from '../support/mapPack'
+import { markPoint, openNavigator, searchFor } from '../support/destinations'
+import { waitForMap } from '../support/mapPack'
 
 const BATUMI = { label: 'Batumi', detail: null, coordinate: { lat: 41.6509, lon: 41.636 } }
 const STEPANTSMINDA = {
@@ -51,8 +51,7 @@ defineScene('navigator-nearby', async (app, t) => {
 
 defineScene('navigator-pin', async (app) => {
   await openNavigator(app)
-  await waitForMap(app)
-  await getMap(app).click({ delay: 700, position: { x: 150, y: 260 } })
+  await markPoint(app)
 })
 
 defineScene('navigator-search', async (app) => {

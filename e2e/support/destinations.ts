@@ -1,5 +1,5 @@
 import type { AppDriver } from './AppDriver'
-import { installMapPack } from './mapPack'
+import { getMap, installMapPack, waitForMap } from './mapPack'
 
 /** Starts the app at Freedom Square with the map installed, on the Navigator tab. */
 export const openNavigator = async (app: AppDriver, { locationPermission = 'granted', hasStreetNames = true } = {}) => {
@@ -11,4 +11,13 @@ export const openNavigator = async (app: AppDriver, { locationPermission = 'gran
 export const searchFor = async (app: AppDriver, query: string) => {
   await app.pressButton('Where to?')
   await app.page.getByRole('searchbox').fill(query)
+}
+
+/** Holds the pointer on the map until the marked point's panel shows. */
+export const markPoint = async (app: AppDriver) => {
+  await waitForMap(app)
+  await getMap(app).hover({ position: { x: 150, y: 260 } })
+  await app.page.mouse.down()
+  await app.getButton(/^Route$/).waitFor()
+  await app.page.mouse.up()
 }

@@ -11,7 +11,7 @@ export const destinationSchema = z.object({
 export type Destination = z.infer<typeof destinationSchema>
 
 const SAME_DESTINATION_RADIUS_M = 10
-const MAX_RECENT_DESTINATION_COUNT = 20
+const MAX_RECENT_DESTINATION_COUNT = 10
 
 export const isSameDestination = (first: Destination, second: Destination): boolean =>
   getDistanceM(first.coordinate, second.coordinate) <= SAME_DESTINATION_RADIUS_M

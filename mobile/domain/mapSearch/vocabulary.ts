@@ -24,7 +24,8 @@ export const CATEGORY_KEYWORDS: Partial<Record<MapCategory, string>> = {
     'repair, car repair, car service, mechanic, tyres, tires, ავტოსერვისი, პროფილაქტიკა, ხელოსანი, ვულკანიზაცია, საბურავები, автосервис, шиномонтаж, сто',
   inspection:
     'inspection, vehicle inspection, ტექდათვალიერება, ტექინსპექტირება, ტექ დათვალიერება, ტექ ინსპექტირება, техосмотр',
-  charging: 'charger, charging, charging station, ev charger, დამტენი, ელექტრო დამტენი, зарядка, зарядная станция',
+  charging:
+    'charger, charging, charging station, ev charger, ev charging, დამტენი, ელექტრო დამტენი, зарядка, зарядная станция',
   carWash: 'car wash, carwash, სამრეცხაო, ავტოსამრეცხაო, мойка, автомойка',
   carParts: 'car parts, auto parts, ავტონაწილები, ნაწილები, запчасти, автозапчасти',
   airport: 'airport, აეროპორტი, аэропорт',

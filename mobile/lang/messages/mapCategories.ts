@@ -47,7 +47,7 @@ export const mapCategories = defineMessages({
   },
   ka: {
     city: 'ქალაქი',
-    town: 'ქალაქი ან დაბა',
+    town: 'დასახლება',
     village: 'სოფელი',
     district: 'უბანი',
     locality: 'ადგილი',
@@ -91,7 +91,7 @@ export const mapCategories = defineMessages({
   },
   ru: {
     city: 'Город',
-    town: 'Город или посёлок',
+    town: 'Населённый пункт',
     village: 'Село',
     district: 'Район',
     locality: 'Местность',

@@ -6,6 +6,7 @@ import { GEORGIA_CAMERA, type MapCamera } from '@/adapters/mapView/MapView'
 import type { MapOptions } from '@/components/map/MapCanvas'
 import { useStores } from '@/context/RuntimeContext'
 import { getBounds } from '@/domain/geo/bounds'
+import { getDistanceM } from '@/domain/geo/distance'
 import type { LatLon } from '@/domain/geo/LatLon'
 import { getReliableCourseDeg } from '@/domain/guidance/LocationFix'
 import type { NearbyCategory } from '@/domain/mapSearch/categories'
@@ -19,8 +20,9 @@ import { useMapPackQuery, type QueryState } from '../useMapPackQuery'
 import { useOriginFix } from '../useOriginFix'
 
 const NEARBY_RESULT_COUNT = 15
-/** The camera shows the position and this many of the nearest sites. */
+/** The camera shows the position, the nearest site, and the next few sites that are within a short drive. */
 const FRAMED_RESULT_COUNT = 4
+const MAX_FRAMED_DISTANCE_M = 10_000
 
 /** `position` is `overview` after a press on the my-location button. */
 export type MapMode =
@@ -68,7 +70,10 @@ export const useMapBrowser = (): MapBrowserState => {
     if (!origin) {
       return GEORGIA_CAMERA
     }
-    const framedPoints = (sites ?? []).slice(0, FRAMED_RESULT_COUNT).map(({ coordinate }) => coordinate)
+    const framedPoints = (sites ?? [])
+      .slice(0, FRAMED_RESULT_COUNT)
+      .map(({ coordinate }) => coordinate)
+      .filter((point, index) => index === 0 || getDistanceM(origin, point) <= MAX_FRAMED_DISTANCE_M)
     return framedPoints.length > 0
       ? { mode: 'fit', bounds: getBounds([origin, ...framedPoints]) }
       : { mode: 'center', center: origin, zoom: STREET_ZOOM }

@@ -7,12 +7,16 @@ import { useColors } from '@/hooks/useColors'
 const FloatingButton = ({ style, ...buttonProps }: ComponentProps<typeof IconButton>): ReactElement => {
   const colors = useColors()
   return (
-    <IconButton color="text" {...buttonProps} style={[styles.button, { backgroundColor: colors.surface }, style]} />
+    <IconButton
+      color="text"
+      {...buttonProps}
+      style={[styles.button, { backgroundColor: colors.surface, borderColor: colors.outline }, style]}
+    />
   )
 }
 
 const styles = StyleSheet.create({
-  button: { width: 48, height: 48, borderRadius: RADIUS.pill, boxShadow: FLOATING_SHADOW },
+  button: { width: 48, height: 48, borderRadius: RADIUS.pill, borderWidth: 1, boxShadow: FLOATING_SHADOW },
 })
 
 export default FloatingButton

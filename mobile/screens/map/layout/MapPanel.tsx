@@ -51,7 +51,7 @@ const MapPanel = ({ header, children, details, footer }: MapPanelProps): ReactEl
   useEffect(() => setCollapsedHeight(collapsedHeight), [setCollapsedHeight, collapsedHeight])
 
   return (
-    <View style={[styles.panel, { backgroundColor: colors.surface }]}>
+    <View style={[styles.panel, { backgroundColor: colors.surface, borderColor: colors.outline }]}>
       <GestureDetector gesture={dragGesture}>
         <View onLayout={measureHeader} style={styles.header}>
           {expandedBodyHeight > collapsedBodyHeight && (
@@ -86,7 +86,12 @@ const MapPanel = ({ header, children, details, footer }: MapPanelProps): ReactEl
 const HANDLE_HEIGHT = 20
 
 const styles = StyleSheet.create({
-  panel: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet, boxShadow: FLOATING_SHADOW },
+  panel: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    boxShadow: FLOATING_SHADOW,
+  },
   header: { paddingHorizontal: SPACING.lg, paddingTop: HANDLE_HEIGHT, paddingBottom: SPACING.md },
   handle: { position: 'absolute', top: 0, alignSelf: 'center', height: HANDLE_HEIGHT, justifyContent: 'center' },
   grip: { width: 40, height: 5, borderRadius: RADIUS.pill },

@@ -53,7 +53,7 @@ const MapSearchScreen = ({ route, navigation }: ScreenProps<'MapSearch'>): React
       >
         {linkFailure && text === initialQuery && <LinkFailureBanner status={linkFailure} />}
         {query === '' ? (
-          <SearchSuggestions target={target} origin={origin} />
+          <SearchSuggestions target={target} origin={origin} onSelectQuery={setText} />
         ) : (
           <SearchResults query={query} target={target} origin={origin} />
         )}

@@ -12,16 +12,18 @@ import { useLocale } from '@/hooks/useLocale'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { usePlaceEntries } from '../places/usePlaceEntries'
 import RecentRows from '../RecentRows'
+import CategorySuggestions from './CategorySuggestions'
 import PointRow from './PointRow'
 import { useSelectLocation, type SelectionTarget } from './useSelectLocation'
 
 interface SearchSuggestionsProps {
   target: SelectionTarget
   origin: LatLon | null
+  onSelectQuery: (query: string) => void
 }
 
 /** What search offers before anything is typed. */
-const SearchSuggestions = ({ target, origin }: SearchSuggestionsProps): ReactElement => {
+const SearchSuggestions = ({ target, origin, onSelectQuery }: SearchSuggestionsProps): ReactElement => {
   const { t } = useLocale()
   const navigation = useAppNavigation()
   const { recentDestinations, clearRecentDestinations } = useStore(useStores().places)
@@ -71,6 +73,7 @@ const SearchSuggestions = ({ target, origin }: SearchSuggestionsProps): ReactEle
           </ListCard>
         </>
       )}
+      {target.role === 'destination' && origin && <CategorySuggestions onSelectQuery={onSelectQuery} />}
       <AppText variant="caption" color="textSecondary" isCentered>
         {t('map.searchHint')}
       </AppText>
