@@ -48,7 +48,11 @@ const parseAngleDeg = (angle: string): number => {
   return angle.startsWith('-') ? -angleDeg : angleDeg
 }
 
+/** Returns null for two bare integers, such as the road numbers in "S1 E60". */
 const combineHemispheres = (...angles: [hemisphere: string, angle: string][]): LatLon | null => {
+  if (angles.every(([, angle]) => /^\d+$/.test(angle))) {
+    return null
+  }
   const { N, S, E, W } = Object.fromEntries(
     angles.map(([hemisphere, angle]) => [hemisphere.toUpperCase(), parseAngleDeg(angle)]),
   )

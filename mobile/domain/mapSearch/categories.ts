@@ -1,4 +1,4 @@
-export const SETTLEMENT_CATEGORIES = ['city', 'town', 'village'] as const
+const SETTLEMENT_CATEGORIES = ['city', 'town', 'village'] as const
 
 /** The kinds of site that the Navigator offers to find nearby. They are indexed even without a name. */
 export const NEARBY_CATEGORIES = ['fuel', 'parking', 'repair', 'inspection', 'charging', 'carWash'] as const

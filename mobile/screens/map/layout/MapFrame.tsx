@@ -19,6 +19,9 @@ interface MapFrameProps extends Omit<MapOptions, 'padding'> {
   children: ReactNode
 }
 
+/** A marker stands above its point. */
+const MARKER_CLEARANCE = 24
+
 /** A screen that the map fills from edge to edge. */
 const MapFrame = ({ header, control, children, ...mapOptions }: MapFrameProps): ReactElement => {
   const colors = useColors()
@@ -34,7 +37,10 @@ const MapFrame = ({ header, control, children, ...mapOptions }: MapFrameProps): 
   return (
     <View onLayout={measureFrame} style={[styles.frame, { backgroundColor: colors.background }]}>
       {isFocused && <StatusBar style={isDarkMode ? 'light' : 'dark'} />}
-      <OfflineMap {...mapOptions} padding={{ top: headerHeight, right: 0, bottom: collapsedHeight, left: 0 }} />
+      <OfflineMap
+        {...mapOptions}
+        padding={{ top: headerHeight + MARKER_CLEARANCE, right: 0, bottom: collapsedHeight, left: 0 }}
+      />
       <View onLayout={measureHeader} style={[styles.header, { paddingTop: insets.top }]}>
         {header}
       </View>

@@ -13,6 +13,8 @@ interface RouteStepsProps {
   maneuvers: Maneuver[]
 }
 
+const MIN_SHOWN_LENGTH_M = 10
+
 /** Each step shows the distance to drive after its manoeuvre. */
 const RouteSteps = ({ maneuvers }: RouteStepsProps): ReactElement[] => {
   const colors = useColors()
@@ -21,7 +23,7 @@ const RouteSteps = ({ maneuvers }: RouteStepsProps): ReactElement[] => {
 
   return maneuvers.map((maneuver, index) => {
     const roadName = formatRoadName(locale, maneuver)
-    const nextManeuver = maneuvers.at(index + 1)
+    const lengthM = (maneuvers[index + 1] ?? maneuver).distanceM - maneuver.distanceM
     return (
       <View key={index} accessible style={[styles.step, { borderColor: colors.outline }]}>
         <ManeuverIcon maneuver={maneuver} size={30} color="primary" />
@@ -33,9 +35,9 @@ const RouteSteps = ({ maneuvers }: RouteStepsProps): ReactElement[] => {
             </AppText>
           )}
         </View>
-        {nextManeuver && (
+        {lengthM >= MIN_SHOWN_LENGTH_M && (
           <AppText variant="captionStrong" color="textSecondary">
-            {formatRoundedDistance(nextManeuver.distanceM - maneuver.distanceM)}
+            {formatRoundedDistance(lengthM)}
           </AppText>
         )}
       </View>

@@ -142,6 +142,7 @@ describe('parseSharedText without a position', () => {
     'geo:0,0',
     'Total 12.50, 13.20 with tax',
     '599 12 34 56',
+    'S1 E60',
   ])('sends %s to search as it is', (text) => {
     expect(parseSharedText(text)).toEqual({ kind: 'query', query: text })
   })
