@@ -56,7 +56,7 @@ export const listManeuverAnnouncements = (state: GuidanceState): Announcement[] 
       id: `final:${pointM}`,
       priority: 'immediate',
       parts: listFinalParts(state.route, upcoming),
-      subjectM: pointM,
+      subjectM: endM,
       expiryM: endM,
     },
   ]
