@@ -9,7 +9,7 @@ import { insertNews } from '@/models/News'
 import { type NewsTexts, newsTextsSchema } from '@/schemas/noticeSchemas'
 import { checkDatabase } from '@/utils/database'
 import { formatIssues, OperatorError } from '@/utils/errors'
-import { openInputFile } from '@/utils/openInputFile'
+import { getFileArgument, openInputFile } from '@/utils/openInputFile'
 import { runMain } from '@/utils/process'
 
 const USAGE = 'Usage: npm run publish:news -- <file.yaml>. The file has a title and a body under each of ka, en and ru.'
@@ -33,10 +33,7 @@ const readNewsFile = async (file: string): Promise<NewsTexts> => {
 
 runMain(async () => {
   const { positionals } = parseArgs({ allowPositionals: true })
-  const [file] = positionals
-  if (file === undefined || positionals.length > 1) {
-    throw new OperatorError(USAGE)
-  }
+  const file = getFileArgument(positionals, USAGE)
   const texts = await readNewsFile(file)
   const config = loadConfig()
   await checkDatabase(config.DATABASE_URL)

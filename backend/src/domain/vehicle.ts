@@ -9,3 +9,5 @@ export const MAX_YEAR = 2100
 export const MAX_ENGINE_CC = 20_000
 export const MAX_PRICE_GEL = 100_000_000
 export const MAX_NAME_LENGTH = 80
+
+export const VIN_PATTERN = /^[A-HJ-NPR-Z\d]{17}$/

@@ -2,19 +2,11 @@ import { hash } from 'node:crypto'
 
 import { createNameResolver, type NameResolver } from '@/domain/names'
 import { CURRENCIES, type Currency, isPlaceholderPrice } from '@/domain/valuationPool'
-import {
-  type Fuel,
-  FUELS,
-  MAX_ENGINE_CC,
-  MAX_NAME_LENGTH,
-  MAX_PRICE_GEL,
-  MAX_YEAR,
-  MIN_YEAR,
-  type SteeringSide,
-} from '@/domain/vehicle'
+import { MAX_PRICE_GEL, type SteeringSide } from '@/domain/vehicle'
 import type { CsvRow } from '@/importers/csv/CsvRow'
 import type { CsvImporter } from '@/importers/csv/importCsv'
 import type { StagedValue } from '@/importers/csv/stagingTable'
+import { readVehicleColumns } from '@/importers/vehicleCells'
 import {
   LISTING_TABLES,
   LISTINGS_DATASET,
@@ -25,7 +17,6 @@ import {
 import { OperatorError } from '@/utils/errors'
 
 const MAX_ID_BYTES = 100
-const MIN_ENGINE_CC = 20
 const MAX_MILEAGE_KM = 2_000_000
 const UUID_DIGIT_COUNT = 32
 
@@ -46,45 +37,12 @@ export const LISTING_CSV_COLUMNS = {
   optional: ['postedAt', 'url'],
 } as const
 
-const FUEL_ALIASES = new Map<string, Fuel>([
-  ['gasoline', 'petrol'],
-  ['plug-in hybrid', 'hybrid'],
-])
-
 const readId = (row: CsvRow): string => {
   const id = row.getText('id') ?? row.rejectCell('id', 'is empty')
   if (/^\d(?:[.,]\d+)?E\+\d+$/i.test(id)) {
     row.rejectCell('id', 'was rounded by a spreadsheet; format the column as text')
   }
   return Buffer.byteLength(id) <= MAX_ID_BYTES ? id : row.rejectCell('id', `is longer than ${MAX_ID_BYTES} bytes`)
-}
-
-const readName = (row: CsvRow, column: 'make' | 'model'): string => {
-  const name = row.getText(column) ?? row.rejectCell(column, 'is empty')
-  if (!/[\p{L}\d]/u.test(name)) {
-    row.rejectCell(column, 'has no letter or digit')
-  }
-  return name.length <= MAX_NAME_LENGTH ? name : row.rejectCell(column, `is longer than ${MAX_NAME_LENGTH} characters`)
-}
-
-const readYear = (row: CsvRow): number => {
-  const year = row.getInteger('year') ?? row.rejectCell('year', 'is empty')
-  return year >= MIN_YEAR && year <= MAX_YEAR ? year : row.rejectCell('year', `is outside ${MIN_YEAR} to ${MAX_YEAR}`)
-}
-
-/** A fuel that the app does not have, such as hydrogen, is stored as unknown. */
-const readFuel = (row: CsvRow): Fuel | null => {
-  const name = row.getText('fuel')?.toLowerCase() ?? ''
-  return FUELS.find((fuel) => fuel === name) ?? FUEL_ALIASES.get(name) ?? null
-}
-
-/** Returns 0 for an electric car, for which sellers enter a token size such as 50 or 100. */
-const readEngineCc = (row: CsvRow, fuel: Fuel | null): number => {
-  const engineCc = fuel === 'electric' ? 0 : (row.getNumber('engineCc') ?? 0)
-  if (engineCc > 0 && engineCc < MIN_ENGINE_CC) {
-    row.rejectCell('engineCc', 'is in litres; expected cubic centimetres')
-  }
-  return engineCc <= MAX_ENGINE_CC ? Math.round(engineCc) : row.rejectCell('engineCc', `exceeds ${MAX_ENGINE_CC}`)
 }
 
 const readSteeringSide = (row: CsvRow): SteeringSide | null => {
@@ -122,26 +80,24 @@ const parseListingRow = (
   resolveNames: NameResolver,
 ): Record<StagedListingColumn, StagedValue> => {
   const id = readId(row)
-  const make = readName(row, 'make')
-  const model = readName(row, 'model')
-  const { makeKey, modelKey } = resolveNames(make, model)
-  const year = readYear(row)
-  const fuel = readFuel(row)
-  const engineCc = readEngineCc(row, fuel)
+  const vehicle = readVehicleColumns(row, resolveNames)
   const mileageKm = Math.round(row.getNumber('mileageKm') ?? 0)
   const { price, currency, priceGel } = readPrice(row, usdRate)
   // The asking price rather than priceGel, so that a repost is still recognised after the rate changes.
-  const repostKey = [makeKey, model.toLowerCase(), year, engineCc, fuel, mileageKm, price, currency].join('|')
+  const repostKey = [
+    vehicle.make_key,
+    vehicle.model.toLowerCase(),
+    vehicle.year,
+    vehicle.engine_cc,
+    vehicle.fuel,
+    mileageKm,
+    price,
+    currency,
+  ].join('|')
 
   return {
     id,
-    make,
-    model,
-    make_key: makeKey,
-    model_key: modelKey,
-    year,
-    engine_cc: engineCc,
-    fuel,
+    ...vehicle,
     // Sellers who withhold the mileage enter 0 or an impossible figure.
     mileage_km: mileageKm > 0 && mileageKm <= MAX_MILEAGE_KM ? mileageKm : null,
     price_gel: priceGel,

@@ -1,12 +1,14 @@
 /** Merges the temporary table `staged_rows`, which holds one import's valid rows, into `listings`. */
 import { getExpiryCutoff } from '@/domain/valuationPool'
 import type { SkippedRow } from '@/importers/csv/ImportReport'
+import { rebuildModelPrices } from '@/models/ListingModelPrice'
 import { fillPriceCounts } from '@/models/ListingPrice'
 import { createGeneration, getPartitionName, publishGeneration } from '@/models/TableGeneration'
 import type { Queryable } from '@/utils/database'
 
 export const LISTINGS_DATASET = 'listings'
-export const LISTING_TABLES = ['listing_price_counts', 'listings']
+const PARTITIONED_TABLES = ['listing_price_counts', 'listings']
+export const LISTING_TABLES = [...PARTITIONED_TABLES, 'listing_model_prices']
 
 export const STAGED_LISTING_COLUMNS = {
   id: 'text COLLATE "C"',
@@ -80,7 +82,7 @@ const copyStagedListings = async (transaction: Queryable, partition: string, imp
 }
 
 export const mergeStagedListings = async (transaction: Queryable, importedAt: Date): Promise<SkippedRow[]> => {
-  const generation = await createGeneration(transaction, LISTING_TABLES)
+  const generation = await createGeneration(transaction, PARTITIONED_TABLES)
   const listingPartition = getPartitionName('listings', generation)
 
   // Before rows are discarded, so that a stored listing does not survive when its new version is a repost.
@@ -89,7 +91,8 @@ export const mergeStagedListings = async (transaction: Queryable, importedAt: Da
   const repostRows = await discardReposts(transaction)
   await copyStagedListings(transaction, listingPartition, importedAt)
   await fillPriceCounts(transaction, getPartitionName('listing_price_counts', generation), listingPartition)
+  await rebuildModelPrices(transaction, listingPartition)
 
-  await publishGeneration(transaction, LISTING_TABLES, generation)
+  await publishGeneration(transaction, PARTITIONED_TABLES, generation)
   return [...repeatedRows, ...repostRows]
 }

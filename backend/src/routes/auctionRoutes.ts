@@ -1,3 +1,7 @@
 import { Router } from 'express'
 
-export const createAuctionRoutes = (): Router => Router()
+import * as auctionController from '@/controllers/auctionController'
+import type { Dependencies } from '@/dependencies'
+
+export const createAuctionRoutes = (dependencies: Dependencies): Router =>
+  Router().get('/auction/:vin', auctionController.getAuctionRecords(dependencies))

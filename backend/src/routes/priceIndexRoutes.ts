@@ -1,3 +1,7 @@
 import { Router } from 'express'
 
-export const createPriceIndexRoutes = (): Router => Router()
+import * as priceIndexController from '@/controllers/priceIndexController'
+import type { Dependencies } from '@/dependencies'
+
+export const createPriceIndexRoutes = (dependencies: Dependencies): Router =>
+  Router().get('/index', priceIndexController.getPriceIndex(dependencies))

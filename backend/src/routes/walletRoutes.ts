@@ -1,3 +1,9 @@
 import { Router } from 'express'
 
-export const createWalletRoutes = (): Router => Router()
+import * as walletController from '@/controllers/walletController'
+import type { Dependencies } from '@/dependencies'
+
+export const createWalletRoutes = (dependencies: Dependencies): Router =>
+  Router()
+    .get('/wallet/local', walletController.getLocalModels(dependencies))
+    .get('/wallet/auction', walletController.getAuctionModels(dependencies))

@@ -12,3 +12,11 @@ export const openInputFile = (fileArgument: string): Readable => {
   }
   return createReadStream(filePath)
 }
+
+/** Returns a command's only positional argument, or fails with `usage`. */
+export const getFileArgument = ([file, ...otherArguments]: string[], usage: string): string => {
+  if (file === undefined || otherArguments.length > 0) {
+    throw new OperatorError(usage)
+  }
+  return file
+}
