@@ -1,3 +1,46 @@
 import { defineMessages } from '../defineMessages'
 
-export const priceHistory = defineMessages<never>({ en: {}, ka: {}, ru: {} })
+export const priceHistory = defineMessages({
+  en: {
+    title: 'Price history',
+    tile: 'Price history',
+    range: 'Period',
+    oneYear: '1 year',
+    fiveYears: '5 years',
+    all: 'Since 2011',
+    heading: 'Used-car prices in Georgia',
+    latest: 'Latest',
+    highest: 'Highest',
+    lowest: 'Lowest',
+    summary: 'Price index chart. It goes from %{first} to %{last}, a change of %{change}.',
+    note: 'December 2010 = 100. The index follows the whole market, not the ageing of one car. Source: National Statistics Office of Georgia (Geostat).',
+  },
+  ka: {
+    title: 'ფასების ისტორია',
+    tile: 'ფასები',
+    range: 'პერიოდი',
+    oneYear: '1 წელი',
+    fiveYears: '5 წელი',
+    all: '2011-დან',
+    heading: 'მეორადი მანქანების ფასები საქართველოში',
+    latest: 'ბოლო',
+    highest: 'უმაღლესი',
+    lowest: 'უდაბლესი',
+    summary: 'ფასების ინდექსის გრაფიკი. დასაწყისი: %{first}, დასასრული: %{last}, ცვლილება: %{change}.',
+    note: '2010 წლის დეკემბერი = 100. ინდექსი მთელ ბაზარს ასახავს და არა ერთი მანქანის გაიაფებას. წყარო: საქსტატი.',
+  },
+  ru: {
+    title: 'История цен',
+    tile: 'История цен',
+    range: 'Период',
+    oneYear: '1 год',
+    fiveYears: '5 лет',
+    all: 'С 2011',
+    heading: 'Цены на подержанные машины в Грузии',
+    latest: 'Сейчас',
+    highest: 'Максимум',
+    lowest: 'Минимум',
+    summary: 'График индекса цен. Начало: %{first}, конец: %{last}, изменение: %{change}.',
+    note: 'Декабрь 2010 года = 100. Индекс отражает весь рынок, а не износ одной машины. Источник: Национальная служба статистики Грузии (Geostat).',
+  },
+})

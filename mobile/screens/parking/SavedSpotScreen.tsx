@@ -5,12 +5,13 @@ import ScrollScreen from '@/components/layout/ScrollScreen'
 import ConfirmDialog from '@/components/overlays/ConfirmDialog'
 import ReadOnlyBanner from '@/components/states/ReadOnlyBanner'
 import StateCard from '@/components/states/StateCard'
-import { useDependencies, useStores } from '@/context/RuntimeContext'
+import { useStores } from '@/context/RuntimeContext'
 import { getPaidFeatureAccess } from '@/domain/entitlement/access'
 import { getLocationLink, type ParkingSpot, type Position } from '@/domain/parking/parkingSpot'
 import { useAccess } from '@/hooks/useAccess'
 import { useAsyncAction } from '@/hooks/useAsyncAction'
 import { useLocale } from '@/hooks/useLocale'
+import { useShareText } from '@/hooks/useShareText'
 import LocationDeniedCard from './LocationDeniedCard'
 import ReturnPathCard from './ReturnPathCard'
 import SpotDetailsCard from './SpotDetailsCard'
@@ -24,21 +25,22 @@ interface SavedSpotScreenProps {
 const SavedSpotScreen = ({ spot, position, isLocationDenied }: SavedSpotScreenProps): ReactElement => {
   const { t } = useLocale()
   const { parking } = useStores()
-  const { systemActions } = useDependencies()
+  const shareText = useShareText()
   const { accessContext } = useAccess()
   const [isConfirming, setIsConfirming] = useState(false)
   const [clearSpot, isClearing] = useAsyncAction(() => parking.getState().clearSpot())
   const sharedLines = [t('parking.shareText'), spot.note, spot.position && getLocationLink(spot.position.location)]
-  const [shareSpot] = useAsyncAction(
-    () => systemActions.shareText(sharedLines.filter(Boolean).join('\n')),
-    'common.actionFailed',
-  )
 
   return (
     <ScrollScreen
       title={t('parking.title')}
       actions={
-        <IconButton icon="share-variant-outline" label={t('common.share')} color="onAppBar" onPress={shareSpot} />
+        <IconButton
+          icon="share-variant-outline"
+          label={t('common.share')}
+          color="onAppBar"
+          onPress={() => shareText(sharedLines.filter(Boolean).join('\n'))}
+        />
       }
       footer={<ActionButton variant="outlined" label={t('parking.clear')} onPress={() => setIsConfirming(true)} />}
     >

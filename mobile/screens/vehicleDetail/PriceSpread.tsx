@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import Svg, { Circle, Rect, Text as SvgText } from 'react-native-svg'
 import AppText from '@/components/AppText'
 import { FONTS, SPACING } from '@/config/theme.config'
+import { clampNumber } from '@/domain/numbers/clampNumber'
 import { getPriceAxis } from '@/domain/valuation/priceAxis'
 import type { Valuation } from '@/domain/valuation/valuation'
 import { useColors } from '@/hooks/useColors'
@@ -17,8 +18,6 @@ const HEIGHT = 78
 const AXIS_Y = 39
 const AXIS_MARGIN = 10
 const LABEL_WIDTH = 72
-
-const clampNumber = (value: number, min: number, max: number): number => Math.min(Math.max(value, min), max)
 
 /** The listings' prices as dots on an axis, with the median and the band between the quartiles. */
 const PriceSpread = ({ valuation }: PriceSpreadProps): ReactElement | null => {

@@ -14,5 +14,6 @@ export const deleteVehicle = async ({ stores }: Runtime, vehicleId: string): Pro
     stores.scans.getState().loadScans(),
     stores.documents.getState().loadDocuments(),
     stores.notices.getState().loadNotices(),
+    stores.customs.getState().loadEstimates(),
   ])
 }

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { SPACING } from '@/config/theme.config'
+import { useColors } from '@/hooks/useColors'
+import AppText from '../AppText'
+import Card from '../Card'
+import CostRow, { type CostPart } from './CostRow'
+
+interface CostCardProps {
+  label: string
+  totalText: string
+  parts: CostPart[]
+}
+
+/** A total, a bar of its parts' shares, and a row for each part. */
+const CostCard = ({ label, totalText, parts }: CostCardProps): ReactElement => {
+  const colors = useColors()
+  return (
+    <Card>
+      <AppText variant="caption" color="textSecondary">
+        {label}
+      </AppText>
+      <AppText variant="figure" aria-live="polite">
+        {totalText}
+      </AppText>
+      <View style={styles.bar}>
+        {parts
+          .filter(({ amount }) => amount > 0)
+          .map((part) => (
+            <View
+              key={part.label}
+              style={[styles.segment, { flexGrow: part.amount, backgroundColor: colors[part.color] }]}
+            />
+          ))}
+      </View>
+      {parts.map((part) => (
+        <CostRow key={part.label} {...part} />
+      ))}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: { height: 10, flexDirection: 'row', gap: 3, marginVertical: SPACING.sm },
+  segment: { minWidth: 10, borderRadius: 5 },
+})
+
+export default CostCard

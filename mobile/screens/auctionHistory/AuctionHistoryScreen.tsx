@@ -1,0 +1,83 @@
+import { useCallback, useEffect, useState, type ReactElement } from 'react'
+import { useStore } from 'zustand'
+import Banner from '@/components/Banner'
+import IconButton from '@/components/IconButton'
+import ScrollScreen from '@/components/layout/ScrollScreen'
+import ConfirmDialog from '@/components/overlays/ConfirmDialog'
+import CachedDataBanner from '@/components/states/CachedDataBanner'
+import FailureCard from '@/components/states/FailureCard'
+import ReadOnlyBanner from '@/components/states/ReadOnlyBanner'
+import Skeleton from '@/components/states/Skeleton'
+import SkeletonCard from '@/components/states/SkeletonCard'
+import { useStores } from '@/context/RuntimeContext'
+import { getPaidFeatureAccess } from '@/domain/entitlement/access'
+import { useAccess } from '@/hooks/useAccess'
+import { useAsyncAction } from '@/hooks/useAsyncAction'
+import { useLocale } from '@/hooks/useLocale'
+import type { ScreenProps } from '@/navigation/routeTypes'
+import { isFailureStatus } from '@/stores/requestStatus'
+import HistoryReport from './HistoryReport'
+
+const AuctionHistoryScreen = ({ navigation, route }: ScreenProps<'AuctionHistory'>): ReactElement => {
+  const { t } = useLocale()
+  const { vin } = route.params
+  const { histories, statusesByVin, fetchHistory, deleteHistory } = useStore(useStores().auction)
+  const isReadOnly = getPaidFeatureAccess(useAccess().accessContext, true) === 'readOnly'
+  const [isConfirming, setIsConfirming] = useState(false)
+  const [confirmDeletion, isDeleting] = useAsyncAction(() => deleteHistory(vin).then(navigation.goBack))
+
+  const history = histories.find((entry) => entry.vin === vin)
+  const status = statusesByVin[vin] ?? 'idle'
+  const hasFailed = isFailureStatus(status)
+
+  const refreshHistory = useCallback(
+    async () => (isReadOnly ? undefined : fetchHistory(vin)),
+    [isReadOnly, fetchHistory, vin],
+  )
+  useEffect(() => void refreshHistory(), [refreshHistory])
+
+  return (
+    <ScrollScreen
+      title={t('auction.title')}
+      onRefresh={refreshHistory}
+      actions={
+        history && (
+          <IconButton
+            icon="trash-can-outline"
+            label={t('common.delete')}
+            color="onAppBar"
+            onPress={() => setIsConfirming(true)}
+          />
+        )
+      }
+    >
+      {isReadOnly && <ReadOnlyBanner feature="auctionHistory" />}
+      <Banner tone="warning" message={t('auction.incompleteNotice')} />
+      {hasFailed &&
+        (history ? (
+          <CachedDataBanner status={status} fetchedAt={history.fetchedAt} onRetry={refreshHistory} />
+        ) : (
+          <FailureCard status={status} onRetry={refreshHistory} />
+        ))}
+      {history && <HistoryReport history={history} />}
+      {!history && !hasFailed && (
+        <SkeletonCard>
+          <Skeleton width="60%" height={20} />
+          <Skeleton height={140} />
+        </SkeletonCard>
+      )}
+      <ConfirmDialog
+        isVisible={isConfirming}
+        isDestructive
+        isBusy={isDeleting}
+        title={t('auction.deleteTitle')}
+        message={t('auction.deleteMessage')}
+        confirmLabel={t('common.delete')}
+        onConfirm={confirmDeletion}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </ScrollScreen>
+  )
+}
+
+export default AuctionHistoryScreen

@@ -1,0 +1,122 @@
+import { useState, type ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import AppText from '@/components/AppText'
+import Card from '@/components/Card'
+import ChipGroup from '@/components/ChipGroup'
+import DateField from '@/components/forms/DateField'
+import FieldRow from '@/components/forms/FieldRow'
+import SelectField from '@/components/forms/SelectField'
+import TextField from '@/components/forms/TextField'
+import PickerSheet from '@/components/overlays/PickerSheet'
+import SectionHeader from '@/components/SectionHeader'
+import SegmentedControl from '@/components/SegmentedControl'
+import { SPACING } from '@/config/theme.config'
+import { FIRST_IMPORT_DATE } from '@/domain/customs/rateTables'
+import { getVehicleName } from '@/domain/vehicle/vehicle'
+import { useLocale } from '@/hooks/useLocale'
+import { useVehicleOptions } from '@/hooks/useVehicleOptions'
+import { useVehicle, useVehicles } from '@/hooks/useVehicles'
+import { formatTetri } from '@/lang/formatMoney'
+import { joinCaption } from '@/lang/locale'
+import type { CustomsForm } from './useCustomsForm'
+
+interface CustomsFieldsProps {
+  form: CustomsForm
+}
+
+const MIN_SEARCHABLE_VEHICLE_COUNT = 8
+
+const CustomsFields = ({ form }: CustomsFieldsProps): ReactElement => {
+  const locale = useLocale()
+  const { t } = locale
+  const { values, productionYearChoices, changeCar } = form
+  const options = useVehicleOptions()
+  const vehicles = useVehicles()
+  const selectedVehicle = useVehicle(values.vehicleId)
+  const [isChoosingVehicle, setIsChoosingVehicle] = useState(false)
+  const garageAction = { label: t('customs.fromGarage'), onPress: (): void => setIsChoosingVehicle(true) }
+
+  return (
+    <>
+      <SectionHeader
+        title={selectedVehicle ? getVehicleName(selectedVehicle) : t('vehicle.vehicle')}
+        action={vehicles.length > 0 ? garageAction : undefined}
+      />
+      <FieldRow>
+        <SelectField
+          label={t('customs.modelYear')}
+          options={options.years}
+          value={values.year}
+          onChange={(year) => changeCar({ year })}
+        />
+        {values.fuel !== 'electric' && (
+          <TextField
+            label={t('vehicle.engine')}
+            unit={t('common.cc')}
+            keyboardType="decimal-pad"
+            selectTextOnFocus
+            value={values.engineText}
+            error={form.isEngineValid ? undefined : t('vehicleForm.invalidEngine')}
+            onChangeText={form.changeEngineText}
+          />
+        )}
+      </FieldRow>
+      {productionYearChoices && (
+        <Card style={styles.question}>
+          <AppText variant="bodyStrong">{t('customs.productionYear')}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {t('customs.productionYearHint')}
+          </AppText>
+          <SegmentedControl
+            label={t('customs.productionYear')}
+            options={productionYearChoices.map(({ year, totalTetri }) => ({
+              value: year,
+              label: joinCaption(year, formatTetri(locale, totalTetri)),
+            }))}
+            value={form.estimate.year}
+            onChange={form.selectProductionYear}
+          />
+        </Card>
+      )}
+      <ChipGroup
+        label={t('vehicle.fuel')}
+        options={options.fuels}
+        value={values.fuel}
+        onChange={(fuel) => changeCar({ fuel })}
+      />
+      <SegmentedControl
+        label={t('vehicle.steeringSide')}
+        options={options.steeringSides}
+        value={values.steeringSide}
+        onChange={(steeringSide) => changeCar({ steeringSide })}
+      />
+      <AppText variant="caption" color="textSecondary">
+        {t('customs.convertedHint')}
+      </AppText>
+      <DateField
+        label={t('customs.importDate')}
+        value={values.importDate}
+        minDate={FIRST_IMPORT_DATE}
+        onChange={form.changeImportDate}
+      />
+      <PickerSheet
+        label={t('garage.title')}
+        options={vehicles.map((vehicle) => ({
+          value: vehicle,
+          label: joinCaption(getVehicleName(vehicle), vehicle.year),
+        }))}
+        value={selectedVehicle}
+        isSearchable={vehicles.length >= MIN_SEARCHABLE_VEHICLE_COUNT}
+        isVisible={isChoosingVehicle}
+        onChange={(vehicle) => vehicle && form.selectVehicle(vehicle, vehicle.id)}
+        onClose={() => setIsChoosingVehicle(false)}
+      />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  question: { gap: SPACING.sm },
+})
+
+export default CustomsFields
