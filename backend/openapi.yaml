@@ -415,6 +415,143 @@ components:
         - title
         - body
       additionalProperties: false
+    AuctionRecords:
+      type: array
+      items:
+        $ref: "#/components/schemas/AuctionRecord"
+    AuctionRecord:
+      type: object
+      properties:
+        saleDate:
+          type: string
+          format: date
+        auction:
+          type: string
+        primaryDamage:
+          type:
+            - string
+            - "null"
+          description: In the auction's own words, such as FRONT END.
+        secondaryDamage:
+          type:
+            - string
+            - "null"
+        odometerMiles:
+          type:
+            - integer
+            - "null"
+        title:
+          type:
+            - string
+            - "null"
+        priceUsd:
+          type:
+            - integer
+            - "null"
+      required:
+        - saleDate
+        - auction
+        - primaryDamage
+        - secondaryDamage
+        - odometerMiles
+        - title
+        - priceUsd
+    PriceIndex:
+      type: array
+      items:
+        $ref: "#/components/schemas/IndexPoint"
+      minItems: 1
+    IndexPoint:
+      type: object
+      properties:
+        month:
+          type: string
+          pattern: ^\d{4}-(0[1-9]|1[0-2])$
+        value:
+          type: number
+          exclusiveMinimum: 0
+          description: December 2010 = 100.
+      required:
+        - month
+        - value
+    LocalModels:
+      type: array
+      items:
+        $ref: "#/components/schemas/LocalModel"
+    LocalModel:
+      type: object
+      properties:
+        make:
+          type: string
+        model:
+          type: string
+        years:
+          type: array
+          items:
+            type: object
+            properties:
+              year:
+                type: integer
+              medianGel:
+                type: integer
+              listingCount:
+                type: integer
+            required:
+              - year
+              - medianGel
+              - listingCount
+          minItems: 1
+          description: Newest first.
+      required:
+        - make
+        - model
+        - years
+    AuctionModels:
+      type: array
+      items:
+        $ref: "#/components/schemas/AuctionModel"
+    AuctionModel:
+      type: object
+      properties:
+        make:
+          type: string
+        model:
+          type: string
+        variants:
+          type: array
+          items:
+            type: object
+            properties:
+              year:
+                type: integer
+              engineCc:
+                type: integer
+              fuel:
+                $ref: "#/components/schemas/Fuel"
+              typicalBidUsd:
+                type:
+                  - integer
+                  - "null"
+                description: The median of recent sales. Null when there are too few.
+              saleCount:
+                type: integer
+                description: The sales behind typicalBidUsd, or 0.
+              localMedianGel:
+                type:
+                  - integer
+                  - "null"
+            required:
+              - year
+              - engineCc
+              - fuel
+              - typicalBidUsd
+              - saleCount
+              - localMedianGel
+          description: Newest first.
+      required:
+        - make
+        - model
+        - variants
   parameters: {}
 paths:
   /health:
@@ -1345,6 +1482,183 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/NoticeFeed"
+        "400":
+          description: A parameter or the body is invalid.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "401":
+          description: The bearer token is missing or is not a UUID.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "429":
+          description: A rate limit is exceeded. See the Retry-After header.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "500":
+          description: The server failed.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+  /auction/{vin}:
+    get:
+      operationId: getAuctionRecords
+      summary: Lists the known auction sales of a vehicle
+      parameters:
+        - schema:
+            type: string
+            pattern: ^[A-HJ-NPR-Z\d]{17}$
+          required: true
+          name: vin
+          in: path
+      responses:
+        "200":
+          description: "Newest first. Incomplete: an empty list does not mean no damage."
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AuctionRecords"
+        "400":
+          description: A parameter or the body is invalid.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "401":
+          description: The bearer token is missing or is not a UUID.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "429":
+          description: A rate limit is exceeded. See the Retry-After header.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "500":
+          description: The server failed.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+  /index:
+    get:
+      operationId: getPriceIndex
+      summary: Returns Geostat's used-car price index
+      responses:
+        "200":
+          description: Every month from January 2011, oldest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PriceIndex"
+        "400":
+          description: A parameter or the body is invalid.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "401":
+          description: The bearer token is missing or is not a UUID.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "429":
+          description: A rate limit is exceeded. See the Retry-After header.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "500":
+          description: The server failed.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+  /wallet/local:
+    get:
+      operationId: getLocalModels
+      summary: Lists the models and years whose median price fits a budget
+      parameters:
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 100000000
+          required: true
+          name: budgetGel
+          in: query
+      responses:
+        "200":
+          description: Those with the most listings near the budget first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LocalModels"
+        "400":
+          description: A parameter or the body is invalid.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "401":
+          description: The bearer token is missing or is not a UUID.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "429":
+          description: A rate limit is exceeded. See the Retry-After header.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "500":
+          description: The server failed.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+  /wallet/auction:
+    get:
+      operationId: getAuctionModels
+      summary: Lists candidates for import from a US auction
+      parameters:
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 100000000
+          required: true
+          name: budgetGel
+          in: query
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 100000000
+          required: true
+          name: maxBidUsd
+          in: query
+        - schema:
+            type: integer
+            minimum: 1900
+            maximum: 2100
+          required: true
+          name: yearFrom
+          in: query
+      responses:
+        "200":
+          description: The app computes landed costs and keeps those that fit.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AuctionModels"
         "400":
           description: A parameter or the body is invalid.
           content:
