@@ -17,7 +17,7 @@ export interface EdgePosition {
   bearingDeg: number
 }
 
-/** Projects `point` on both edges, open or not, of each road within `radiusM`. */
+/** Projects `point` on both directions, open or not, of each road segment within `radiusM`. */
 export const findEdgePositions = (geometry: RoadGeometry, point: LatLon, radiusM: number): EdgePosition[] => {
   const { west, south, east, north } = getBoundsAround(point, radiusM)
   const positions: EdgePosition[] = []
@@ -26,7 +26,6 @@ export const findEdgePositions = (geometry: RoadGeometry, point: LatLon, radiusM
     const edge = getForwardEdge(road)
     const line = geometry.traceEdges([edge])
     const { lats, lons, distancesM } = line
-    let nearest: EdgePosition | null = null
 
     for (let index = 1; index < lats.length; index++) {
       const isOutsideBounds =
@@ -40,19 +39,17 @@ export const findEdgePositions = (geometry: RoadGeometry, point: LatLon, radiusM
       const start = getPoint(line, index - 1)
       const end = getPoint(line, index)
       const { fraction, distanceM } = projectOnSegment(point, start, end)
-      if (distanceM <= (nearest?.distanceM ?? radiusM)) {
+      if (distanceM <= radiusM) {
         const offsetM = distancesM[index - 1] + (distancesM[index] - distancesM[index - 1]) * fraction
-        nearest = { edge, offsetM, distanceM, bearingDeg: getBearingDeg(start, end) }
+        const bearingDeg = getBearingDeg(start, end)
+        positions.push({ edge, offsetM, distanceM, bearingDeg })
+        positions.push({
+          edge: getOppositeEdge(edge),
+          offsetM: Math.max(0, line.edgeStartsM[1] - offsetM),
+          distanceM,
+          bearingDeg: normalizeBearingDeg(bearingDeg + 180),
+        })
       }
-    }
-
-    if (nearest) {
-      positions.push(nearest, {
-        edge: getOppositeEdge(edge),
-        offsetM: Math.max(0, line.edgeStartsM[1] - nearest.offsetM),
-        distanceM: nearest.distanceM,
-        bearingDeg: normalizeBearingDeg(nearest.bearingDeg + 180),
-      })
     }
   }
   return positions

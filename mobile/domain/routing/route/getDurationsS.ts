@@ -2,20 +2,27 @@ import { getTrafficFactor } from '../typicalTraffic'
 import type { ProfileSpan } from './profileSpans'
 
 const KMH_PER_MPS = 3.6
+const TRAFFIC_INTERVAL_S = 300
 
-/** The cumulative duration at each of `distancesM`. A span has the traffic of the time at which the car reaches it. */
+/** The cumulative duration at each of `distancesM`, in the traffic of the time at which the car gets there. */
 export const getDurationsS = (distancesM: number[], spans: ProfileSpan[], departureTimeMs: number): number[] => {
   const pointCount = distancesM.length
   const durationsS = distancesM.slice()
   let pointIndex = 0
-  let spanStartS = 0
-  for (const { startM, endM, profile } of spans) {
-    const trafficFactor = getTrafficFactor(profile.trafficZone, profile.roadClass, departureTimeMs + spanStartS * 1000)
-    const secondsPerM = (KMH_PER_MPS / profile.speedKmh) * trafficFactor
-    for (; pointIndex < pointCount && distancesM[pointIndex] <= endM; pointIndex++) {
-      durationsS[pointIndex] = spanStartS + (distancesM[pointIndex] - startM) * secondsPerM
+  let startM = 0
+  let startS = 0
+  for (const span of spans) {
+    const { trafficZone, roadClass, speedKmh } = span.profile
+    while (startM < span.endM) {
+      const trafficFactor = getTrafficFactor(trafficZone, roadClass, departureTimeMs + startS * 1000)
+      const secondsPerM = (KMH_PER_MPS / speedKmh) * trafficFactor
+      const endM = Math.min(span.endM, startM + TRAFFIC_INTERVAL_S / secondsPerM)
+      for (; pointIndex < pointCount && distancesM[pointIndex] <= endM; pointIndex++) {
+        durationsS[pointIndex] = startS + (distancesM[pointIndex] - startM) * secondsPerM
+      }
+      startS += (endM - startM) * secondsPerM
+      startM = endM
     }
-    spanStartS += (endM - startM) * secondsPerM
   }
   return durationsS
 }

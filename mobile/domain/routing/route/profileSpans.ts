@@ -2,8 +2,6 @@ import type { RoadWarningType, RouteSpan, RouteWarning } from '../DrivingRoute'
 import type { EdgeProfile, EdgeProfiles } from '../graph/EdgeProfiles'
 import type { TracedPath } from './tracePath'
 
-/** Traffic is evaluated once a span, so a span must take much less than an hour. */
-const MAX_SPAN_LENGTH_M = 5000
 /** A route that starts or ends at a junction touches an edge that it does not drive on. */
 const MIN_SPAN_LENGTH_M = 0.5
 
@@ -24,7 +22,7 @@ export const getProfileSpans = (
     const startM = edgeStartsM[index]
     if (startM < MIN_SPAN_LENGTH_M) {
       span.profile = profile
-    } else if (profile !== span.profile || startM - span.startM > MAX_SPAN_LENGTH_M) {
+    } else if (profile !== span.profile) {
       span.endM = startM
       span = { startM, endM: distanceM, profile }
       spans.push(span)

@@ -27,10 +27,10 @@ const AVOIDED_ROADS: AvoidedRoad[] = [
 ]
 
 const U_TURN_PENALTY_S = 90
-const INSTRUCTION_PENALTY_S = 2
+const INSTRUCTION_PENALTY_S = 1
 /** For a turn of 90 degrees. A left turn waits for oncoming traffic. */
-const RIGHT_TURN_PENALTY_S = 3
-const LEFT_TURN_PENALTY_S = 6
+const RIGHT_TURN_PENALTY_S = 2
+const LEFT_TURN_PENALTY_S = 5
 
 export const getCostPerM = (edge: EdgeTraits): number =>
   AVOIDED_ROADS.reduce(

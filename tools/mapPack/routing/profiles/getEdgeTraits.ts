@@ -25,7 +25,7 @@ export const getEdgeTraits = (osm: OsmData, roads: Road[]): EdgeTraits[] => {
         roadClass: way.roadClass,
         trafficZone,
         limitKmh,
-        speedKmh: getFreeFlowSpeedKmh(road, limitKmh, isBuiltUp),
+        speedKmh: getFreeFlowSpeedKmh(road, direction.limitKmh, isBuiltUp),
         isOneWay: way.isOneWay,
         isLink: way.isLink,
         isBridge: way.isBridge,

@@ -5,12 +5,12 @@ import type { Road } from '../network/extractRoads'
 
 const CLASS_SPEEDS_KMH: Record<RoadClass, { rural: number; builtUp: number }> = {
   motorway: { rural: 100, builtUp: 100 },
-  trunk: { rural: 80, builtUp: 65 },
-  primary: { rural: 65, builtUp: 52 },
-  secondary: { rural: 55, builtUp: 46 },
-  tertiary: { rural: 42, builtUp: 36 },
+  trunk: { rural: 78, builtUp: 60 },
+  primary: { rural: 65, builtUp: 58 },
+  secondary: { rural: 55, builtUp: 50 },
+  tertiary: { rural: 42, builtUp: 40 },
   unclassified: { rural: 27, builtUp: 25 },
-  residential: { rural: 24, builtUp: 24 },
+  residential: { rural: 25, builtUp: 25 },
   livingStreet: { rural: 10, builtUp: 10 },
   service: { rural: 15, builtUp: 12 },
   track: { rural: 15, builtUp: 15 },
@@ -20,8 +20,8 @@ const AVERAGE_SHARE_OF_LIMIT = 0.85
 const LINK_SPEED_FACTOR = 0.6
 const UNPAVED_SPEED_KMH = 30
 const FOUR_WHEEL_DRIVE_SPEED_KMH = 15
-const LATERAL_ACCELERATION_MPS2 = 2.2
-const HAIRPIN_SPEED_KMH = 25
+const LATERAL_ACCELERATION_MPS2 = 2.5
+const HAIRPIN_SPEED_KMH = 30
 const CURVE_SPEED_STEP_KMH = 5
 
 /** The speed at the road's mean curve radius, rounded so that roads share profiles. */
@@ -34,13 +34,14 @@ const getCurveSpeedKmh = ({ lengthM, totalBendDeg }: Road): number => {
   return Math.max(HAIRPIN_SPEED_KMH, Math.round(speedKmh / CURVE_SPEED_STEP_KMH) * CURVE_SPEED_STEP_KMH)
 }
 
-export const getFreeFlowSpeedKmh = (road: Road, limitKmh: number, isBuiltUp: boolean): number => {
+/** The class speeds already allow for the default limits, so only `signedLimitKmh` lowers them. */
+export const getFreeFlowSpeedKmh = (road: Road, signedLimitKmh: number | null, isBuiltUp: boolean): number => {
   const { roadClass, isLink, isUnpaved, isFourWheelDrive } = road.way
   const classSpeedKmh = CLASS_SPEEDS_KMH[roadClass][isBuiltUp ? 'builtUp' : 'rural']
   return Math.ceil(
     Math.min(
       classSpeedKmh * (isLink ? LINK_SPEED_FACTOR : 1),
-      limitKmh * AVERAGE_SHARE_OF_LIMIT,
+      (signedLimitKmh ?? Infinity) * AVERAGE_SHARE_OF_LIMIT,
       getCurveSpeedKmh(road),
       isUnpaved ? UNPAVED_SPEED_KMH : Infinity,
       isFourWheelDrive ? FOUR_WHEEL_DRIVE_SPEED_KMH : Infinity,

@@ -11,10 +11,10 @@ interface Circle<Name> extends LatLon {
 const SEASONAL_PASSES: Circle<string>[] = [
   { name: 'Abano', lat: 42.278, lon: 45.5085, radiusM: 6000 },
   { name: 'Datvisjvari', lat: 42.5223, lon: 45.0564, radiusM: 3000 },
-  { name: 'Goderdzi', lat: 41.6326, lon: 42.5103, radiusM: 1000 },
+  { name: 'Goderdzi', lat: 41.6326, lon: 42.5103, radiusM: 1200 },
   // Summer roads cross the same ridge, and must not become a way around the pass.
-  { name: 'Goderdzi, northern ridge', lat: 41.675, lon: 42.51, radiusM: 3500 },
-  { name: 'Goderdzi, southern ridge', lat: 41.585, lon: 42.52, radiusM: 4500 },
+  { name: 'Goderdzi, northern ridge', lat: 41.68, lon: 42.51, radiusM: 3000 },
+  { name: 'Goderdzi, southern ridge', lat: 41.585, lon: 42.52, radiusM: 3500 },
   { name: 'Zagari', lat: 42.9155, lon: 43.1023, radiusM: 5000 },
   { name: 'Zekari', lat: 41.8276, lon: 42.8618, radiusM: 4000 },
 ]

@@ -3,15 +3,14 @@ import type { RoadNetwork } from '../network/RoadNetwork'
 import type { WayAttributes } from '../tags/parseWayAttributes'
 import type { Branch } from './obviousBranch'
 
-const MAX_FORECOURT_ENTRANCE_LENGTH_M = 50
+const MAX_FORECOURT_ENTRANCE_LENGTH_M = 70
 
 /**
  * A service road is an exit like any other, but the entrance of a petrol station, car park or yard is not. Such an
- * entrance has no name, and is tagged as one, ends or branches within a few car lengths, or returns to the ring.
+ * entrance is tagged as one, soon ends or branches, or returns to the ring.
  */
 const isForecourtEntrance = (network: RoadNetwork, { edge, way }: Branch): boolean =>
   way.roadClass === 'service' &&
-  way.streetName === null &&
   (way.isPropertyAccess ||
     network.getRoad(edge).lengthM < MAX_FORECOURT_ENTRANCE_LENGTH_M ||
     network.getNextEdges(edge).some((nextEdge) => network.getWay(nextEdge).isRoundabout))
@@ -29,12 +28,13 @@ export const classifyRoundaboutTurn = (
   }
 
   // Traffic circulates anticlockwise, so the exits that the car drives past are those to the right of its path.
+  // Any road at the entry itself counts, since the driver looks straight at it while giving way.
   const passedExitCount = others.filter(
     (branch) =>
       branch.isDrivable &&
       !branch.way.isRoundabout &&
       branch.angleDeg > chosen.angleDeg &&
-      !isForecourtEntrance(network, branch),
+      !(from.isRoundabout && isForecourtEntrance(network, branch)),
   ).length
   if (chosen.way.isRoundabout) {
     return { kind: from.isRoundabout ? 'stayOnRoundabout' : 'enterRoundabout', passedExitCount }

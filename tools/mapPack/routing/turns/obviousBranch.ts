@@ -27,6 +27,8 @@ const PROMINENCE: Record<RoadClass, number> = {
 
 const MAX_AHEAD_DEG = 25
 const MAX_BEND_DEG = 50
+/** Rather than go straight into a side street, a driver follows a main road round a corner this sharp. */
+const MAX_MAIN_ROAD_CORNER_DEG = 100
 /** How much straighter than each rival a branch must be for a driver to follow it unprompted. */
 const STRAIGHTNESS_MARGIN_DEG = 30
 const SAME_ROAD_STRAIGHTNESS_MARGIN_DEG = 15
@@ -71,12 +73,15 @@ export const isObviousBranch = (from: WayAttributes, chosen: Branch, others: Bra
 
   const keepsLabel = hasSameLabel(from, chosen.way)
   const isLesserRoad = getProminence(chosen.way) < getProminence(from) || (chosen.way.isLink && !from.isLink)
+  const isSideStreet = getProminence(from) - getProminence(chosen.way) >= 2
+  const maxMainRoadBendDeg = isSideStreet ? MAX_MAIN_ROAD_CORNER_DEG : MAX_BEND_DEG
   return findRivals(from, chosen, others).every((rival) => {
     const rivalDeviationDeg = Math.abs(rival.angleDeg)
     const rivalKeepsLabel = hasSameLabel(from, rival.way)
     const isOnlyContinuation = keepsLabel && !rivalKeepsLabel
-    const leavesMainRoad = isLesserRoad && hasSameClass(from, rival.way) && !isOnlyContinuation
+    const continuesMainRoad = hasSameClass(from, rival.way) && rivalDeviationDeg <= maxMainRoadBendDeg
+    const leavesMainRoad = isLesserRoad && continuesMainRoad && !isOnlyContinuation
     const marginDeg = isOnlyContinuation ? SAME_ROAD_STRAIGHTNESS_MARGIN_DEG : STRAIGHTNESS_MARGIN_DEG
-    return rivalDeviationDeg >= deviationDeg + marginDeg && !(leavesMainRoad && rivalDeviationDeg <= MAX_BEND_DEG)
+    return rivalDeviationDeg >= deviationDeg + marginDeg && !leavesMainRoad
   })
 }
