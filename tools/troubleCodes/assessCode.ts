@@ -1,10 +1,7 @@
-import {
-  MECHANICS,
-  STOP_REASONS,
-  URGENCIES,
-  type TroubleCode,
-  type Urgency,
-} from '../../mobile/domain/troubleCodes/troubleCode'
+// Causes, mechanic and urgency follow from the component's family and the kind of failure. An exception overrides them.
+
+import type { Assessment } from '../../mobile/domain/troubleCodes/catalogTables'
+import { MECHANICS, STOP_REASONS, URGENCIES, type Urgency } from '../../mobile/domain/troubleCodes/troubleCode'
 import type { CatalogSource } from './readSource'
 import { parseOption, splitList } from './sourceCells'
 
@@ -16,13 +13,14 @@ export interface CodeFacts {
   exception?: CatalogSource['exceptions'][number]
 }
 
-export type Assessment = Pick<TroubleCode, 'mechanic' | 'urgency' | 'isMisfire' | 'stopReason'> & { causeIds: string[] }
-
 const MAX_CAUSE_COUNT = 5
 const SENSOR_PARTS = ['sensor', 'switch']
 
 /** The mechanical causes of a family cannot explain a fault in one of these. */
 const ELECTRICAL_PARTS = ['switch', 'lamp', 'relay', 'module', 'signal', 'heater']
+
+/** These burn out more often than their wiring fails. */
+const CONSUMABLE_PARTS = ['lamp', 'glowPlug']
 
 /** High voltage and pyrotechnics need their specialist, whatever the kind of failure. */
 const EXCLUSIVE_MECHANICS = ['hybrid', 'airbags']
@@ -34,7 +32,7 @@ const listFamilyCauseIds = ({ part, family }: CodeFacts): string[] => {
   return splitList(part === 'sensor' ? family.sensorCauses : family.causes)
 }
 
-const listCauseIds = (facts: CodeFacts): string[] => {
+export const listCauseIds = (facts: CodeFacts): string[] => {
   const placeholders: Record<string, string[]> = {
     $part: splitList(facts.part),
     $family: listFamilyCauseIds(facts),
@@ -43,7 +41,8 @@ const listCauseIds = (facts: CodeFacts): string[] => {
   const causeIds = splitList(facts.exception?.causes || facts.failureKind.causes).flatMap(
     (id) => placeholders[id] ?? id,
   )
-  return [...new Set(causeIds)].slice(0, MAX_CAUSE_COUNT)
+  const firstCauseIds = CONSUMABLE_PARTS.includes(facts.part) ? [facts.part] : []
+  return [...new Set([...firstCauseIds, ...causeIds])].slice(0, MAX_CAUSE_COUNT)
 }
 
 const deriveUrgency = ({ part, family, failureKind }: CodeFacts): Urgency => {
@@ -57,12 +56,10 @@ const deriveUrgency = ({ part, family, failureKind }: CodeFacts): Urgency => {
   return URGENCIES[Math.min(Math.max(familyLevel, minLevel), maxLevel)]
 }
 
-/** Derives causes, mechanic and urgency from the component's family and the kind of failure. An exception overrides. */
-export const assessCode = (facts: CodeFacts): Assessment => {
+export const assessCode = (facts: CodeFacts): Omit<Assessment, 'isMeaningConfirmed'> => {
   const { family, failureKind, exception } = facts
   const isFamilyMechanic = EXCLUSIVE_MECHANICS.includes(family.mechanic) || !failureKind.mechanic
   return {
-    causeIds: listCauseIds(facts),
     mechanic: parseOption(isFamilyMechanic ? family.mechanic : failureKind.mechanic, MECHANICS),
     urgency: exception?.urgency ? parseOption(exception.urgency, URGENCIES) : deriveUrgency(facts),
     isMisfire: family.id === 'misfire',

@@ -1,4 +1,4 @@
-import type { CatalogTables, CodeProfile, CodeRow } from '../../mobile/domain/troubleCodes/catalogTables'
+import type { Assessment, CatalogTables, CodeRow, ProfileRow } from '../../mobile/domain/troubleCodes/catalogTables'
 import type { LocalizedText } from '../../mobile/domain/troubleCodes/troubleCode'
 import { buildSearchIndex } from './buildSearchIndex'
 import { buildSymptoms } from './buildSymptoms'
@@ -6,44 +6,49 @@ import type { CatalogSource } from './readSource'
 import { EMPTY_TEXT, resolveCodes } from './resolveCodes'
 import { pickText, splitList } from './sourceCells'
 
-/** Returns a function that appends a value to `values`, unless an equal one is there, and returns its index. */
-const createInterner = <Value>(values: Value[]): ((value: Value) => number) => {
+/** A list of distinct values. `addValue` returns the index of a value, which it appends unless an equal one exists. */
+const createPool = <Value>(): { values: Value[]; addValue: (value: Value) => number } => {
+  const values: Value[] = []
   const indexesByKey = new Map<string, number>()
-  return (value) => {
+  const addValue = (value: Value): number => {
     const key = JSON.stringify(value)
     const index = indexesByKey.get(key) ?? values.push(value) - 1
     indexesByKey.set(key, index)
     return index
   }
+  return { values, addValue }
 }
 
 export const buildCatalog = (source: CatalogSource): CatalogTables => {
-  const texts: LocalizedText[] = []
-  const profiles: CodeProfile[] = []
-  const internText = createInterner(texts)
-  const addProfile = createInterner(profiles)
-  const addText = (text: LocalizedText): number => internText(pickText(text))
+  const texts = createPool<LocalizedText>()
+  const profiles = createPool<ProfileRow>()
+  const assessments = createPool<Assessment>()
+  const addText = (text: LocalizedText): number => texts.addValue(pickText(text))
   addText(EMPTY_TEXT)
 
   const resolvedCodes = resolveCodes(source).sort((left, right) => (left.code < right.code ? -1 : 1))
+  const codes = resolvedCodes.map(({ code }) => code)
   const rows = resolvedCodes.map(({ meaningParts, title, explanation, advice, causes, assessment }): CodeRow => {
     const [component, designator, qualifiers, failure] = meaningParts.map(addText)
-    const profileIndex = addProfile({
-      ...assessment,
-      title: title && addText(title),
-      explanation: explanation.map(addText),
-      advice: advice && addText(advice),
-      causes: causes.map(addText),
-    })
-    return [component, designator, qualifiers, failure, profileIndex]
+    const profileIndex = profiles.addValue([
+      explanation.map(addText),
+      addText(advice),
+      causes.map(addText),
+      assessments.addValue(assessment),
+    ])
+    return [component, designator, qualifiers, failure, addText(title), profileIndex]
   })
 
-  const tables = { texts, codes: resolvedCodes.map(({ code }) => code), rows, profiles }
-  const commonCodeGroups = [...new Set(source.commonCodes.map(({ codes }) => codes))].map((codes) => splitList(codes))
+  const listTexts = (language: keyof LocalizedText): string[] => texts.values.map((text) => text[language])
+  const commonCodeGroups = [...new Set(source.commonCodes.map((row) => row.codes))].map((cell) => splitList(cell))
   return {
-    ...tables,
+    texts: { ka: listTexts('ka'), en: listTexts('en'), ru: listTexts('ru') },
+    codes,
+    rows: rows.map((row) => JSON.stringify(row)),
+    profiles: profiles.values.map((profile) => JSON.stringify(profile)),
+    assessments: assessments.values,
     commonCodes: commonCodeGroups.map(([firstCode]) => firstCode),
-    searchIndex: buildSearchIndex(tables, commonCodeGroups.flat(), source.synonyms),
+    searchIndex: buildSearchIndex({ texts: texts.values, codes, rows }, commonCodeGroups.flat(), source.synonyms),
     symptoms: buildSymptoms(source),
   }
 }

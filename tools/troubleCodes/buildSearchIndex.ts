@@ -1,11 +1,15 @@
 import { toLowerCaseLatin } from '../../mobile/domain/text/transliterate'
-import type { CatalogTables, SearchIndex, WordIndex } from '../../mobile/domain/troubleCodes/catalogTables'
+import type { CodeRow, SearchIndex, WordIndex } from '../../mobile/domain/troubleCodes/catalogTables'
 import { SYSTEM_LETTERS } from '../../mobile/domain/troubleCodes/codeFormat'
-import { splitWords } from '../../mobile/domain/troubleCodes/searchWords'
+import { splitWords } from '../../mobile/domain/troubleCodes/wordStems'
 import type { LocalizedText } from '../../mobile/domain/troubleCodes/troubleCode'
 import type { CatalogSource } from './readSource'
 
-type IndexedTables = Pick<CatalogTables, 'texts' | 'codes' | 'rows' | 'profiles'>
+interface IndexedTables {
+  texts: LocalizedText[]
+  codes: string[]
+  rows: CodeRow[]
+}
 
 const containsPhrase = (text: string, phrase: string): boolean =>
   ` ${splitWords(text).join(' ')} `.includes(` ${splitWords(phrase).join(' ')} `)
@@ -23,7 +27,10 @@ const buildWordIndex = (wordsByText: string[][]): WordIndex => {
     }
   })
   const entries = [...textIndexesByWord].sort(([left], [right]) => (left < right ? -1 : 1))
-  return { words: entries.map(([word]) => word), textIndexes: entries.map(([, textIndexes]) => [...textIndexes]) }
+  return {
+    words: entries.map(([word]) => word),
+    textIndexes: entries.map(([, textIndexes]) => JSON.stringify([...textIndexes])),
+  }
 }
 
 /** Common codes come first. The rest keep their numeric order, since the low numbers are the oldest and most used. */
@@ -36,15 +43,15 @@ const rankCodeIndexes = (codes: string[], commonCodes: string[]): number[] => {
 
 /** Indexes the meaning and the title of every code. `commonCodes` is in descending order of frequency. */
 export const buildSearchIndex = (
-  { texts, codes, rows, profiles }: IndexedTables,
+  { texts, codes, rows }: IndexedTables,
   commonCodes: string[],
   synonymRows: CatalogSource['synonyms'],
 ): SearchIndex => {
   const rankedCodeIndexes = rankCodeIndexes(codes, commonCodes)
   const ranksByText = texts.map((): number[] => [])
   rankedCodeIndexes.forEach((codeIndex, rank) => {
-    const [component, designator, qualifiers, failure, profileIndex] = rows[codeIndex]
-    for (const textIndex of [component, designator, qualifiers, failure, profiles[profileIndex].title]) {
+    const [component, designator, qualifiers, failure, title] = rows[codeIndex]
+    for (const textIndex of [component, designator, qualifiers, failure, title]) {
       if (textIndex) {
         ranksByText[textIndex].push(rank)
       }
@@ -60,7 +67,7 @@ export const buildSearchIndex = (
   return {
     nativeWords: buildWordIndex(wordsByText),
     romanizedWords: buildWordIndex(romanizedWordsByText),
-    rankedCodeIndexes,
-    ranksByText,
+    rankedCodeIndexes: JSON.stringify(rankedCodeIndexes),
+    ranksByText: ranksByText.map((ranks) => JSON.stringify(ranks)),
   }
 }

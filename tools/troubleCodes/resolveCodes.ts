@@ -1,6 +1,7 @@
+import type { Assessment } from '../../mobile/domain/troubleCodes/catalogTables'
 import { localizeText } from '../../mobile/domain/troubleCodes/describeCode'
 import type { LocalizedText } from '../../mobile/domain/troubleCodes/troubleCode'
-import { assessCode, type Assessment } from './assessCode'
+import { assessCode, listCauseIds } from './assessCode'
 import type { CatalogSource } from './readSource'
 import { createRowLookup, splitList } from './sourceCells'
 
@@ -8,12 +9,12 @@ import { createRowLookup, splitList } from './sourceCells'
 export interface ResolvedCode {
   code: string
   meaningParts: [component: LocalizedText, designator: LocalizedText, qualifiers: LocalizedText, failure: LocalizedText]
-  /** Only a common code has a title and advice. */
-  title: LocalizedText | null
-  advice: LocalizedText | null
+  /** The title and advice are empty unless the code is a common one. */
+  title: LocalizedText
+  advice: LocalizedText
   explanation: LocalizedText[]
   causes: LocalizedText[]
-  assessment: Omit<Assessment, 'causeIds'> & { isMeaningConfirmed: boolean }
+  assessment: Assessment
 }
 
 export const EMPTY_TEXT = localizeText(() => '')
@@ -52,16 +53,16 @@ export const resolveCodes = (source: CatalogSource): ResolvedCode[] => {
     const family = getFamily(component.family)
     const failureKind = getFailureKind(failure.kind)
     const exception = source.exceptions.find((rule) => rule.component === row.component && rule.failure === row.failure)
-    const { causeIds, ...assessment } = assessCode({ part: component.part, family, failureKind, exception })
+    const facts = { part: component.part, family, failureKind, exception }
 
     const derivedCode: ResolvedCode = {
       code: row.code,
       meaningParts: [component, localizeText(() => row.designator), qualifiers, failure],
-      title: null,
-      advice: null,
+      title: EMPTY_TEXT,
+      advice: EMPTY_TEXT,
       explanation: [family, failureKind].filter(({ en }) => en),
-      causes: causeIds.map(getCause),
-      assessment: { ...assessment, isMeaningConfirmed: row.isConfirmed === 'true' },
+      causes: listCauseIds(facts).map(getCause),
+      assessment: { ...assessCode(facts), isMeaningConfirmed: row.isConfirmed === 'true' },
     }
     if (!commonCodes.has(row.code)) {
       return derivedCode

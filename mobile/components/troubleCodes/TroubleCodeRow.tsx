@@ -3,7 +3,6 @@ import { useDependencies } from '@/context/RuntimeContext'
 import { useLocale } from '@/hooks/useLocale'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import ListRow from '../ListRow'
-import StatusChip from '../StatusChip'
 import { URGENCY_STYLES } from './urgencyStyles'
 
 interface TroubleCodeRowProps {
@@ -22,7 +21,7 @@ const TroubleCodeRow = ({ code }: TroubleCodeRowProps): ReactElement => {
       subtitle={title[language]}
       icon={icon}
       tone={tone}
-      trailing={<StatusChip label={t(`troubleCodes.urgency_${urgency}`)} tone={tone} />}
+      status={{ label: t(`troubleCodes.urgency_${urgency}`), tone }}
       onPress={() => navigation.navigate('CodeDetail', { code })}
     />
   )

@@ -1,5 +1,5 @@
 import { toLowerCaseLatin } from '../text/transliterate'
-import { listQueryStems, splitWords } from '../troubleCodes/searchWords'
+import { listQueryStems, splitWords } from '../troubleCodes/wordStems'
 import type { LocalizedText } from '../troubleCodes/troubleCode'
 import type { Symptom } from './symptom'
 
@@ -19,6 +19,9 @@ export const createSymptomSearch = (symptoms: Symptom[]): ((query: string) => Sy
 
   return (query) => {
     const wordStarts = listQueryStems(query).map((stem) => ` ${stem}`)
+    if (wordStarts.length === 0) {
+      return []
+    }
     const countMatches = (text: string): number => wordStarts.filter((wordStart) => text.includes(wordStart)).length
     return entries
       .filter(({ titleText, detailText }) => countMatches(titleText + detailText) === wordStarts.length)

@@ -1,7 +1,11 @@
-import type { Symptom } from '../symptoms/symptom'
-import type { LocalizedText, TroubleCode } from './troubleCode'
+// Tables with thousands of rows hold each row as JSON text, which is parsed when it is used. A JavaScript engine loads a
+// string several times faster than an array or object literal, and a lookup reads only a few rows.
 
-/** An index into `CatalogTables.texts`. Text 0 is empty in every language. */
+import type { Language } from '../settings/settings'
+import type { Symptom } from '../symptoms/symptom'
+import type { TroubleCode } from './troubleCode'
+
+/** An index into each list of `CatalogTables.texts`. Text 0 is empty. */
 export type TextIndex = number
 
 export type CodeRow = [
@@ -9,44 +13,42 @@ export type CodeRow = [
   designator: TextIndex,
   qualifiers: TextIndex,
   failure: TextIndex,
+  title: TextIndex,
   profileIndex: number,
 ]
 
-/** Everything about a code except its meaning. Many codes share a profile. */
-export interface CodeProfile extends Pick<
-  TroubleCode,
-  'isMeaningConfirmed' | 'mechanic' | 'urgency' | 'isMisfire' | 'stopReason'
-> {
-  title: TextIndex | null
-  /** Sentences, in order. */
-  explanation: TextIndex[]
-  advice: TextIndex | null
-  causes: TextIndex[]
-}
+/** What many codes have in common. `explanation` lists sentences. */
+export type ProfileRow = [explanation: TextIndex[], advice: TextIndex, causes: TextIndex[], assessmentIndex: number]
 
-/** `words` is sorted, and `textIndexes[i]` lists the texts that `words[i]` finds. */
+export type Assessment = Pick<TroubleCode, 'isMeaningConfirmed' | 'mechanic' | 'urgency' | 'isMisfire' | 'stopReason'>
+
 export interface WordIndex {
+  /** Sorted. */
   words: string[]
-  textIndexes: TextIndex[][]
+  /** For each word, the JSON list of the texts that it finds. */
+  textIndexes: string[]
 }
 
 export interface SearchIndex {
   nativeWords: WordIndex
   /** The Georgian and Russian words in Latin letters. */
   romanizedWords: WordIndex
-  /** Indexes into `codes`, the likeliest code first. A position in this list is a rank. */
-  rankedCodeIndexes: number[]
-  /** For each text, the ranks of the codes whose meaning or title contains it. */
-  ranksByText: number[][]
+  /** The JSON list of indexes into `codes`, the likeliest code first. A position in this list is a rank. */
+  rankedCodeIndexes: string
+  /** For each text, the JSON list of the ranks of the codes whose meaning or title contains it. */
+  ranksByText: string[]
 }
 
 /** The contents of assets/troubleCodes/catalog.json, which `npm run codes:build` writes. */
 export interface CatalogTables {
-  texts: LocalizedText[]
-  /** Sorted. `rows[i]` describes `codes[i]`. */
+  texts: Record<Language, string[]>
+  /** Sorted. */
   codes: string[]
-  rows: CodeRow[]
-  profiles: CodeProfile[]
+  /** For each code, its `CodeRow` as JSON. */
+  rows: string[]
+  /** Each is a `ProfileRow` as JSON. */
+  profiles: string[]
+  assessments: Assessment[]
   commonCodes: string[]
   searchIndex: SearchIndex
   symptoms: Symptom[]

@@ -1,11 +1,12 @@
 import type { CatalogTables } from './catalogTables'
 import { describeCode } from './describeCode'
 import { searchByCode } from './searchByCode'
-import { searchByWords } from './searchByWords'
+import { createWordSearch } from './searchByWords'
 import type { TroubleCodeCatalog } from './troubleCode'
 
 export const createCatalog = (tables: CatalogTables): TroubleCodeCatalog => {
   const { codes, commonCodes, searchIndex, symptoms } = tables
+  const searchByWords = createWordSearch(searchIndex, codes)
   return {
     codes,
     commonCodes,
@@ -13,7 +14,7 @@ export const createCatalog = (tables: CatalogTables): TroubleCodeCatalog => {
     describeCode: (code) => describeCode(tables, code),
     searchCodes: (query) => {
       const namedCodes = searchByCode(codes, query)
-      return namedCodes.length > 0 ? namedCodes : searchByWords(searchIndex, query).map((codeIndex) => codes[codeIndex])
+      return namedCodes.length > 0 ? namedCodes : searchByWords(query)
     },
   }
 }

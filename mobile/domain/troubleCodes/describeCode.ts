@@ -1,5 +1,5 @@
 import type { Language } from '../settings/settings'
-import type { CatalogTables } from './catalogTables'
+import type { CatalogTables, CodeRow, ProfileRow, TextIndex } from './catalogTables'
 import { getCodeSystem } from './codeFormat'
 import { describeUnlistedCode } from './describeUnlistedCode'
 import { findPrefixRange } from './findPrefixRange'
@@ -15,26 +15,27 @@ export const localizeText = (getText: (language: Language) => string): Localized
 const composeMeaning = ([component, designator, qualifiers, failure]: string[]): string =>
   [component, designator && `\u00A0${designator}`, qualifiers && ` (${qualifiers})`, failure && `: ${failure}`].join('')
 
-export const describeCode = ({ texts, codes, rows, profiles }: CatalogTables, code: string): TroubleCode => {
-  const [codeIndex] = findPrefixRange(codes, code)
-  if (codes[codeIndex] !== code) {
+export const describeCode = (tables: CatalogTables, code: string): TroubleCode => {
+  const [codeIndex] = findPrefixRange(tables.codes, code)
+  if (tables.codes[codeIndex] !== code) {
     return describeUnlistedCode(code)
   }
 
-  const [component, designator, qualifiers, failure, profileIndex] = rows[codeIndex]
-  const { title, explanation, advice, causes, ...assessment } = profiles[profileIndex]
-  const meaning = localizeText((language) =>
-    composeMeaning([component, designator, qualifiers, failure].map((textIndex) => texts[textIndex][language])),
-  )
+  const readTexts = (textIndexes: TextIndex[], joinTexts = (texts: string[]) => texts.join(' ')): LocalizedText =>
+    localizeText((language) => joinTexts(textIndexes.map((textIndex) => tables.texts[language][textIndex])))
+
+  const [component, designator, qualifiers, failure, title, profileIndex]: CodeRow = JSON.parse(tables.rows[codeIndex])
+  const [explanation, advice, causes, assessmentIndex]: ProfileRow = JSON.parse(tables.profiles[profileIndex])
+  const meaning = readTexts([component, designator, qualifiers, failure], composeMeaning)
   return {
-    ...assessment,
     code,
     system: getCodeSystem(code),
     kind: 'standard',
-    title: title === null ? meaning : texts[title],
+    title: title ? readTexts([title]) : meaning,
     meaning,
-    explanation: localizeText((language) => explanation.map((textIndex) => texts[textIndex][language]).join(' ')),
-    advice: advice === null ? null : texts[advice],
-    causes: causes.map((textIndex) => texts[textIndex]),
+    explanation: readTexts(explanation),
+    advice: advice ? readTexts([advice]) : null,
+    causes: causes.map((cause) => readTexts([cause])),
+    ...tables.assessments[assessmentIndex],
   }
 }

@@ -1,6 +1,6 @@
 import { CODE_LENGTH, SYSTEM_LETTERS } from './codeFormat'
 import { findPrefixRange } from './findPrefixRange'
-import { splitWords } from './searchWords'
+import { splitWords } from './wordStems'
 
 /** Cyrillic and Georgian letters that look or sound like those of a code, and the letter O in place of zero. */
 const SUBSTITUTES: Record<string, string> = {

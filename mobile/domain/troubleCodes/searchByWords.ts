@@ -1,68 +1,93 @@
 // An inverted index in two steps: a word finds glossary texts, and a text finds the codes that contain it.
 // Scores are arrays indexed by rank, so reading one in order needs no sort.
 
-import type { SearchIndex, WordIndex } from './catalogTables'
+import type { SearchIndex, TextIndex, WordIndex } from './catalogTables'
 import { findPrefixRange } from './findPrefixRange'
-import { getStem, listQueryStems } from './searchWords'
+import { getStem, listQueryStems } from './wordStems'
+
+/** The matches of a query's stems, up to and including `stem`. */
+interface Tally {
+  stem: string
+  matchCounts: Uint8Array
+  scores: Uint8Array
+  maxMatchCount: number
+}
 
 const MAX_STEM_COUNT = 12
-const PREFIX_MATCH = 1
-const WHOLE_WORD_MATCH = 2
+const PREFIX_SCORE = 1
+const WHOLE_WORD_SCORE = 2
 const NUMBER_PATTERN = /^\d+$/
 
-/** Returns the best match of `stem` in each text that has one. A number matches only as a whole word. */
-const matchTexts = ({ words, textIndexes }: WordIndex, stem: string): Map<number, number> => {
-  const matches = new Map<number, number>()
+/** Returns the best score of `stem` in each text that matches. A number matches only as a whole word. */
+const scoreTexts = ({ words, textIndexes }: WordIndex, stem: string): Map<TextIndex, number> => {
+  const scores = new Map<TextIndex, number>()
   const isNumber = NUMBER_PATTERN.test(stem)
   const [start, end] = findPrefixRange(words, stem)
   for (let wordIndex = start; wordIndex < end; wordIndex++) {
-    const match = getStem(words[wordIndex]) === stem ? WHOLE_WORD_MATCH : PREFIX_MATCH
-    if (match === WHOLE_WORD_MATCH || !isNumber) {
-      textIndexes[wordIndex].forEach((textIndex) =>
-        matches.set(textIndex, Math.max(match, matches.get(textIndex) ?? 0)),
-      )
+    const score = getStem(words[wordIndex]) === stem ? WHOLE_WORD_SCORE : PREFIX_SCORE
+    if (score === WHOLE_WORD_SCORE || !isNumber) {
+      for (const textIndex of JSON.parse(textIndexes[wordIndex])) {
+        scores.set(textIndex, Math.max(score, scores.get(textIndex) ?? 0))
+      }
     }
   }
-  return matches
+  return scores
+}
+
+const addStem = ({ nativeWords, romanizedWords, ranksByText }: SearchIndex, previous: Tally, stem: string): Tally => {
+  const nativeScores = scoreTexts(nativeWords, stem)
+  const textScores = nativeScores.size > 0 ? nativeScores : scoreTexts(romanizedWords, stem)
+  const matchCounts = previous.matchCounts.slice()
+  const scores = previous.scores.slice()
+  const stemScores = new Uint8Array(scores.length)
+  let { maxMatchCount } = previous
+
+  for (const [textIndex, score] of textScores) {
+    const ranks: number[] = JSON.parse(ranksByText[textIndex])
+    for (let position = 0; position < ranks.length; position++) {
+      const rank = ranks[position]
+      const previousScore = stemScores[rank]
+      if (score > previousScore) {
+        stemScores[rank] = score
+        scores[rank] += score - previousScore
+        if (previousScore === 0 && ++matchCounts[rank] > maxMatchCount) {
+          maxMatchCount++
+        }
+      }
+    }
+  }
+  return { stem, matchCounts, scores, maxMatchCount }
+}
+
+const listBestCodes = ({ matchCounts, scores, maxMatchCount }: Tally, rankedCodes: string[]): string[] => {
+  if (maxMatchCount === 0) {
+    return []
+  }
+  const maxScore = maxMatchCount * WHOLE_WORD_SCORE
+  const buckets = Array.from({ length: maxScore }, (): string[] => [])
+  for (let rank = matchCounts.indexOf(maxMatchCount); rank >= 0; rank = matchCounts.indexOf(maxMatchCount, rank + 1)) {
+    buckets[maxScore - scores[rank]].push(rankedCodes[rank])
+  }
+  return buckets.reduce((codes, bucket) => codes.concat(bucket))
 }
 
 /**
- * Returns the indexes of the codes that match the most words of `query`. Codes with more whole-word matches come first,
- * and the likelier code among equals.
+ * Returns a search for the codes that match the most words of a query. Codes with more whole-word matches come first,
+ * and the likelier code among equals. It keeps the last query's tallies, so a keystroke scores only the changed word.
  */
-export const searchByWords = (index: SearchIndex, query: string): number[] => {
-  const { nativeWords, romanizedWords, rankedCodeIndexes, ranksByText } = index
-  const codeCount = rankedCodeIndexes.length
-  const matchCounts = new Uint8Array(codeCount)
-  const scores = new Uint8Array(codeCount)
-  let maxMatchCount = 1
+export const createWordSearch = (index: SearchIndex, codes: string[]): ((query: string) => string[]) => {
+  const rankedCodes: string[] = JSON.parse(index.rankedCodeIndexes).map((codeIndex: number) => codes[codeIndex])
+  const zeros = new Uint8Array(codes.length)
+  const tallies: Tally[] = [{ stem: '', matchCounts: zeros, scores: zeros, maxMatchCount: 0 }]
 
-  for (const stem of listQueryStems(query).slice(0, MAX_STEM_COUNT)) {
-    const nativeMatches = matchTexts(nativeWords, stem)
-    const textMatches = nativeMatches.size > 0 ? nativeMatches : matchTexts(romanizedWords, stem)
-    const stemMatches = new Uint8Array(codeCount)
-    textMatches.forEach((match, textIndex) => {
-      const ranks = ranksByText[textIndex]
-      for (let position = 0; position < ranks.length; position++) {
-        const rank = ranks[position]
-        const previousMatch = stemMatches[rank]
-        if (previousMatch === 0 && ++matchCounts[rank] > maxMatchCount) {
-          maxMatchCount++
-        }
-        if (match > previousMatch) {
-          scores[rank] += match - previousMatch
-          stemMatches[rank] = match
-        }
+  return (query) => {
+    const stems = listQueryStems(query).slice(0, MAX_STEM_COUNT)
+    stems.forEach((stem, stemIndex) => {
+      if (tallies[stemIndex + 1]?.stem !== stem) {
+        tallies.length = stemIndex + 1
+        tallies.push(addStem(index, tallies[stemIndex], stem))
       }
     })
+    return listBestCodes(tallies[stems.length], rankedCodes)
   }
-
-  const maxScore = maxMatchCount * WHOLE_WORD_MATCH
-  const buckets = Array.from({ length: maxScore }, (): number[] => [])
-  for (let rank = 0; rank < codeCount; rank++) {
-    if (matchCounts[rank] === maxMatchCount) {
-      buckets[maxScore - scores[rank]].push(rankedCodeIndexes[rank])
-    }
-  }
-  return buckets.flat()
 }

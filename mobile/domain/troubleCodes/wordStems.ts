@@ -8,7 +8,12 @@ const ENDING_PATTERN =
 /** Drivers add these words to a query, but they narrow nothing. */
 const FILLER_WORD_PATTERN = /^(the|my|car|error|codes?|dtc|ошибк.|коды?|машин.|შეცდომ.*|კოდი|მანქან.*)$/
 
-export const splitWords = (text: string): string[] => text.toLowerCase().replace(/ё/g, 'е').match(WORD_PATTERN) ?? []
+export const splitWords = (text: string): string[] =>
+  text
+    .toLowerCase()
+    .replace(/ё/g, 'е')
+    .replace(/\ba\/c\b/g, 'aircon')
+    .match(WORD_PATTERN) ?? []
 
 export const getStem = (word: string): string => {
   const stem = word.replace(ENDING_PATTERN, '')

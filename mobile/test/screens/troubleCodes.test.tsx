@@ -1,0 +1,57 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+import { actAndFlush, openScreen, pressButton, renderApp } from '../support/renderApp'
+
+const openCode = async (code) => {
+  const context = await renderApp()
+  await openScreen('CodeDetail', { code })
+  return context
+}
+
+const selectLanguage = (name) => actAndFlush(() => fireEvent.press(screen.getByRole('radio', { name })))
+
+describe('startup', () => {
+  it('renders Home without loading the catalogue', async () => {
+    const { fakes } = await renderApp()
+
+    expect(fakes.loadTroubleCodeCatalog).not.toHaveBeenCalled()
+  })
+})
+
+describe('Code Detail', () => {
+  it('advises stopping for an oil pressure code', async () => {
+    await openCode('P0524')
+
+    expect(screen.getByText('Stop driving')).toBeOnTheScreen()
+  })
+
+  it('says when a meaning may vary by make', async () => {
+    await openCode('B0530')
+
+    expect(screen.getByText('The meaning of this code may vary by make.')).toBeOnTheScreen()
+  })
+
+  it('shows no causes or urgency for a manufacturer code', async () => {
+    await openCode('P1349')
+
+    expect(screen.getByText('Manufacturer’s own code')).toBeOnTheScreen()
+    expect(screen.queryByText(/Likely causes|Have it checked soon/)).toBeNull()
+  })
+
+  it('switches its language without changing the app’s', async () => {
+    const { stores } = await openCode('P0420')
+
+    await selectLanguage('ქართული')
+
+    expect(screen.getByText('კატალიზატორი ცუდად მუშაობს')).toBeOnTheScreen()
+    expect(stores.settings.getState().language).toBe('en')
+  })
+
+  it('shares the code in the language on screen', async () => {
+    const { fakes } = await openCode('P0420')
+
+    await selectLanguage('Русский')
+    await pressButton('Поделиться')
+
+    expect(fakes.systemActions.shareText).toHaveBeenCalledWith(expect.stringMatching(/^P0420 — Система катализатора/))
+  })
+})
