@@ -11,7 +11,7 @@ import { useColors } from '@/hooks/useColors'
 import { useLocale } from '@/hooks/useLocale'
 import { useScanTroubleCodes } from '../useScans'
 import { getVerdictStyle } from '../verdictStyles'
-import { getAdviceKey } from './describeScan'
+import { getAdviceKey, getVerdictTitleKey } from './describeScan'
 
 interface VerdictCardProps {
   scan: Scan
@@ -23,7 +23,7 @@ const VerdictCard = ({ scan }: VerdictCardProps): ReactElement => {
   const { t } = useLocale()
   const troubleCodes = useScanTroubleCodes(scan)
   const mechanic = findMostUrgentCode(troubleCodes)?.mechanic
-  const { titleKey, tone, icon } = getVerdictStyle(scan.verdict)
+  const { tone, icon } = getVerdictStyle(scan.verdict)
 
   return (
     <>
@@ -39,7 +39,7 @@ const VerdictCard = ({ scan }: VerdictCardProps): ReactElement => {
         <View style={styles.row}>
           <Icon name={icon} color={tone} size={40} />
           <AppText role="heading" variant="title" color={tone} style={styles.text}>
-            {t(titleKey)}
+            {t(getVerdictTitleKey(scan, troubleCodes))}
           </AppText>
         </View>
         <AppText>{t(getAdviceKey(scan, troubleCodes))}</AppText>

@@ -8,6 +8,12 @@ import type { MessageKey } from '@/lang/i18n'
 import type { Locale } from '@/lang/locale'
 import { getVerdictStyle } from '../verdictStyles'
 
+/** The usual title of `caution` invites driving, which would contradict a code's advice to stop. */
+export const getVerdictTitleKey = ({ verdict }: Scan, troubleCodes: TroubleCode[]): MessageKey =>
+  verdict === 'caution' && listStopReasons(troubleCodes).length > 0
+    ? 'scanner.verdict_cautionWithStopAdvice'
+    : getVerdictStyle(verdict).titleKey
+
 /** The sentence below the verdict. */
 export const getAdviceKey = (scan: Scan, troubleCodes: TroubleCode[]): MessageKey => {
   switch (scan.verdict) {
@@ -76,7 +82,7 @@ export const formatScanReport = (
       scan.odometerKm !== null && formatField('vehicle.mileage', formatMileage(scan.odometerKm, 'km')),
     ],
     [
-      t(getVerdictStyle(scan.verdict).titleKey),
+      t(getVerdictTitleKey(scan, troubleCodes)),
       ...listStopReasons(troubleCodes).map((reason) => t(`troubleCodes.stop_${reason}`)),
       t(getAdviceKey(scan, troubleCodes)),
     ],
