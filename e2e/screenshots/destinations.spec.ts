@@ -102,7 +102,11 @@ defineScene('route-preview', async (app) => {
 defineScene('route-preview-steps', async (app) => {
   await openNavigator(app)
   await openPreview(app, BATUMI, 'typical traffic')
-  await app.pressButton(/\d+ steps/)
+  await app.getText('typical traffic').hover()
+  await app.page.mouse.down()
+  await app.page.mouse.move(195, 200, { steps: 6 })
+  await app.page.mouse.up()
+  await app.getButton('Show less').waitFor()
 })
 
 defineScene('route-preview-warnings', async (app) => {

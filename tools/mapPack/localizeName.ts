@@ -11,6 +11,8 @@ const STREET_TYPES: Record<string, { en: string; ru: string }> = {
   გზატკეცილი: { en: 'Highway', ru: 'шоссе' },
   სანაპირო: { en: 'Embankment', ru: 'набережная' },
   ხიდი: { en: 'Bridge', ru: 'мост' },
+  კვარტალი: { en: 'Quarter', ru: 'квартал' },
+  მიკრორაიონი: { en: 'Microdistrict', ru: 'микрорайон' },
   რაიონი: { en: 'District', ru: 'район' },
   მუნიციპალიტეტი: { en: 'Municipality', ru: 'муниципалитет' },
 }
@@ -26,11 +28,11 @@ const removeGenitive = (eponym: string): string =>
     .replace(/(ძ|მეფ|ვაკ|დიდუბ|ციხ)ის$/, '$1ე')
     .replace(/(ებ|ხოვ|ერეთ|ყვარ)ლის$/, '$1ელი')
     .replace(/(გორგას|^ის)([ლნ])ის$/, '$1ა$2ი')
-    .replace(/(ი|ობ|უფლებ|ჯვებ)ის$/, '$1ა')
+    .replace(/(ი|ობ|უფლებ|ჯვებ|წმინდ)ის$/, '$1ა')
     .replace(/([აეიოუ])ს$/, '$1')
 
 const translateStreetName = (name: string): { en: string; ru: string } | null => {
-  const match = STREET_NAME.exec(name)
+  const match = STREET_NAME.exec(name.replace(/მიკრო[ -]/, 'მიკრო'))
   if (!match) {
     return null
   }

@@ -1,8 +1,9 @@
 import { getDistanceM } from '../geo/distance'
 import type { LatLon } from '../geo/LatLon'
-import type { DrivingRoute, ElevationSample } from '../routing/DrivingRoute'
+import type { DrivingRoute, ElevationSample, RouteWarning } from '../routing/DrivingRoute'
 import { getPointAtDistance } from '../routing/routeGeometry'
 
+const WARNING_ORDER: RouteWarning['type'][] = ['nearOccupationLine', 'seasonal', 'fourWheelDrive', 'unpaved']
 const MIN_DESTINATION_GAP_M = 300
 const MIN_MOUNTAIN_RANGE_M = 500
 const MIN_MOUNTAIN_ELEVATION_M = 1500
@@ -29,3 +30,7 @@ export const getDestinationGapM = ({ geometry, distanceM }: DrivingRoute, destin
   const gapM = getDistanceM(getPointAtDistance(geometry, distanceM), destination)
   return gapM >= MIN_DESTINATION_GAP_M ? gapM : null
 }
+
+/** Puts the most serious warning first. */
+export const sortWarnings = (warnings: RouteWarning[]): RouteWarning[] =>
+  [...warnings].sort((left, right) => WARNING_ORDER.indexOf(left.type) - WARNING_ORDER.indexOf(right.type))

@@ -1,4 +1,4 @@
-import { foldWord, isNumberWord, splitWords } from './foldText'
+import { foldName, foldWord, isNumberWord, splitWords } from './foldText'
 import type { QueryWord } from './parseQuery'
 import type { Hit } from './scoreFeatures'
 import { readText } from './SearchIndex'
@@ -7,16 +7,25 @@ const EXACT_HOUSE_POINTS = 24
 /** For another letter or block of the same number. */
 const SIMILAR_HOUSE_POINTS = 14
 
-/** Returns the query's numbers that are not part of the street's name, each with the letter that follows it. */
+/**
+ * Returns the query's numbers that are not part of the street's name, each with the letter that follows it. Returns
+ * none when the query lacks a number of the name: "Gldani 3" is not house 3 of "Gldani Microdistrict 1".
+ */
 const listHouseWords = ({ index, featureIndex }: Hit, words: QueryWord[]): string[] => {
-  const { nameTerms, nameTermOffsets, dictionary } = index
-  const unusedTerms = new Set(nameTerms.subarray(nameTermOffsets[featureIndex], nameTermOffsets[featureIndex + 1]))
-  return words.flatMap(({ text, optionalFor }, position) => {
-    if (!isNumberWord(text) || optionalFor === 'all' || unusedTerms.delete(dictionary.findTermIndex(text) ?? -1)) {
+  const nameWords = new Set<QueryWord>()
+  for (const number of foldName(readText(index, index.names[featureIndex], 'ka')).filter(isNumberWord)) {
+    const nameWord = words.find((word) => word.numberKey === number && !nameWords.has(word))
+    if (!nameWord) {
+      return []
+    }
+    nameWords.add(nameWord)
+  }
+  return words.flatMap((word, position) => {
+    if (!isNumberWord(word.text) || word.optionalFor === 'all' || nameWords.has(word)) {
       return []
     }
     const nextText = words[position + 1]?.text ?? ''
-    return /^[a-gv]$/.test(nextText) ? [text + nextText] : [text]
+    return /^[a-gv]$/.test(nextText) ? [word.text + nextText] : [word.text]
   })
 }
 
@@ -24,7 +33,7 @@ const listHouseWords = ({ index, featureIndex }: Hit, words: QueryWord[]): strin
 export const findHouses = (street: Hit, words: QueryWord[]): Hit[] => {
   const { index, featureIndex } = street
   const { houseOffsets, houseFirstNumbers, houseLastNumbers, houseTexts } = index
-  const houseWords = listHouseWords(street, words)
+  const houseWords = words.some(({ text }) => isNumberWord(text)) ? listHouseWords(street, words) : []
   if (houseWords.length === 0) {
     return []
   }

@@ -67,6 +67,10 @@ export const listWordKeys = (word: string): string[] => [
 export const parseRomanNumeral = (word: string): string | null =>
   ROMAN_NUMERALS.includes(word) ? String(ROMAN_NUMERALS.indexOf(word) + 1) : null
 
+/** Like `foldText`, but an upper-case Roman numeral becomes its number. */
+export const foldName = (name: string): string[] =>
+  foldText(name.replace(/\b[IVX]+\b(?!\.)/g, (numeral) => parseRomanNumeral(numeral.toLowerCase()) ?? numeral))
+
 export const isNumberWord = (word: string): boolean => /^\d/.test(word)
 
 const CASE_ENDINGS = ['', 'a', 'e', 'i', 'o', 'u', 's', 'as', 'es', 'is', 'os', 'us']

@@ -1,11 +1,5 @@
 import type { MapCategory } from '../../../mobile/domain/mapSearch/categories'
-import {
-  foldText,
-  foldWord,
-  isNumberWord,
-  parseRomanNumeral,
-  splitWords,
-} from '../../../mobile/domain/mapSearch/foldText'
+import { foldName, foldWord, isNumberWord, splitWords } from '../../../mobile/domain/mapSearch/foldText'
 import { getConceptTerm, getKeywords } from '../../../mobile/domain/mapSearch/keywords'
 import { FULL_SHARE } from '../../../mobile/domain/mapSearch/searchFormat'
 import type { SearchFeature } from './SearchFeature'
@@ -23,9 +17,6 @@ const { phrases, streetTypeKeys, fillerKeys } = getKeywords()
 const CONCEPT_BY_KEY = new Map(
   phrases.filter(({ keys }) => keys.length === 1).map(({ keys, concept }) => [keys[0], concept]),
 )
-
-const foldName = (name: string): string[] =>
-  foldText(name.replace(/\b[IVX]+\b(?!\.)/g, (numeral) => parseRomanNumeral(numeral.toLowerCase()) ?? numeral))
 
 const isGeneric = (key: string): boolean => CONCEPT_BY_KEY.has(key) || streetTypeKeys.has(key) || fillerKeys.has(key)
 

@@ -5,7 +5,7 @@ import Banner from '@/components/Banner'
 import { SPACING } from '@/config/theme.config'
 import { useStores } from '@/context/RuntimeContext'
 import type { Destination } from '@/domain/destinations/destination'
-import { getDestinationGapM, summarizeMountainRoute } from '@/domain/destinations/routeSummary'
+import { getDestinationGapM, sortWarnings, summarizeMountainRoute } from '@/domain/destinations/routeSummary'
 import type { DrivingRoute } from '@/domain/routing/DrivingRoute'
 import { useLocale } from '@/hooks/useLocale'
 import { useTravelFormat } from '@/hooks/useTravelFormat'
@@ -29,7 +29,8 @@ const RoutePanel = ({ route, destination, onClearStart }: RoutePanelProps): Reac
   const { formatRoundedDistance } = useTravelFormat()
   const { places } = useStores()
   const { startTrip, isStarting, dialogs } = useStartTrip()
-  const { warnings, elevationProfile, maneuvers } = route
+  const { elevationProfile, maneuvers } = route
+  const warnings = sortWarnings(route.warnings)
   const remainingGapM = getDestinationGapM(route, destination.coordinate)
   const elevationSummary = summarizeMountainRoute(elevationProfile)
 

@@ -69,6 +69,8 @@ describe('searchText', () => {
   it.each([
     ['kutaisi chavchavadze', 'Chavchavadze Street'],
     ['аптека кутаиси', 'Panacea'],
+    ['გლდანი 3 მკრ', 'Gldani Microdistrict III'],
+    ['გლდანი 1 მკრ 3', 'Gldani Microdistrict I 3'],
     ['kazbegi', 'Stepantsminda'],
     ['eastpoint', 'East Point'],
     ['stepan tsminda', 'Stepantsminda'],

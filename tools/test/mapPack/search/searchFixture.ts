@@ -88,6 +88,8 @@ addRelation(addSquare(41.7105, 44.767, 0.0001, { 'addr:housenumber': '50' }), 'h
   name: AVENUE,
 })
 addNode(41.6802, 44.801, { 'addr:street': '9 აპრილის ქუჩა', 'addr:housenumber': '9' })
+addNode(41.78, 44.81, { 'addr:place': 'გლდანის I მიკრო-რაიონი', 'addr:housenumber': '3' })
+addNode(41.79, 44.82, { 'addr:place': 'გლდანის III მიკრო-რაიონი', 'addr:housenumber': '7' })
 
 addNode(41.7, 44.8, { amenity: 'fuel', name: 'Near Oil' })
 addSquare(41.7, 44.8, 0.0001, { amenity: 'fuel', name: 'Near Oil' })
