@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { MapPackError } from '@/domain/mapPack/MapPackError'
 import { navigationRef } from '@/navigation/RootStack'
 import { createFakes } from '../fakes'
