@@ -7,7 +7,7 @@ const COLUMNS = AUCTION_CSV_COLUMNS.required
 const DAMAGES = ['FRONT END', 'REAR END', 'SIDE', 'HAIL', 'MINOR DENT/SCRATCHES']
 
 /** A damaged car's bid in dollars, for each lari that it is worth in Georgia. */
-const BID_USD_PER_GEL = 0.11
+const BID_USD_PER_GEL = 0.18
 
 export type AuctionCsvRow = Record<(typeof COLUMNS)[number], string | number>
 

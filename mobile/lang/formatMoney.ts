@@ -5,4 +5,6 @@ import type { Locale } from './locale'
 export const formatTetri = ({ formatGel }: Locale, amountTetri: number): string =>
   formatGel(amountTetri / TETRI_PER_GEL, amountTetri % TETRI_PER_GEL === 0 ? 0 : 2)
 
-export const formatUsd = ({ formatQuantity }: Locale, amountUsd: number): string => formatQuantity(amountUsd, '$')
+/** English puts the dollar sign first; Georgian and Russian put it last. */
+export const formatUsd = ({ language, formatNumber, formatQuantity }: Locale, amountUsd: number): string =>
+  language === 'en' ? `$${formatNumber(amountUsd)}` : formatQuantity(amountUsd, '$')

@@ -14,11 +14,12 @@ export interface LandedCost {
   totalTetri: number
 }
 
+/** Each dollar item is rounded to whole lari, so that the amounts on screen sum to the total on screen. */
 export const getLandedCost = (bidUsd: number, customsTetri: number, assumptions: ImportAssumptions): LandedCost => {
   const convertItem = (name: LandedCostItem['name'], amountUsd: number): LandedCostItem => ({
     name,
     amountUsd,
-    amountTetri: Math.round(amountUsd * assumptions.usdRate * TETRI_PER_GEL),
+    amountTetri: Math.round(amountUsd * assumptions.usdRate) * TETRI_PER_GEL,
   })
   const items: LandedCostItem[] = [
     convertItem('bid', bidUsd),
