@@ -22,6 +22,7 @@ const TroubleCodeRow = ({ code }: TroubleCodeRowProps): ReactElement => {
       icon={icon}
       tone={tone}
       status={{ label: t(`troubleCodes.urgency_${urgency}`), tone }}
+      trailing={false}
       onPress={() => navigation.navigate('CodeDetail', { code })}
     />
   )

@@ -7,6 +7,7 @@ import RepairSections from '@/components/troubleCodes/RepairSections'
 import TextSection from '@/components/troubleCodes/TextSection'
 import UrgencyCard from '@/components/troubleCodes/UrgencyCard'
 import { useDependencies } from '@/context/RuntimeContext'
+import type { Language } from '@/domain/settings/settings'
 import { useAsyncAction } from '@/hooks/useAsyncAction'
 import { useLocale } from '@/hooks/useLocale'
 import { LOCALES } from '@/lang/locale'
@@ -16,9 +17,10 @@ import { formatCodeReport } from './formatCodeReport'
 
 const CodeDetailScreen = ({ route }: ScreenProps<'CodeDetail'>): ReactElement => {
   const { loadTroubleCodeCatalog, systemActions } = useDependencies()
-  const [language, setLanguage] = useState(useLocale().language)
-  const locale = LOCALES[language]
-  const { t } = locale
+  const appLocale = useLocale()
+  const [selectedLanguage, setSelectedLanguage] = useState<Language | null>(null)
+  const locale = selectedLanguage ? LOCALES[selectedLanguage] : appLocale
+  const { t, language } = locale
   const troubleCode = loadTroubleCodeCatalog().describeCode(route.params.code)
   const { kind, explanation, advice, causes, mechanic, urgency, stopReason } = troubleCode
   const [shareCode] = useAsyncAction(
@@ -33,7 +35,7 @@ const CodeDetailScreen = ({ route }: ScreenProps<'CodeDetail'>): ReactElement =>
         <IconButton icon="share-variant-outline" label={t('common.share')} color="onAppBar" onPress={shareCode} />
       }
     >
-      <LanguageControl value={language} onChange={setLanguage} />
+      <LanguageControl value={language} onChange={setSelectedLanguage} />
       <CodeSummaryCard troubleCode={troubleCode} locale={locale} />
       {kind === 'standard' && (
         <UrgencyCard
