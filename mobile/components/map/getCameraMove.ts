@@ -11,8 +11,9 @@ export interface MapSize {
 
 /** The width of the world at zoom 0, in points. */
 const WORLD_SIZE = 512
-const MIN_VISIBLE_SIZE = 96
-const FIT_MARGIN = 24
+const MIN_VISIBLE_SIZE = 160
+/** Leaves room for a pin at any edge of the bounds. */
+const FIT_MARGIN = { horizontal: 24, vertical: 48 }
 const MAX_FIT_ZOOM = 16.5
 const MOVE_DURATION_MS = 600
 
@@ -31,8 +32,8 @@ const fitBounds = (bounds: Bounds, size: MapSize): { center: LatLon; zoom: numbe
   const northWest = toMercator({ lat: bounds.north, lon: bounds.west })
   const southEast = toMercator({ lat: bounds.south, lon: bounds.east })
   const worldSize = Math.min(
-    Math.max(1, size.width - 2 * FIT_MARGIN) / (southEast.x - northWest.x),
-    Math.max(1, size.height - 2 * FIT_MARGIN) / (southEast.y - northWest.y),
+    Math.max(1, size.width - 2 * FIT_MARGIN.horizontal) / (southEast.x - northWest.x),
+    Math.max(1, size.height - 2 * FIT_MARGIN.vertical) / (southEast.y - northWest.y),
   )
   return {
     center: fromMercator({ x: (northWest.x + southEast.x) / 2, y: (northWest.y + southEast.y) / 2 }),

@@ -21,7 +21,7 @@ export const createRouteLayers = (source: string, palette: MapPalette): LineLaye
         [
           [5, 6],
           [13, 8.5],
-          [18, 19],
+          [18, 28],
         ],
         1.3,
       ),
@@ -38,7 +38,7 @@ export const createRouteLayers = (source: string, palette: MapPalette): LineLaye
         [
           [5, 4],
           [13, 6],
-          [18, 15],
+          [18, 23],
         ],
         1.3,
       ),

@@ -12,9 +12,9 @@ const ROAD_WIDTHS: Record<RoadKind, number[]> = {
   minor: [0, 0, 0.5, 2.2, 7, 34],
   tertiary: [0, 0.3, 1.5, 3.6, 10, 42],
   secondary: [0.2, 0.9, 2.2, 4.6, 11.5, 48],
-  primary: [0.4, 1.4, 2.8, 5.4, 13, 54],
-  trunk: [0.9, 2, 3.4, 6, 14, 58],
-  motorway: [1.2, 2.4, 3.8, 6.4, 15, 62],
+  primary: [0.6, 1.7, 2.8, 5.4, 13, 54],
+  trunk: [1.3, 2.5, 3.4, 6, 14, 58],
+  motorway: [1.7, 3, 3.8, 6.4, 15, 62],
 }
 
 /** Both sides together, at each of `WIDTH_ZOOMS`. */

@@ -21,7 +21,7 @@ describe('getCameraMove', () => {
   it('shrinks a padding that would cover the whole map', () => {
     const { padding } = getCameraMove(GEORGIA_CAMERA, { ...PADDING, top: 500, bottom: 500 }, SIZE).view
 
-    expect(padding).toMatchObject({ top: 352, bottom: 352 })
+    expect(padding).toMatchObject({ top: 320, bottom: 320 })
   })
 
   it('puts a followed car three quarters down the visible area', () => {

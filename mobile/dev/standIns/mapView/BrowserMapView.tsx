@@ -50,7 +50,10 @@ const BrowserMapView = (props: MapViewProps): ReactElement => {
   const getLatestProps = useEffectEvent(() => props)
 
   useEffect(() => {
-    const container = containerRef.current!
+    const container = containerRef.current
+    if (!container) {
+      return undefined
+    }
     const pendingMap = loadMapLibre().then((mapLibre) => {
       const createdMap = new mapLibre.Map({
         container,

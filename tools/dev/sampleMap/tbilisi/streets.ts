@@ -64,8 +64,12 @@ export const createStreets = (): Street[] => [
 ]
 
 export const addStreets = (osm: SampleOsm, streets: Street[]): void => {
-  const wayIds = new Map(streets.map(({ tags, points }) => [tags.name, osm.addWay(points, tags)]))
-  const toMember = (role: string, name: string): OsmMember => ({ type: 'way', role, ref: wayIds.get(name)! })
+  const wayIds = streets.map(({ tags, points }) => osm.addWay(points, tags))
+  const toMember = (role: string, name: string): OsmMember => ({
+    type: 'way',
+    role,
+    ref: wayIds[streets.findIndex(({ tags }) => tags.name === name)],
+  })
 
   osm.addRelation(
     [
