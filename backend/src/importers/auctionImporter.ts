@@ -57,7 +57,7 @@ const parseSaleRow = (
   resolveNames: NameResolver,
 ): Record<keyof typeof STAGED_SALE_COLUMNS, StagedValue> => {
   const odometerMiles = Math.round(row.getNumber('odometerMiles') ?? 0)
-  const priceUsd = Math.round(row.getNumber('priceUsd') ?? 0)
+  const priceUsd = Math.round(row.getDollars('priceUsd') ?? 0)
   if (priceUsd > MAX_PRICE_USD) {
     row.rejectCell('priceUsd', `exceeds ${MAX_PRICE_USD}`)
   }

@@ -72,6 +72,12 @@ describe('auction import', () => {
     expect(await getRecords()).toMatchObject([{ odometerMiles: null }])
   })
 
+  it('reads a price with a dollar sign', async () => {
+    await importSales(backend, [{ priceUsd: '"$3,150.00"' }])
+
+    expect(await getRecords()).toMatchObject([{ priceUsd: 3150 }])
+  })
+
   it('reports a row with an invalid VIN by line', async () => {
     const report = await importSales(backend, [{}, { vin: 'JTDKN3DU' }])
 

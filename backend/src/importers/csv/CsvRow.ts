@@ -46,6 +46,11 @@ export class CsvRow {
     return this.parseCell(column, parseNumber, 'is not a non-negative number')
   }
 
+  /** Like `getNumber`, with an optional dollar sign or `USD`. */
+  getDollars(column: string): number | null {
+    return this.parseCell(column, (text) => parseNumber(text.replace(/\$|usd/gi, '').trim()), 'is not a dollar amount')
+  }
+
   getInteger(column: string): number | null {
     return this.parseCell(column, parseInteger, 'is not a non-negative whole number')
   }
