@@ -8,7 +8,7 @@ const COURSE_NOISE_DEG = 5
 const DRIFT_RETENTION = Math.exp(-1 / 30)
 
 /** Standard deviations on each axis. */
-export interface GpsNoise {
+interface GpsNoise {
   /** Independent for each fix. */
   jitterM: number
   /** Changes slowly, so that no filter can remove it. */

@@ -66,6 +66,11 @@ const matchFix = ({ route, lastMatch, timeMs }: GuidanceState, fix: LocationFix)
   })
 }
 
+/** A moving car first completes a turn that lies within the arrival distance. */
+const hasArrived = ({ route, distanceM }: GuidanceState, isStanding: boolean): boolean =>
+  route.distanceM - distanceM <= ARRIVAL_DISTANCE_M &&
+  (isStanding || route.maneuvers.every((maneuver) => maneuver.type === 'arrive' || maneuver.distanceM <= distanceM))
+
 const finishGuidance = (state: GuidanceState): GuidanceStep => ({
   state: { ...state, status: 'arrived' },
   prompts: [createStatusPrompt('arrived', state.odometerM)],
@@ -91,10 +96,7 @@ const advanceWithFix = (previous: GuidanceState, fix: LocationFix): GuidanceStep
     Math.abs(match.distanceM - previous.distanceM) <= MAX_STANDSTILL_DRIFT_M
   const distanceM = isStanding ? previous.distanceM : match.distanceM
   const state = moveAlongRoute({ ...located, status: 'driving', lastMatch: { distanceM, timeMs } }, distanceM)
-  if (state.route.distanceM - distanceM <= ARRIVAL_DISTANCE_M) {
-    return finishGuidance(state)
-  }
-  return announceRoadAhead(state)
+  return hasArrived(state, isStanding) ? finishGuidance(state) : announceRoadAhead(state)
 }
 
 const advanceWithoutFix = (state: GuidanceState): GuidanceStep => {

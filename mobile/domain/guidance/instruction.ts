@@ -3,7 +3,7 @@ import type { Maneuver, TurnDirection } from '../routing/DrivingRoute'
 type Side = 'Left' | 'Right'
 
 /** What the driver is told to do. It names both the text on screen and the voice clip, so the two always agree. */
-export type Instruction =
+type Instruction =
   | 'depart'
   | 'goStraight'
   | 'makeUTurn'

@@ -8,6 +8,7 @@ import type { Announcement } from './Announcement'
 /** A slower car is about to speed up, so it gets the distances of this speed. */
 const MIN_TIMING_SPEED_MPS = 8
 const FINAL_LEAD_TIME_S = 6
+const CHAINED_FINAL_LEAD_TIME_S = 8
 const NEAR_LEAD_TIME_S = 22
 const FAR_LEAD_TIME_S = 65
 const MIN_FAR_SPEED_MPS = 18
@@ -47,7 +48,7 @@ export const listManeuverAnnouncements = (state: GuidanceState): Announcement[] 
   const subjectM = maneuver.distanceM
   const endM = getManeuverEndM(maneuver)
   const remainingM = subjectM - state.distanceM
-  const finalLeadM = FINAL_LEAD_TIME_S * speedMps
+  const finalLeadM = (upcoming.chainedManeuver ? CHAINED_FINAL_LEAD_TIME_S : FINAL_LEAD_TIME_S) * speedMps
   const getLeadM = (leadTimeS: number): number =>
     roundToSpokenDistanceM(leadTimeS * speedMps) + SPEECH_DELAY_S * speedMps
 

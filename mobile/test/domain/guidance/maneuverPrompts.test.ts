@@ -97,6 +97,12 @@ describe('manoeuvre prompts', () => {
     expect(drive.sentences).toEqual([['exit4'], ['exit4']])
   })
 
+  it('does not arrive before a turn that is just short of the destination', () => {
+    const route = createStraightRoute({ maneuvers: [{ type: 'turn', direction: 'right', distanceM: 4990 }] })
+
+    expect(startDrive(route).followRoute(4955, 4985).state.status).toBe('driving')
+  })
+
   it('keeps the turn on screen while the car waits just before it', () => {
     const drive = startDrive(createCornerRoute()).followRoute(2400, 2490)
 
