@@ -1,6 +1,6 @@
 import { useMemo } from 'react'
 import type { MapOverlay } from '@/adapters/mapView/MapView'
-import { FIRST_LABEL_LAYER_ID } from '@/domain/mapStyle/labelLayers'
+import { ROAD_NUMBER_LAYER_ID } from '@/domain/mapStyle/labelLayers'
 import {
   createCurrentSectionFeatures,
   createMarkerFeatures,
@@ -44,12 +44,12 @@ export const useMapOverlays = (
   const positionFeatures = useMemo(() => createPositionFeatures(position), [position])
 
   return [
-    { sourceId: 'route', data: otherSections, layers: layers.route, beforeLayerId: FIRST_LABEL_LAYER_ID },
+    { sourceId: 'route', data: otherSections, layers: layers.route, beforeLayerId: ROAD_NUMBER_LAYER_ID },
     {
       sourceId: 'route-section',
       data: currentSection,
       layers: layers.routeSection,
-      beforeLayerId: FIRST_LABEL_LAYER_ID,
+      beforeLayerId: ROAD_NUMBER_LAYER_ID,
     },
     { sourceId: 'markers', data: markerFeatures, layers: layers.markers },
     { sourceId: 'position', data: positionFeatures, layers: layers.position },

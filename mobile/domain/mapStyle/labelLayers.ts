@@ -9,8 +9,8 @@ interface Label extends Pick<SymbolLayerSpecification, 'id' | 'filter' | 'minzoo
   color: string
 }
 
-/** The lowest label layer that every style has. The route is drawn below it. */
-export const FIRST_LABEL_LAYER_ID = 'label-waterway'
+/** The route is drawn below this layer: over street names, which would hide it, and under all later labels. */
+export const ROAD_NUMBER_LAYER_ID = 'label-road-number'
 
 const MEDIUM_FONT = [FONT_STACKS.medium]
 
@@ -19,7 +19,7 @@ const IS_VISIBLE_AT_ZOOM: ExpressionSpecification = ['>=', ['zoom'], ['get', 'mi
 
 const listLineLabels = (palette: MapPalette): Label[] => [
   {
-    id: FIRST_LABEL_LAYER_ID,
+    id: 'label-waterway',
     tileLayer: 'waterway',
     color: palette.labelWater,
     minzoom: 11,
@@ -52,7 +52,7 @@ const listLineLabels = (palette: MapPalette): Label[] => [
     },
   },
   {
-    id: 'label-road-number',
+    id: ROAD_NUMBER_LAYER_ID,
     tileLayer: 'roadNumber',
     color: palette.labelOnShield,
     layout: {

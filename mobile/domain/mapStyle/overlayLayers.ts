@@ -20,7 +20,8 @@ export const createRouteLayers = (source: string, palette: MapPalette): LineLaye
       'line-width': interpolateByZoom(
         [
           [5, 6],
-          [13, 8.5],
+          [12, 8.5],
+          [15, 17],
           [18, 28],
         ],
         1.3,
@@ -37,7 +38,8 @@ export const createRouteLayers = (source: string, palette: MapPalette): LineLaye
       'line-width': interpolateByZoom(
         [
           [5, 4],
-          [13, 6],
+          [12, 6],
+          [15, 13.5],
           [18, 23],
         ],
         1.3,
