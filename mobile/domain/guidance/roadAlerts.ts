@@ -1,9 +1,11 @@
 import type { LatLon } from '../geo/LatLon'
 import type { DrivingRoute, ElevationSample, HazardType, RouteSpan } from '../routing/DrivingRoute'
 import { getPointAtDistance } from '../routing/routeGeometry'
+import { findSpan } from './routeLookup'
 
 const SPOKEN_ALTITUDES_M = [1000, 1500, 2000, 2500] as const
 const MIN_STRUCTURE_LENGTH_M = 50
+const MIN_SECTION_GAP_M = 600
 
 /** Announced with their distance, before the car reaches them. */
 export type WarningType = HazardType | 'sectionStart' | 'bridge' | 'tunnel'
@@ -91,10 +93,13 @@ const listAltitudeMilestones = (profile: ElevationSample[]): Milestone[] => {
   return milestones
 }
 
+/** Where one section runs into the next, announcing its end would tell the driver that the control is over. */
+const listSectionEnds = ({ averageSpeedSections }: DrivingRoute): Milestone[] =>
+  averageSpeedSections
+    .filter(({ endM }) => !findSpan(averageSpeedSections, endM + MIN_SECTION_GAP_M))
+    .map(({ endM }) => ({ type: 'sectionEnd', distanceM: endM }))
+
 export const listRoadAlerts = (route: DrivingRoute): RoadAlerts => ({
   warnings: listWarnings(route),
-  milestones: [
-    ...route.averageSpeedSections.map(({ endM }): Milestone => ({ type: 'sectionEnd', distanceM: endM })),
-    ...listAltitudeMilestones(route.elevationProfile),
-  ],
+  milestones: [...listSectionEnds(route), ...listAltitudeMilestones(route.elevationProfile)],
 })

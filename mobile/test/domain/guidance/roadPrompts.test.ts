@@ -102,6 +102,12 @@ describe('average-speed sections', () => {
     ])
   })
 
+  it('does not announce the end of a section that runs into the next', () => {
+    const averageSpeedSections = [SECTION, { ...SECTION, startM: 3000, endM: 4900 }]
+
+    expect(driveNorth({ averageSpeedSections }, 4000).listSentencesWith('sectionEnd')).toEqual([])
+  })
+
   it('averages over time since the start of the section', () => {
     const drive = driveNorth({ averageSpeedSections: [SECTION] }, 2000, 20).followRoute(2010, 2500, 10)
 
