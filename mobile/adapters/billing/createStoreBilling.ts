@@ -7,6 +7,7 @@ import {
   restorePurchases,
   type ActiveSubscription,
 } from 'expo-iap'
+import { Platform } from 'react-native'
 import { PLANS, type Subscription } from '@/domain/entitlement/entitlement'
 import { runInBackground } from '@/utils/logError'
 import type { Billing } from './Billing'
@@ -34,6 +35,12 @@ const toSubscription = (storeSubscription: ActiveSubscription): Subscription | n
   return { plan, expiresAt: expiresAtMs ? new Date(expiresAtMs).toISOString() : null }
 }
 
+/** On iOS `isInternetReachable` is always false, because `createDeviceConnectivity` turns off the probe behind it. */
+const isDeviceOffline = async (): Promise<boolean> => {
+  const { isConnected, isInternetReachable } = await NetInfo.fetch()
+  return isConnected === false || (Platform.OS === 'android' && isInternetReachable === false)
+}
+
 const getEntitlement = async (): Promise<Subscription | null> => {
   await ensureConnection()
   runInBackground('finishOutstandingPurchases', finishOutstandingPurchases())
@@ -45,8 +52,7 @@ const getEntitlement = async (): Promise<Subscription | null> => {
   }
 
   // Offline, both stores answer from a cache that lacks the latest renewal.
-  const { isConnected, isInternetReachable } = await NetInfo.fetch()
-  if (isConnected === false || isInternetReachable === false) {
+  if (await isDeviceOffline()) {
     throw new Error('Cannot confirm that no subscription is active: the device is offline')
   }
   return null

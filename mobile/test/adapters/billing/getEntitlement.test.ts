@@ -53,15 +53,15 @@ describe('getEntitlement', () => {
     expect(await createStoreBilling().getEntitlement()).toMatchObject({ plan: 'yearly' })
   })
 
-  it.each([{ isConnected: false }, { isConnected: true, isInternetReachable: false }])(
-    'rejects for an empty store cache when the network state is %j',
-    async (networkState) => {
-      mockStore('ios')
-      NetInfo.fetch.mockResolvedValue(networkState)
+  it.each([
+    ['ios', { isConnected: false }],
+    ['android', { isConnected: true, isInternetReachable: false }],
+  ])('rejects for an empty store cache when the network state on %s is %j', async (platform, networkState) => {
+    mockStore(platform)
+    NetInfo.fetch.mockResolvedValue(networkState)
 
-      await expect(createStoreBilling().getEntitlement()).rejects.toThrow('the device is offline')
-    },
-  )
+    await expect(createStoreBilling().getEntitlement()).rejects.toThrow('the device is offline')
+  })
 
   it('rejects when the store is unavailable', async () => {
     mockStore('ios')

@@ -37,7 +37,7 @@ const mockEvent = (addListener) => {
 export const mockStore = (platform, subscriptionOffers = DEFAULT_OFFERS[platform]) => {
   jest.resetAllMocks()
   jest.replaceProperty(Platform, 'OS', platform)
-  NetInfo.fetch.mockResolvedValue({ isConnected: true, isInternetReachable: true })
+  NetInfo.fetch.mockResolvedValue({ isConnected: true, isInternetReachable: platform === 'android' })
   iap.initConnection.mockResolvedValue(true)
   iap.isEligibleForIntroOfferIOS.mockResolvedValue(true)
   iap.getActiveSubscriptions.mockResolvedValue([])
