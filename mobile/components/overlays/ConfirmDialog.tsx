@@ -38,6 +38,7 @@ const ConfirmDialog = ({
         visible={isVisible}
         onDismiss={onCancel}
         overlayAccessibilityLabel={t('common.close')}
+        style={styles.wrapper}
         contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
       >
         <ScrollView role="alertdialog" aria-label={title} bounces={false} contentContainerStyle={styles.content}>
@@ -61,7 +62,8 @@ const ConfirmDialog = ({
 }
 
 const styles = StyleSheet.create({
-  dialog: { flexShrink: 1, margin: SPACING.xl, borderRadius: RADIUS.sheet },
+  wrapper: { padding: SPACING.xl },
+  dialog: { maxHeight: '100%', borderRadius: RADIUS.sheet },
   content: { gap: SPACING.sm, padding: SPACING.xl },
   message: { marginBottom: SPACING.md },
 })

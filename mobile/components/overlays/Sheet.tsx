@@ -33,9 +33,13 @@ const Sheet = ({ title, isVisible, onClose, isTall, children }: SheetProps): Rea
         onDismiss={onClose}
         overlayAccessibilityLabel={t('common.cancel')}
         style={styles.wrapper}
-        contentContainerStyle={[styles.sheet, isTall && styles.tall, { backgroundColor: colors.surface }]}
+        contentContainerStyle={[styles.sheet, isTall && styles.tallSheet, { backgroundColor: colors.surface }]}
       >
-        <View role="dialog" aria-label={title} style={[styles.content, isTall && styles.tall, { paddingBottom }]}>
+        <View
+          role="dialog"
+          aria-label={title}
+          style={[styles.content, isTall && styles.tallContent, { paddingBottom }]}
+        >
           <View style={styles.header}>
             <AppText role="heading" variant="heading" style={styles.title}>
               {title}
@@ -51,8 +55,10 @@ const Sheet = ({ title, isVisible, onClose, isTall, children }: SheetProps): Rea
 
 const styles = StyleSheet.create({
   wrapper: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: SPACING.xl },
-  sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
-  tall: { flex: 1 },
+  // On iOS, Paper splits these styles between two nested views, and the inner view receives no flex property.
+  sheet: { maxHeight: '100%', borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  tallSheet: { height: '100%' },
+  tallContent: { flex: 1 },
   content: { flexShrink: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
   title: { flex: 1 },
