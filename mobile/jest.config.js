@@ -5,23 +5,29 @@ const ESM_PACKAGES = 'flatbush|flatqueue|uqr'
 
 const pathAlias = { '^@/(.*)$': '<rootDir>/$1' }
 
+/** For code that needs no React Native environment, which is slow to start. */
+const nodeProject = {
+  transform: { '\\.[jt]s$': '@swc/jest' },
+  transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES})`],
+  moduleNameMapper: pathAlias,
+  setupFiles: ['<rootDir>/test/setup/seedPropertyTests.ts'],
+}
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
+    { ...nodeProject, displayName: 'domain', testMatch: ['<rootDir>/test/domain/**/*.test.ts'] },
     {
-      // Domain code is plain TypeScript, so its tests skip the React Native environment.
-      displayName: 'domain',
-      testMatch: ['<rootDir>/test/domain/**/*.test.ts'],
-      transform: { '\\.[jt]s$': '@swc/jest' },
-      transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES})`],
-      moduleNameMapper: pathAlias,
-      setupFiles: ['<rootDir>/test/setup/seedPropertyTests.ts'],
+      ...nodeProject,
+      displayName: 'plugins',
+      testMatch: ['<rootDir>/test/plugins/**/*.test.ts'],
+      globalSetup: '<rootDir>/test/setup/introspectNativeConfig.ts',
     },
     {
       displayName: 'app',
       preset: 'jest-expo',
       testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
-      testPathIgnorePatterns: ['<rootDir>/test/domain/'],
+      testPathIgnorePatterns: ['<rootDir>/test/(domain|plugins)/'],
       transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
         pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
       ),

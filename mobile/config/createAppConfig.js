@@ -1,7 +1,10 @@
+const process = require('node:process')
 const { version } = require('../package.json')
 const permissionTexts = require('../lang/native/en.json').ios
 
 const APP_ID = 'ge.carvalue.navigator'
+/** Both stores require a higher number for each upload. */
+const BUILD_NUMBER = 1
 const BRAND_COLOR = '#C2490A'
 
 /** Each holds the native setup of one feature. */
@@ -32,28 +35,29 @@ const createAppConfig = (root) => ({
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  primaryColor: BRAND_COLOR,
   icon: `${root}/assets/images/icon.png`,
   locales: Object.fromEntries(['ka', 'en', 'ru'].map((language) => [language, `${root}/lang/native/${language}.json`])),
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
+    appleTeamId: process.env.APPLE_TEAM_ID || undefined,
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
     adaptiveIcon: {
       foregroundImage: `${root}/assets/images/adaptive-icon.png`,
       monochromeImage: `${root}/assets/images/monochrome-icon.png`,
       backgroundColor: BRAND_COLOR,
     },
-    blockedPermissions: [
-      'android.permission.RECORD_AUDIO',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-    ],
   },
   plugins: [
+    // Mods run in reverse order, so the first plugin sees what all others have added.
+    `${root}/plugins/withoutUnusedPermissions`,
+    `${root}/plugins/withAndroidAccentColor`,
     [
       'expo-camera',
       {
@@ -63,7 +67,7 @@ const createAppConfig = (root) => ({
       },
     ],
     'expo-iap',
-    'expo-localization',
+    ['expo-localization', { supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',

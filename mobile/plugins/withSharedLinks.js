@@ -16,6 +16,8 @@ module.exports = (config) => {
       'expo-share-intent',
       {
         androidIntentFilters: ['text/*'],
+        // The label in the share sheet. It also names the Xcode target, so it must differ from the app's name.
+        iosShareExtensionName: 'Car Value Navigator',
         iosActivationRules: {
           NSExtensionActivationSupportsText: true,
           NSExtensionActivationSupportsWebURLWithMaxCount: 1,
