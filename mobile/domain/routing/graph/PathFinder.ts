@@ -20,8 +20,16 @@ interface PositionSeed extends SearchSeed {
   position: EdgePosition
 }
 
-const findCheapest = <Item extends { cost: number }>(items: Item[]): Item =>
-  items.reduce((cheapest, item) => (item.cost < cheapest.cost ? item : cheapest))
+export const findCheapest = <Item extends { cost: number }>(items: Item[]): Item | null =>
+  items.reduce<Item | null>((cheapest, item) => (cheapest && cheapest.cost <= item.cost ? cheapest : item), null)
+
+/** The pairs whose destination lies ahead of the origin on the same edge. */
+export const findPairsOnOneEdge = (origins: EdgePosition[], destinations: EdgePosition[]): EdgePosition[][] =>
+  origins.flatMap((origin) =>
+    destinations
+      .filter(({ edge, offsetM }) => edge === origin.edge && offsetM >= origin.offsetM)
+      .map((destination) => [origin, destination]),
+  )
 
 /** Finds the cheapest path between positions in the middle of edges. */
 export class PathFinder {
@@ -38,8 +46,10 @@ export class PathFinder {
   }
 
   findPath(origins: EdgePosition[], destinations: EdgePosition[]): Path | null {
-    const paths = [...this.findSingleEdgePaths(origins, destinations), ...this.searchHierarchy(origins, destinations)]
-    return paths.length > 0 ? findCheapest(paths) : null
+    const singleEdgePaths = findPairsOnOneEdge(origins, destinations).map(([origin, destination]) =>
+      this.createPath(origin, [], destination, this.getOffsetCost(destination) - this.getOffsetCost(origin)),
+    )
+    return findCheapest(singleEdgePaths.concat(this.searchHierarchy(origins, destinations) ?? []))
   }
 
   /** The cost from the start of the position's edge to the position. */
@@ -47,19 +57,8 @@ export class PathFinder {
     return Math.floor(offsetM * this.profiles.getProfile(edge).costPerM)
   }
 
-  private findSingleEdgePaths(origins: EdgePosition[], destinations: EdgePosition[]): Path[] {
-    return origins.flatMap((origin) =>
-      destinations
-        .filter(({ edge, offsetM }) => edge === origin.edge && offsetM >= origin.offsetM)
-        .map((destination) => {
-          const cost = this.getOffsetCost(destination) - this.getOffsetCost(origin)
-          return this.createPath(origin, [], destination, cost)
-        }),
-    )
-  }
-
-  /** Returns the cheapest path that leaves its first edge, or none. */
-  private searchHierarchy(origins: EdgePosition[], destinations: EdgePosition[]): Path[] {
+  /** Returns the cheapest path that leaves its first edge. */
+  private searchHierarchy(origins: EdgePosition[], destinations: EdgePosition[]): Path | null {
     const { forwardSearch, backwardSearch } = this
     const sources = origins.flatMap((origin) => this.getSourceSeeds(origin))
     const targets = destinations.flatMap((destination) => this.getTargetSeeds(destination))
@@ -67,7 +66,7 @@ export class PathFinder {
     backwardSearch.restart(targets)
     const meeting = this.findMeetingVertex()
     if (meeting.cost === UNREACHED) {
-      return []
+      return null
     }
 
     const vertices = [
@@ -76,7 +75,7 @@ export class PathFinder {
     ]
     const source = findCheapest(sources.filter(({ vertex }) => vertex === vertices[0]))
     const target = findCheapest(targets.filter(({ vertex }) => vertex === vertices[vertices.length - 1]))
-    return [this.createPath(source.position, vertices, target.position, meeting.cost)]
+    return source && target && this.createPath(source.position, vertices, target.position, meeting.cost)
   }
 
   /** Alternates the two searches until neither can improve on the cheapest vertex that both have reached. */
