@@ -68,7 +68,7 @@ export const ROAD_NAME_LAYOUT = {
   nameCodeUnits: Uint16Array,
 } satisfies SectionLayout
 
-export const TERRITORY_LAYOUT = {
+const TERRITORY_LAYOUT = {
   countrySegments: Float64Array,
   countryIndex: Uint8Array,
   occupiedSegments: Float64Array,

@@ -1,4 +1,4 @@
-import type { RoadClass } from '../../../../mobile/domain/routing/roadClass'
+import { ROAD_TIERS, type RoadClass } from '../../../../mobile/domain/routing/roadClass'
 import type { WayAttributes } from '../tags/parseWayAttributes'
 
 /** A road that meets a junction, as seen by a car that arrives there. */
@@ -45,10 +45,13 @@ const hasSameClass = (left: WayAttributes, right: WayAttributes): boolean =>
 /** The branches, drivable or not, that look as important as the path from `from` to `chosen`. */
 const findComparableBranches = (from: WayAttributes, chosen: Branch, others: Branch[]): Branch[] => {
   const staysOnRoad = hasSameClass(from, chosen.way) || hasSameLabel(from, chosen.way)
-  const minProminence = Math.min(getProminence(from), getProminence(chosen.way)) - (staysOnRoad ? 0 : 1)
+  const pathProminence = Math.min(getProminence(from), getProminence(chosen.way))
   const isOnMainLine = !from.isLink && !chosen.way.isLink
   return others.filter(({ way, angleDeg }) => {
-    const isSideLink = isOnMainLine && way.isLink && (staysOnRoad || Math.abs(angleDeg) > Math.abs(chosen.angleDeg))
+    const isStraighter = Math.abs(angleDeg) < Math.abs(chosen.angleDeg)
+    const isSideLink = isOnMainLine && way.isLink && (staysOnRoad || !isStraighter)
+    const isMainRoadAhead = isStraighter && ROAD_TIERS[way.roadClass] !== 'local'
+    const minProminence = staysOnRoad && !isMainRoadAhead ? pathProminence : pathProminence - 1
     return getProminence(way) >= minProminence && !isSideLink
   })
 }

@@ -99,6 +99,12 @@ describe('forks and ramps', () => {
     expect(map.getInstructions('s', destination)).toEqual(expected)
   })
 
+  it('announces a fork where a slightly lesser main road is the straighter branch', () => {
+    const map = new TestMap(POSITIONS, { sxr: PRIMARY, xn: { highway: 'secondary' } })
+
+    expect(map.getInstructions('s', 'r')).toEqual(['fork slightRight'])
+  })
+
   it('announces a ramp to a motorway', () => {
     const map = new TestMap(POSITIONS, { sxn: PRIMARY, xr: RAMP, rbs: { highway: 'motorway' } })
 
