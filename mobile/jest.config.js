@@ -1,7 +1,7 @@
 const expoPreset = require('jest-expo/jest-preset')
 
 /** Packages that ship only ES modules, which Jest must transform. */
-const ESM_PACKAGES = 'flatbush|flatqueue|uqr'
+const ESM_PACKAGES = '@iternio|flatbush|flatqueue|uqr'
 
 const pathAlias = { '^@/(.*)$': '<rootDir>/$1' }
 
