@@ -19,8 +19,6 @@ export interface MapOptions extends MapContent, Pick<MapViewProps, 'onLongPress'
   camera: MapCamera | null
   /** The edges that other views cover. */
   padding?: MapPadding
-  /** Overrides the phone's theme. */
-  isNight?: boolean
 }
 
 interface MapCanvasProps extends MapOptions {
@@ -35,7 +33,6 @@ const MapCanvas = ({
   size,
   camera,
   padding = NO_PADDING,
-  isNight,
   position,
   onLongPress,
   onUserPan,
@@ -43,8 +40,7 @@ const MapCanvas = ({
 }: MapCanvasProps): ReactElement => {
   const { MapView, mapPackFiles } = useDependencies()
   const { language, t } = useLocale()
-  const isDarkMode = useIsDarkMode()
-  const palette = (isNight ?? isDarkMode) ? NIGHT_PALETTE : DAY_PALETTE
+  const palette = useIsDarkMode() ? NIGHT_PALETTE : DAY_PALETTE
   const isFollowing = camera?.mode === 'follow'
 
   const mapStyle = useMemo(
