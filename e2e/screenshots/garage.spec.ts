@@ -30,6 +30,44 @@ defineScene('garage-read-only', async (app, t) => {
   await app.openTab(t('garage.title'))
 })
 
+defineScene('garage-200-expired', async (app, t) => {
+  await app.startApp({ subscription: 'active', vehicleCount: 200 })
+  await app.openTab(t('garage.title'))
+  await app.getText(/^200 vehicles/).waitFor()
+  await app.page.getByRole('progressbar').first().waitFor({ state: 'hidden' })
+  await app.setControls('billing', { subscription: 'expired' })
+})
+
+defineScene('garage-search', async (app, t) => {
+  await app.startApp({ subscription: 'active', vehicleCount: 20 })
+  await app.openTab(t('garage.title'))
+  await app.pressButton(t('garage.search'))
+  await app.page.getByRole('searchbox').fill('ford')
+})
+
+defineScene('garage-picker', async (app, t) => {
+  await app.startApp({ subscription: 'active', vehicleCount: 20 })
+  await app.openScreen('QrCard')
+  await app.pressButton(t('vehicle.vehicle'))
+})
+
+defineScene('vehicle-detail-read-only', async (app) => {
+  await app.startApp({ subscription: 'active', vehicleCount: 2 })
+  await app.openScreen('VehicleDetail', { vehicleId: app.vehicleIds[1] })
+  await app.getText(/^Median of/).waitFor()
+  await app.setControls('billing', { subscription: 'expired' })
+})
+
+defineScene('vehicle-detail-records', async (app, t) => {
+  await app.startApp({ vehicleCount: 1 })
+  await openFirstVehicle(app)
+  await app.getText(t('garage.records')).evaluate((heading) => heading.scrollIntoView())
+})
+
+defineScene('vehicle-deleted', (app) =>
+  app.startApp({ controls: { links: { pendingUrl: 'carvalue://vehicle/deleted' } } }),
+)
+
 defineScene('vehicle-detail', async (app) => {
   await app.startApp({ vehicleCount: 1 })
   await openFirstVehicle(app)

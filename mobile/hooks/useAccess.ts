@@ -9,6 +9,8 @@ import { useAppNavigation } from '@/navigation/useAppNavigation'
 interface AccessControls {
   /** The argument for the functions of `domain/entitlement/access`. */
   accessContext: AccessContext
+  /** Whether the stored data of paid features can only be read and deleted. */
+  isReadOnly: boolean
   /**
    * Runs `action` if `access` is full. Otherwise opens the Paywall headed by `feature`, and runs `action` after a
    * purchase. `access` defaults to that of a paid feature.
@@ -26,6 +28,7 @@ export const useAccess = (): AccessControls => {
 
   return {
     accessContext,
+    isReadOnly: getPaidFeatureAccess(accessContext, true) === 'readOnly',
     runWithAccess: (feature, action, access = getPaidFeatureAccess(accessContext)) => {
       if (access === 'full') {
         action()

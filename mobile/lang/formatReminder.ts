@@ -4,7 +4,7 @@ import { getVehicleName } from '@/domain/vehicle/vehicle'
 import { formatTypeCountdown } from './formatDeadline'
 import { joinCaption, type Locale } from './locale'
 
-export interface ReminderMessage {
+interface ReminderMessage {
   id: string
   /** ISO 8601 instant. */
   fireAt: string

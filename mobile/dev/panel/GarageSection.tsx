@@ -11,6 +11,9 @@ interface ServerStatus {
   listingCount: number
 }
 
+const AUCTION_NOTE =
+  'The development server adds sample auction records, which are not real sales. The demo Prius has two.'
+
 const describeListings = ({ listingSource, listingCount }: ServerStatus): string =>
   listingSource === 'samples'
     ? `Values come from ${listingCount} sample listings, not from the market. The README says how to import real ones.`
@@ -37,6 +40,7 @@ const GarageSection = (): ReactElement => {
       actions={{ 'Load 3 vehicles': () => loadDemoData(3), 'Load 200': () => loadDemoData(200) }}
     >
       <Banner tone="info" message={listingsNote} />
+      <Banner tone="info" message={AUCTION_NOTE} />
     </PanelSection>
   )
 }

@@ -56,7 +56,7 @@ export const mapCategories = defineMessages({
     fuel: 'საწვავი',
     parking: 'პარკინგი',
     repair: 'ავტოსერვისი',
-    inspection: 'ტექინსპექტირება',
+    inspection: 'ტექდათვალიერება',
     charging: 'დამტენი',
     carWash: 'ავტოსამრეცხაო',
     carParts: 'ავტონაწილები',

@@ -3,6 +3,7 @@ import { defineMessages } from '../defineMessages'
 export const symptoms = defineMessages({
   en: {
     title: 'Sounds and symptoms',
+    tile: 'Symptoms',
     searchLabel: 'Knock, smoke, smell…',
     groupPrompt: 'What did you notice?',
     symptomCount: { one: '%{count} symptom', other: '%{count} symptoms' },
@@ -21,7 +22,8 @@ export const symptoms = defineMessages({
     group_lights: 'Warning lights',
   },
   ka: {
-    title: 'ხმები და ნიშნები',
+    title: 'ხმები და სიმპტომები',
+    tile: 'სიმპტომები',
     searchLabel: 'კაკუნი, ბოლი, სუნი…',
     groupPrompt: 'რა შეამჩნიეთ?',
     symptomCount: '%{count} სიმპტომი',
@@ -41,6 +43,7 @@ export const symptoms = defineMessages({
   },
   ru: {
     title: 'Звуки и симптомы',
+    tile: 'Симптомы',
     searchLabel: 'Стук, дым, запах…',
     groupPrompt: 'Что вы заметили?',
     symptomCount: {

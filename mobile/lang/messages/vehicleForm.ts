@@ -60,7 +60,7 @@ export const vehicleForm = defineMessages({
     enterDetails: 'ხელით შეყვანა',
     decode: 'გაშიფვრა',
     save: 'მანქანის შენახვა',
-    hintTitle: 'სად ვნახო',
+    hintTitle: 'სად წერია',
     hintMessage:
       'ტექპასპორტში, საქარე მინის ქვეშ ან მძღოლის კარის დგარზე. იაპონიიდან ჩამოყვანილ მანქანას აქვს ძარის ნომერი, მაგალითად NHW20-1234567.',
     decoded: 'გაშიფრულია',
@@ -108,7 +108,7 @@ export const vehicleForm = defineMessages({
     builtInBR: 'დამზადებულია ბრაზილიაში',
   },
   ru: {
-    editTitle: 'Изменить машину',
+    editTitle: 'Данные машины',
     identifier: 'VIN или номер кузова',
     enterDetails: 'Ввести вручную',
     decode: 'Расшифровать',

@@ -20,6 +20,6 @@ export const widgets = defineMessages({
     noVehicleHint: 'Здесь будут цена и сроки',
     noDeadline: 'Сроков нет',
     noDeadlineHint: 'Нажмите, чтобы добавить',
-    noValue: 'Цены пока нет',
+    noValue: 'Оценки пока нет',
   },
 })

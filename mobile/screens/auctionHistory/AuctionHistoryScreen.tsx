@@ -3,16 +3,14 @@ import { useStore } from 'zustand'
 import Banner from '@/components/Banner'
 import IconButton from '@/components/IconButton'
 import ScrollScreen from '@/components/layout/ScrollScreen'
-import ConfirmDialog from '@/components/overlays/ConfirmDialog'
+import DeleteDialog from '@/components/overlays/DeleteDialog'
 import CachedDataBanner from '@/components/states/CachedDataBanner'
 import FailureCard from '@/components/states/FailureCard'
 import ReadOnlyBanner from '@/components/states/ReadOnlyBanner'
 import Skeleton from '@/components/states/Skeleton'
 import SkeletonCard from '@/components/states/SkeletonCard'
 import { useStores } from '@/context/RuntimeContext'
-import { getPaidFeatureAccess } from '@/domain/entitlement/access'
 import { useAccess } from '@/hooks/useAccess'
-import { useAsyncAction } from '@/hooks/useAsyncAction'
 import { useLocale } from '@/hooks/useLocale'
 import type { ScreenProps } from '@/navigation/routeTypes'
 import { isFailureStatus } from '@/stores/requestStatus'
@@ -22,9 +20,8 @@ const AuctionHistoryScreen = ({ navigation, route }: ScreenProps<'AuctionHistory
   const { t } = useLocale()
   const { vin } = route.params
   const { histories, statusesByVin, fetchHistory, deleteHistory } = useStore(useStores().auction)
-  const isReadOnly = getPaidFeatureAccess(useAccess().accessContext, true) === 'readOnly'
-  const [isConfirming, setIsConfirming] = useState(false)
-  const [confirmDeletion, isDeleting] = useAsyncAction(() => deleteHistory(vin).then(navigation.goBack))
+  const { isReadOnly } = useAccess()
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false)
 
   const history = histories.find((entry) => entry.vin === vin)
   const status = statusesByVin[vin] ?? 'idle'
@@ -46,7 +43,7 @@ const AuctionHistoryScreen = ({ navigation, route }: ScreenProps<'AuctionHistory
             icon="trash-can-outline"
             label={t('common.delete')}
             color="onAppBar"
-            onPress={() => setIsConfirming(true)}
+            onPress={() => setIsConfirmingDeletion(true)}
           />
         )
       }
@@ -66,16 +63,15 @@ const AuctionHistoryScreen = ({ navigation, route }: ScreenProps<'AuctionHistory
           <Skeleton height={140} />
         </SkeletonCard>
       )}
-      <ConfirmDialog
-        isVisible={isConfirming}
-        isDestructive
-        isBusy={isDeleting}
-        title={t('auction.deleteTitle')}
-        message={t('auction.deleteMessage')}
-        confirmLabel={t('common.delete')}
-        onConfirm={confirmDeletion}
-        onCancel={() => setIsConfirming(false)}
-      />
+      {isConfirmingDeletion && (
+        <DeleteDialog
+          title={t('auction.deleteTitle')}
+          message={t('auction.deleteMessage')}
+          onDelete={() => deleteHistory(vin)}
+          onClose={() => setIsConfirmingDeletion(false)}
+          onDeleted={navigation.goBack}
+        />
+      )}
     </ScrollScreen>
   )
 }

@@ -13,6 +13,7 @@ import SegmentedControl from '@/components/SegmentedControl'
 import { SPACING } from '@/config/theme.config'
 import { FIRST_IMPORT_DATE } from '@/domain/customs/rateTables'
 import { getVehicleName } from '@/domain/vehicle/vehicle'
+import { useGarageOptions } from '@/hooks/useGarageOptions'
 import { useLocale } from '@/hooks/useLocale'
 import { useVehicleOptions } from '@/hooks/useVehicleOptions'
 import { useVehicle, useVehicles } from '@/hooks/useVehicles'
@@ -24,17 +25,23 @@ interface CustomsFieldsProps {
   form: CustomsForm
 }
 
-const MIN_SEARCHABLE_VEHICLE_COUNT = 8
-
 const CustomsFields = ({ form }: CustomsFieldsProps): ReactElement => {
   const locale = useLocale()
   const { t } = locale
   const { values, productionYearChoices, changeCar } = form
   const options = useVehicleOptions()
   const vehicles = useVehicles()
+  const garageOptions = useGarageOptions()
   const selectedVehicle = useVehicle(values.vehicleId)
   const [isChoosingVehicle, setIsChoosingVehicle] = useState(false)
   const garageAction = { label: t('customs.fromGarage'), onPress: (): void => setIsChoosingVehicle(true) }
+
+  const selectVehicle = (vehicleId: string | null): void => {
+    const vehicle = vehicles.find(({ id }) => id === vehicleId)
+    if (vehicle) {
+      form.selectVehicle(vehicle, vehicle.id)
+    }
+  }
 
   return (
     <>
@@ -101,14 +108,10 @@ const CustomsFields = ({ form }: CustomsFieldsProps): ReactElement => {
       />
       <PickerSheet
         label={t('garage.title')}
-        options={vehicles.map((vehicle) => ({
-          value: vehicle,
-          label: joinCaption(getVehicleName(vehicle), vehicle.year),
-        }))}
-        value={selectedVehicle}
-        isSearchable={vehicles.length >= MIN_SEARCHABLE_VEHICLE_COUNT}
+        {...garageOptions}
+        value={values.vehicleId}
         isVisible={isChoosingVehicle}
-        onChange={(vehicle) => vehicle && form.selectVehicle(vehicle, vehicle.id)}
+        onChange={selectVehicle}
         onClose={() => setIsChoosingVehicle(false)}
       />
     </>

@@ -2,11 +2,10 @@ import { useState, type ReactElement } from 'react'
 import { useStore } from 'zustand'
 import CardList from '@/components/layout/CardList'
 import ScreenFrame from '@/components/layout/ScreenFrame'
-import ConfirmDialog from '@/components/overlays/ConfirmDialog'
+import DeleteDialog from '@/components/overlays/DeleteDialog'
 import ReadOnlyBanner from '@/components/states/ReadOnlyBanner'
 import StateCard from '@/components/states/StateCard'
 import { useStores } from '@/context/RuntimeContext'
-import { useAsyncAction } from '@/hooks/useAsyncAction'
 import { useLocale } from '@/hooks/useLocale'
 import { usePaidFeatureLink } from '@/hooks/usePaidFeatureLink'
 import type { ScreenProps } from '@/navigation/routeTypes'
@@ -17,9 +16,6 @@ const SavedEstimatesScreen = ({ navigation }: ScreenProps<'SavedEstimates'>): Re
   const { estimates, deleteEstimate } = useStore(useStores().customs)
   const calculatorLink = usePaidFeatureLink('customs', () => navigation.popTo('Customs'))
   const [idToDelete, setIdToDelete] = useState<string | null>(null)
-  const [confirmDeletion, isDeleting] = useAsyncAction((id: string) =>
-    deleteEstimate(id).then(() => setIdToDelete(null)),
-  )
 
   return (
     <ScreenFrame title={t('customs.savedEstimates')}>
@@ -40,15 +36,11 @@ const SavedEstimatesScreen = ({ navigation }: ScreenProps<'SavedEstimates'>): Re
         renderCard={(estimate) => <SavedEstimateCard estimate={estimate} onDelete={() => setIdToDelete(estimate.id)} />}
       />
       {idToDelete !== null && (
-        <ConfirmDialog
-          isVisible
-          isDestructive
-          isBusy={isDeleting}
+        <DeleteDialog
           title={t('customs.deleteTitle')}
           message={t('customs.deleteMessage')}
-          confirmLabel={t('common.delete')}
-          onConfirm={() => confirmDeletion(idToDelete)}
-          onCancel={() => setIdToDelete(null)}
+          onDelete={() => deleteEstimate(idToDelete)}
+          onClose={() => setIdToDelete(null)}
         />
       )}
     </ScreenFrame>

@@ -75,7 +75,7 @@ const CalendarScreen = (): ReactElement => {
       {selectedDate !== null && (
         <SectionHeader
           title={formatDateHeading(locale, selectedDate, 'EEEE, d MMMM')}
-          action={{ label: t('deadlines.showAll'), onPress: () => setSelectedDate(null) }}
+          action={{ label: t('common.showAll'), onPress: () => setSelectedDate(null) }}
         />
       )}
     </>

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react'
 import ActionButton from '@/components/ActionButton'
 import IconButton from '@/components/IconButton'
 import ScrollScreen from '@/components/layout/ScrollScreen'
-import ConfirmDialog from '@/components/overlays/ConfirmDialog'
+import DeleteDialog from '@/components/overlays/DeleteDialog'
 import ReadOnlyBanner from '@/components/states/ReadOnlyBanner'
 import { useStores } from '@/context/RuntimeContext'
 import type { VehicleDeadline } from '@/domain/deadlines/deadline'
@@ -25,7 +25,6 @@ const DeadlineDetail = (entry: VehicleDeadline): ReactElement => {
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false)
 
   const [storeDoneState, isStoring] = useAsyncAction(() => setDeadlineDone(id, !isDone))
-  const [confirmDeletion, isDeleting] = useAsyncAction(() => deleteDeadline(id).then(navigation.goBack))
   const toggleDone = (): void => runWithTypeAccess(type, storeDoneState)
   const editDeadline = (): void =>
     runWithTypeAccess(type, () => navigation.navigate('DeadlineForm', { vehicleId, deadlineId: id }))
@@ -54,16 +53,15 @@ const DeadlineDetail = (entry: VehicleDeadline): ReactElement => {
         label={t('deadlines.deleteDeadline')}
         onPress={() => setIsConfirmingDeletion(true)}
       />
-      <ConfirmDialog
-        isVisible={isConfirmingDeletion}
-        isDestructive
-        title={t('deadlines.deleteTitle')}
-        message={t('deadlines.deleteMessage')}
-        confirmLabel={t('common.delete')}
-        isBusy={isDeleting}
-        onConfirm={confirmDeletion}
-        onCancel={() => setIsConfirmingDeletion(false)}
-      />
+      {isConfirmingDeletion && (
+        <DeleteDialog
+          title={t('deadlines.deleteTitle')}
+          message={t('deadlines.deleteMessage')}
+          onDelete={() => deleteDeadline(id)}
+          onClose={() => setIsConfirmingDeletion(false)}
+          onDeleted={navigation.goBack}
+        />
+      )}
     </ScrollScreen>
   )
 }

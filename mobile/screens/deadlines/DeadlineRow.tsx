@@ -2,10 +2,11 @@ import type { ReactElement } from 'react'
 import ListRow from '@/components/ListRow'
 import { DEADLINE_ICONS } from '@/config/deadlineStyles.config'
 import type { Deadline } from '@/domain/deadlines/deadline'
-import { getVehicleName, type Vehicle } from '@/domain/vehicle/vehicle'
+import type { Vehicle } from '@/domain/vehicle/vehicle'
 import { useLocale } from '@/hooks/useLocale'
 import { useToday } from '@/hooks/useToday'
 import { formatDueDate } from '@/lang/formatDeadline'
+import { formatVehicleLabel } from '@/lang/formatVehicle'
 import { joinCaption } from '@/lang/locale'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { useCountdown } from './useCountdown'
@@ -26,7 +27,7 @@ const DeadlineRow = ({ deadline, vehicle }: DeadlineRowProps): ReactElement => {
       icon={DEADLINE_ICONS[deadline.type]}
       tone={countdown.tone}
       title={locale.t(`deadlines.${deadline.type}`)}
-      subtitle={joinCaption(formatDueDate(locale, deadline.dueDate, today), vehicle && getVehicleName(vehicle))}
+      subtitle={joinCaption(formatDueDate(locale, deadline.dueDate, today), vehicle && formatVehicleLabel(vehicle))}
       status={countdown}
       trailing={false}
       onPress={() => navigation.navigate('Deadline', { deadlineId: deadline.id })}

@@ -3,11 +3,11 @@ import ListCard from '@/components/ListCard'
 import ListRow from '@/components/ListRow'
 import SectionHeader from '@/components/SectionHeader'
 import { useLocale } from '@/hooks/useLocale'
-import { useReminderPermission } from './useReminderPermission'
+import { useNotificationPermission } from '@/hooks/useNotificationPermission'
 
 const ReminderPermissionSection = (): ReactElement => {
   const { t } = useLocale()
-  const { status, changePermission } = useReminderPermission()
+  const { status, changePermission } = useNotificationPermission()
   const isOff = status === 'denied' || status === 'undetermined'
   return (
     <>

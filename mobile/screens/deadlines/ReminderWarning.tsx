@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react'
 import { useStore } from 'zustand'
 import Banner from '@/components/Banner'
+import NotificationsOffBanner from '@/components/states/NotificationsOffBanner'
 import { useRuntime } from '@/context/RuntimeContext'
 import { useLocale } from '@/hooks/useLocale'
+import { useNotificationPermission } from '@/hooks/useNotificationPermission'
 import { reconcileReminders } from '@/stores/workflows/reconcileReminders'
-import { useReminderPermission } from './useReminderPermission'
 
 interface ReminderWarningProps {
   /** Hides the warning while the permission is undetermined, on a screen that requests it on saving. */
@@ -16,16 +17,14 @@ const ReminderWarning = ({ isRequestedOnSave }: ReminderWarningProps): ReactElem
   const { t } = useLocale()
   const runtime = useRuntime()
   const hasFailed = useStore(runtime.stores.reminders, (state) => state.hasFailed)
-  const { status, changePermission } = useReminderPermission()
+  const { status, changePermission } = useNotificationPermission()
 
   if (status === 'denied' || (status === 'undetermined' && !isRequestedOnSave)) {
-    const label = t(status === 'denied' ? 'common.openSettings' : 'deadlines.allowNotifications')
     return (
-      <Banner
-        tone="warning"
-        icon="bell-off-outline"
+      <NotificationsOffBanner
+        status={status}
         message={t('deadlines.permissionMissing')}
-        action={{ label, onPress: changePermission }}
+        onChangePermission={changePermission}
       />
     )
   }

@@ -6,10 +6,10 @@ import type { DeadlineDetails } from '@/domain/deadlines/deadline'
 import { createDeadlineFormSchema, type DeadlineFormValues } from '@/domain/deadlines/deadlineForm'
 import { useAsyncAction } from '@/hooks/useAsyncAction'
 import { useLocale } from '@/hooks/useLocale'
+import { useNotificationPermission } from '@/hooks/useNotificationPermission'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { runInBackground } from '@/utils/logError'
 import { useDeadlines } from './useDeadlines'
-import { useReminderPermission } from './useReminderPermission'
 
 export type DeadlineForm = UseFormReturn<DeadlineFormValues, unknown, DeadlineDetails>
 
@@ -25,7 +25,7 @@ export const useDeadlineForm = (defaultValues: DeadlineFormValues, deadlineId?: 
   const { t } = useLocale()
   const navigation = useAppNavigation()
   const { deadlines } = useStores()
-  const { requestPermission } = useReminderPermission()
+  const { requestPermission } = useNotificationPermission()
   const otherDeadlines = useDeadlines().filter(({ id }) => id !== deadlineId)
   const form: DeadlineForm = useForm({ resolver: zodResolver(createDeadlineFormSchema(otherDeadlines)), defaultValues })
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react'
 import IconButton from '@/components/IconButton'
 import ScreenFrame from '@/components/layout/ScreenFrame'
-import ConfirmDialog from '@/components/overlays/ConfirmDialog'
+import DeleteDialog from '@/components/overlays/DeleteDialog'
 import PickerSheet from '@/components/overlays/PickerSheet'
 import { useStores } from '@/context/RuntimeContext'
 import { useAccess } from '@/hooks/useAccess'
@@ -22,9 +22,6 @@ const DocumentScreen = ({ navigation, route }: ScreenProps<'Document'>): ReactEl
   const document = documents.find(({ id }) => id === documentId)
   const [overlay, setOverlay] = useState<'type' | 'deletion' | null>(null)
   const [saveType] = useAsyncAction(store.getState().setDocumentType)
-  const [confirmDeletion, isDeleting] = useAsyncAction(() =>
-    store.getState().deleteDocument(documentId).then(navigation.goBack),
-  )
 
   // The screen stays mounted while it closes after a deletion.
   if (!document) {
@@ -67,16 +64,15 @@ const DocumentScreen = ({ navigation, route }: ScreenProps<'Document'>): ReactEl
         onChange={(type) => saveType(document, type)}
         onClose={() => setOverlay(null)}
       />
-      <ConfirmDialog
-        isVisible={overlay === 'deletion'}
-        isDestructive
-        title={t('documents.deleteTitle')}
-        message={t('documents.deleteMessage')}
-        confirmLabel={t('common.delete')}
-        isBusy={isDeleting}
-        onConfirm={confirmDeletion}
-        onCancel={() => setOverlay(null)}
-      />
+      {overlay === 'deletion' && (
+        <DeleteDialog
+          title={t('documents.deleteTitle')}
+          message={t('documents.deleteMessage')}
+          onDelete={() => store.getState().deleteDocument(documentId)}
+          onClose={() => setOverlay(null)}
+          onDeleted={navigation.goBack}
+        />
+      )}
     </ScreenFrame>
   )
 }

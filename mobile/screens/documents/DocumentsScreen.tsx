@@ -9,7 +9,6 @@ import ReadOnlyBanner from '@/components/states/ReadOnlyBanner'
 import StateCard from '@/components/states/StateCard'
 import { SPACING } from '@/config/theme.config'
 import type { VehicleDocument } from '@/domain/documents/document'
-import { getPaidFeatureAccess } from '@/domain/entitlement/access'
 import { getVehicleName } from '@/domain/vehicle/vehicle'
 import { useAccess } from '@/hooks/useAccess'
 import { useLocale } from '@/hooks/useLocale'
@@ -40,7 +39,7 @@ const renderGridRow = ({ left, right }: GridRow): ReactElement => (
 
 const DocumentsScreen = ({ route }: ScreenProps<'Documents'>): ReactElement => {
   const { t } = useLocale()
-  const { accessContext, runWithAccess } = useAccess()
+  const { isReadOnly, runWithAccess } = useAccess()
   const vehicle = useVehicle(route.params.vehicleId)
   const documents = useDocuments(route.params.vehicleId)
   const [isAdding, setIsAdding] = useState(false)
@@ -59,7 +58,7 @@ const DocumentsScreen = ({ route }: ScreenProps<'Documents'>): ReactElement => {
   const header =
     count > 0 ? (
       <>
-        {getPaidFeatureAccess(accessContext, true) === 'readOnly' && <ReadOnlyBanner feature="documents" />}
+        {isReadOnly && <ReadOnlyBanner feature="documents" />}
         <SectionHeader title={joinCaption(getVehicleName(vehicle), t('documents.photoCount', { count }))} />
       </>
     ) : (

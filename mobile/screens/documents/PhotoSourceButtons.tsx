@@ -7,6 +7,7 @@ import { useDependencies } from '@/context/RuntimeContext'
 import { useAccess } from '@/hooks/useAccess'
 import { useAsyncAction } from '@/hooks/useAsyncAction'
 import { useLocale } from '@/hooks/useLocale'
+import { useOpenAppSettings } from '@/hooks/useOpenAppSettings'
 import { usePermission } from '@/hooks/usePermission'
 
 interface PhotoSourceButtonsProps {
@@ -17,11 +18,11 @@ interface PhotoSourceButtonsProps {
 
 const PhotoSourceButtons = ({ maxPhotoCount, onSelect }: PhotoSourceButtonsProps): ReactElement => {
   const { t } = useLocale()
-  const { photoPicker, systemActions } = useDependencies()
+  const { photoPicker } = useDependencies()
   const { runWithAccess } = useAccess()
   const [cameraStatus, requestCamera] = usePermission(photoPicker.cameraPermission)
 
-  const [openSettings] = useAsyncAction(() => systemActions.openAppSettings(), 'common.actionFailed')
+  const openSettings = useOpenAppSettings()
   const [savePhotos] = useAsyncAction(async (sourceUris: string[]) => {
     if (sourceUris.length > 0) {
       await onSelect(sourceUris)

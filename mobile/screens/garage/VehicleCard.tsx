@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useStore } from 'zustand'
 import AppText from '@/components/AppText'
 import ArtworkRow from '@/components/ArtworkRow'
 import Card from '@/components/Card'
@@ -9,11 +8,11 @@ import StatusChip from '@/components/StatusChip'
 import ValueSummary from '@/components/ValueSummary'
 import type { VehiclePaint } from '@/components/vehicleArtwork/paints'
 import { SPACING } from '@/config/theme.config'
-import { useStores } from '@/context/RuntimeContext'
 import { getVehicleAccess } from '@/domain/entitlement/access'
 import { getVehicleName, type Vehicle } from '@/domain/vehicle/vehicle'
 import { useAccess } from '@/hooks/useAccess'
 import { useLocale } from '@/hooks/useLocale'
+import { useMileageUnit } from '@/hooks/useMileageUnit'
 import { formatVehicleSummary } from '@/lang/formatVehicle'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import DueDeadlineChip from '../deadlines/DueDeadlineChip'
@@ -34,7 +33,7 @@ const VehicleCard = ({ vehicle }: VehicleCardProps): ReactElement => {
   const locale = useLocale()
   const navigation = useAppNavigation()
   const { accessContext } = useAccess()
-  const mileageUnit = useStore(useStores().settings, (state) => state.mileageUnit)
+  const mileageUnit = useMileageUnit()
 
   return (
     <Card onPress={() => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id })} style={styles.card}>

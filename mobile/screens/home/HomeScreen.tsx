@@ -7,11 +7,11 @@ import { useLocale } from '@/hooks/useLocale'
 import { useVehicles } from '@/hooks/useVehicles'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { refreshGarageValues } from '@/stores/workflows/refreshGarageValues'
+import NextDeadlineCard from '../deadlines/NextDeadlineCard'
+import NoticeBell from '../notices/NoticeBell'
+import TipCard from '../tips/TipCard'
 import ToolGrid from './ToolGrid'
 import VehicleHero from './VehicleHero'
-import NoticeBell from '../notices/NoticeBell'
-import NextDeadlineCard from '../deadlines/NextDeadlineCard'
-import TipCard from '../tips/TipCard'
 
 const HomeScreen = (): ReactElement => {
   const { t } = useLocale()

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useStore } from 'zustand'
 import AppText from '@/components/AppText'
 import ArtworkRow from '@/components/ArtworkRow'
 import HeroBackground from '@/components/HeroBackground'
@@ -8,10 +7,10 @@ import Icon from '@/components/Icon'
 import Touchable from '@/components/Touchable'
 import ValueSummary from '@/components/ValueSummary'
 import { RADIUS, SPACING } from '@/config/theme.config'
-import { useStores } from '@/context/RuntimeContext'
 import { getVehicleName, type Vehicle } from '@/domain/vehicle/vehicle'
 import { useColors } from '@/hooks/useColors'
 import { useLocale } from '@/hooks/useLocale'
+import { useMileageUnit } from '@/hooks/useMileageUnit'
 import { formatVehicleSummary } from '@/lang/formatVehicle'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 
@@ -26,7 +25,7 @@ const VehicleHero = ({ vehicle }: VehicleHeroProps): ReactElement => {
   const colors = useColors()
   const locale = useLocale()
   const navigation = useAppNavigation()
-  const mileageUnit = useStore(useStores().settings, (state) => state.mileageUnit)
+  const mileageUnit = useMileageUnit()
 
   return (
     <View style={[styles.hero, { backgroundColor: colors.appBar }]}>

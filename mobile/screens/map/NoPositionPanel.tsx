@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useStore } from 'zustand'
 import ActionButton from '@/components/ActionButton'
-import { useRuntime } from '@/context/RuntimeContext'
+import { useStores } from '@/context/RuntimeContext'
 import { useAsyncAction } from '@/hooks/useAsyncAction'
 import { useLocale } from '@/hooks/useLocale'
+import { useOpenAppSettings } from '@/hooks/useOpenAppSettings'
 import MapPanel from './layout/MapPanel'
 import PanelHeader from './layout/PanelHeader'
 
@@ -22,10 +23,9 @@ const STATES = {
 /** Says why there is no position, and offers what can be done about it. */
 const NoPositionPanel = ({ onClose, children }: NoPositionPanelProps): ReactElement => {
   const { t } = useLocale()
-  const { dependencies, stores } = useRuntime()
-  const { status, requestAccess } = useStore(stores.locationPermission)
+  const { status, requestAccess } = useStore(useStores().locationPermission)
   const [requestPermission] = useAsyncAction(requestAccess, 'common.actionFailed')
-  const [openSettings] = useAsyncAction(() => dependencies.systemActions.openAppSettings(), 'common.actionFailed')
+  const openSettings = useOpenAppSettings()
   const { icon, titleKey, messageKey } = STATES[status ?? 'granted']
 
   return (

@@ -3,7 +3,7 @@ import { useStore } from 'zustand'
 import { useStores } from '@/context/RuntimeContext'
 import type { MapPackState } from '@/stores/mapPack/mapPackStore'
 
-export type MapPackQuery<Value> = (pack: MapPackState) => Promise<Value>
+type MapPackQuery<Value> = (pack: MapPackState) => Promise<Value>
 
 export interface QueryState<Value> {
   status: 'loading' | 'ready' | 'failed'

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useStore } from 'zustand'
 import AppText from '@/components/AppText'
 import Card from '@/components/Card'
 import Icon from '@/components/Icon'
 import StatusChip, { type StatusChipProps } from '@/components/StatusChip'
 import { SPACING } from '@/config/theme.config'
-import { useDependencies, useStores } from '@/context/RuntimeContext'
+import { useDependencies } from '@/context/RuntimeContext'
 import { getMedianDifferencePercent } from '@/domain/market/marketFilters'
 import { convertMileage } from '@/domain/vehicle/mileage'
 import { getVehicleName } from '@/domain/vehicle/vehicle'
 import { useAsyncAction } from '@/hooks/useAsyncAction'
 import { useLocale } from '@/hooks/useLocale'
+import { useMileageUnit } from '@/hooks/useMileageUnit'
 import { useNow } from '@/hooks/useNow'
 import { formatEngine } from '@/lang/formatVehicle'
 import type { Translate } from '@/lang/i18n'
@@ -45,7 +45,7 @@ const ListingCard = ({ listing, medianGel }: ListingCardProps): ReactElement => 
   const locale = useLocale()
   const now = useNow()
   const { systemActions } = useDependencies()
-  const mileageUnit = useStore(useStores().settings, (state) => state.mileageUnit)
+  const mileageUnit = useMileageUnit()
   const [openUrl] = useAsyncAction(systemActions.openUrl, 'common.actionFailed')
   const { url, mileageKm } = listing
   const badges = listBadges(locale.t, { listing, medianGel })

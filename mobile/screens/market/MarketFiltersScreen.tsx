@@ -74,7 +74,7 @@ const MarketFiltersScreen = ({ navigation, route }: ScreenProps<'MarketFilters'>
         <FormTextField {...engineProps} name="ccFrom" label={t('market.ccFrom')} />
         <FormTextField {...engineProps} name="ccTo" label={t('market.ccTo')} />
       </FieldRow>
-      <FormChipGroup control={control} name="customsCleared" label={t('market.customs')} options={customsOptions} />
+      <FormChipGroup control={control} name="customsCleared" label={t('customs.title')} options={customsOptions} />
       <FormChipGroup
         control={control}
         name="steeringSide"

@@ -1,7 +1,7 @@
 import type { MarketFilters } from '@/domain/market/marketFilters'
 import type { Locale } from '@/lang/locale'
 
-export interface FilterLabel {
+interface FilterLabel {
   label: string
   isSet: boolean
 }

@@ -7,7 +7,7 @@ const NoteField = (fieldProps: Omit<TextFieldProps, 'label'>): ReactElement => {
   const { t } = useLocale()
   return (
     <TextField
-      label={t('parking.note')}
+      label={t('common.note')}
       placeholder={t('parking.notePlaceholder')}
       maxLength={MAX_PARKING_NOTE_LENGTH}
       {...fieldProps}

@@ -2,14 +2,12 @@ import { useState, type ReactElement } from 'react'
 import ActionButton from '@/components/ActionButton'
 import IconButton from '@/components/IconButton'
 import ScrollScreen from '@/components/layout/ScrollScreen'
-import ConfirmDialog from '@/components/overlays/ConfirmDialog'
+import DeleteDialog from '@/components/overlays/DeleteDialog'
 import ReadOnlyBanner from '@/components/states/ReadOnlyBanner'
 import StateCard from '@/components/states/StateCard'
 import { useStores } from '@/context/RuntimeContext'
-import { getPaidFeatureAccess } from '@/domain/entitlement/access'
 import { getLocationLink, type ParkingSpot, type Position } from '@/domain/parking/parkingSpot'
 import { useAccess } from '@/hooks/useAccess'
-import { useAsyncAction } from '@/hooks/useAsyncAction'
 import { useLocale } from '@/hooks/useLocale'
 import { useShareText } from '@/hooks/useShareText'
 import LocationDeniedCard from './LocationDeniedCard'
@@ -26,9 +24,8 @@ const SavedSpotScreen = ({ spot, position, isLocationDenied }: SavedSpotScreenPr
   const { t } = useLocale()
   const { parking } = useStores()
   const shareText = useShareText()
-  const { accessContext } = useAccess()
-  const [isConfirming, setIsConfirming] = useState(false)
-  const [clearSpot, isClearing] = useAsyncAction(() => parking.getState().clearSpot())
+  const { isReadOnly } = useAccess()
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false)
   const sharedLines = [t('parking.shareText'), spot.note, spot.position && getLocationLink(spot.position.location)]
 
   return (
@@ -42,25 +39,25 @@ const SavedSpotScreen = ({ spot, position, isLocationDenied }: SavedSpotScreenPr
           onPress={() => shareText(sharedLines.filter(Boolean).join('\n'))}
         />
       }
-      footer={<ActionButton variant="outlined" label={t('parking.clear')} onPress={() => setIsConfirming(true)} />}
+      footer={
+        <ActionButton variant="outlined" label={t('parking.clear')} onPress={() => setIsConfirmingDeletion(true)} />
+      }
     >
-      {getPaidFeatureAccess(accessContext, true) === 'readOnly' && <ReadOnlyBanner feature="parking" />}
+      {isReadOnly && <ReadOnlyBanner feature="parking" />}
       {!spot.position && (
         <StateCard icon="satellite-variant" title={t('parking.noteOnlyTitle')} message={t('parking.noteOnlyMessage')} />
       )}
       {spot.position &&
         (isLocationDenied ? <LocationDeniedCard /> : <ReturnPathCard parked={spot.position} current={position} />)}
       <SpotDetailsCard spot={spot} />
-      <ConfirmDialog
-        isVisible={isConfirming}
-        isDestructive
-        isBusy={isClearing}
-        title={t('parking.clearTitle')}
-        message={t('parking.clearMessage')}
-        confirmLabel={t('common.delete')}
-        onConfirm={clearSpot}
-        onCancel={() => setIsConfirming(false)}
-      />
+      {isConfirmingDeletion && (
+        <DeleteDialog
+          title={t('parking.clearTitle')}
+          message={t('parking.clearMessage')}
+          onDelete={parking.getState().clearSpot}
+          onClose={() => setIsConfirmingDeletion(false)}
+        />
+      )}
     </ScrollScreen>
   )
 }

@@ -36,7 +36,7 @@ const SpotDetailsCard = ({ spot }: SpotDetailsCardProps): ReactElement => {
       <ListRow
         icon="note-text-outline"
         title={spot.note || t('parking.addNote')}
-        subtitle={t(spot.note ? 'parking.note' : 'parking.notePlaceholder')}
+        subtitle={t(spot.note ? 'common.note' : 'parking.notePlaceholder')}
         trailing={<Icon name="pencil-outline" color="textSecondary" />}
         onPress={() => runWithAccess('parking', () => setIsEditing(true))}
       />

@@ -5,7 +5,6 @@ import ListRow from '@/components/ListRow'
 import ConfirmDialog from '@/components/overlays/ConfirmDialog'
 import { showToast } from '@/components/ToastHost'
 import { useRuntime } from '@/context/RuntimeContext'
-import { getPaidFeatureAccess } from '@/domain/entitlement/access'
 import type { QrCard } from '@/domain/qrCard/qrCard'
 import { useAccess } from '@/hooks/useAccess'
 import { useAsyncAction } from '@/hooks/useAsyncAction'
@@ -20,8 +19,7 @@ const CardActions = ({ card: { vehicleId, url, status } }: CardActionsProps): Re
   const colors = useColors()
   const { t } = useLocale()
   const { dependencies, stores } = useRuntime()
-  const { accessContext, runWithAccess } = useAccess()
-  const isLocked = getPaidFeatureAccess(accessContext) === 'locked'
+  const { isReadOnly, runWithAccess } = useAccess()
   const [isConfirming, setIsConfirming] = useState(false)
 
   const [openPage] = useAsyncAction(() => dependencies.systemActions.openUrl(url), 'common.actionFailed')
@@ -49,7 +47,7 @@ const CardActions = ({ card: { vehicleId, url, status } }: CardActionsProps): Re
             <ListRow
               icon="pause"
               title={t('qrCard.pause')}
-              subtitle={t(isLocked ? 'qrCard.pauseLockedHint' : 'qrCard.pauseHint')}
+              subtitle={t(isReadOnly ? 'qrCard.pauseLockedHint' : 'qrCard.pauseHint')}
               trailing={isPausing ? <ActivityIndicator aria-hidden color={colors.primary} /> : undefined}
               onPress={pauseCard}
             />
@@ -59,7 +57,7 @@ const CardActions = ({ card: { vehicleId, url, status } }: CardActionsProps): Re
           icon="autorenew"
           title={t('qrCard.replace')}
           subtitle={t('qrCard.replaceHint')}
-          isLocked={isLocked}
+          isLocked={isReadOnly}
           onPress={() => runWithAccess('qrCard', () => setIsConfirming(true))}
         />
       </ListCard>

@@ -3,36 +3,39 @@ import Banner from '@/components/Banner'
 import SelectField from '@/components/forms/SelectField'
 import ScrollScreen from '@/components/layout/ScrollScreen'
 import EmptyGarageCard from '@/components/states/EmptyGarageCard'
+import NotificationsOffBanner from '@/components/states/NotificationsOffBanner'
 import ReadOnlyBanner from '@/components/states/ReadOnlyBanner'
 import StateCard from '@/components/states/StateCard'
 import { useStores } from '@/context/RuntimeContext'
-import { getPaidFeatureAccess } from '@/domain/entitlement/access'
 import { getVehicleName } from '@/domain/vehicle/vehicle'
 import { useAccess } from '@/hooks/useAccess'
+import { useGarageOptions } from '@/hooks/useGarageOptions'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { useLocale } from '@/hooks/useLocale'
+import { useNotificationPermission } from '@/hooks/useNotificationPermission'
 import { useVehicle, useVehicles } from '@/hooks/useVehicles'
-import { joinCaption } from '@/lang/locale'
 import type { ScreenProps } from '@/navigation/routeTypes'
 import { runInBackground } from '@/utils/logError'
-import { useReminderPermission } from '../deadlines/useReminderPermission'
 import MissingVehicleScreen from '../vehicleDetail/MissingVehicleScreen'
 import CardActions from './CardActions'
 import CardIntroduction from './CardIntroduction'
 import CardSummary from './CardSummary'
 import CreateCardButton from './CreateCardButton'
-import { useQrCard } from './useQrCard'
+import { useQrCard, useQrCards } from './useQrCard'
 
 const QrCardScreen = ({ route }: ScreenProps<'QrCard'>): ReactElement => {
   const { t } = useLocale()
   const { qrCards } = useStores()
-  const { accessContext } = useAccess()
+  const { isReadOnly } = useAccess()
   const isOnline = useIsOnline()
   const vehicles = useVehicles()
-  const [selectedId, setSelectedId] = useState<string>()
+  const garageOptions = useGarageOptions()
+  const cards = useQrCards()
+  const firstVehicleWithCard = vehicles.find(({ id }) => cards.some(({ vehicleId }) => vehicleId === id))
+  const [selectedId, setSelectedId] = useState(firstVehicleWithCard?.id)
   const vehicle = useVehicle(route.params?.vehicleId ?? selectedId ?? vehicles.at(0)?.id)
   const card = useQrCard(vehicle?.id)
-  const { status: permissionStatus, requestPermission, changePermission } = useReminderPermission()
+  const { status: permissionStatus, requestPermission, changePermission } = useNotificationPermission()
 
   useEffect(() => void qrCards.getState().syncCards(), [qrCards])
 
@@ -58,24 +61,15 @@ const QrCardScreen = ({ route }: ScreenProps<'QrCard'>): ReactElement => {
   return (
     <ScrollScreen title={t('qrCard.title')} footer={footer}>
       {!route.params && vehicles.length > 1 && (
-        <SelectField
-          label={t('vehicle.vehicle')}
-          options={vehicles.map((item) => ({ value: item.id, label: joinCaption(getVehicleName(item), item.year) }))}
-          value={vehicle.id}
-          onChange={setSelectedId}
-        />
+        <SelectField label={t('vehicle.vehicle')} {...garageOptions} value={vehicle.id} onChange={setSelectedId} />
       )}
-      {getPaidFeatureAccess(accessContext, isLinked) === 'readOnly' && <ReadOnlyBanner feature="qrCard" />}
+      {isReadOnly && isLinked && <ReadOnlyBanner feature="qrCard" />}
       {!isOnline && <Banner tone="warning" icon="cloud-off-outline" message={t('qrCard.offline')} />}
       {card?.status === 'active' && permissionStatus && permissionStatus !== 'granted' && (
-        <Banner
-          tone="warning"
-          icon="bell-off-outline"
+        <NotificationsOffBanner
+          status={permissionStatus}
           message={t('qrCard.notificationsOff')}
-          action={{
-            label: t(permissionStatus === 'denied' ? 'common.openSettings' : 'deadlines.allowNotifications'),
-            onPress: changePermission,
-          }}
+          onChangePermission={changePermission}
         />
       )}
       {!card && <CardIntroduction bodyType={vehicle.bodyType} />}

@@ -33,7 +33,7 @@ const ScannerScreen = (): ReactElement => {
         <ScanToolRow tool="liveData" {...liveDataLink} />
         <ScanToolRow tool="prePurchase" {...prePurchaseLink} />
         <ListRow
-          icon="text-box-search-outline"
+          icon="text-search"
           title={t('troubleCodes.title')}
           subtitle={t('scanner.lookupHint')}
           onPress={() => navigation.navigate('CodeLookup')}
@@ -51,7 +51,7 @@ const ScannerScreen = (): ReactElement => {
         <>
           <SectionHeader
             title={t('scanner.recentScans')}
-            action={{ label: t('scanner.showAll'), onPress: () => navigation.navigate('ScanHistory') }}
+            action={{ label: t('common.showAll'), onPress: () => navigation.navigate('ScanHistory') }}
           />
           <ListCard>
             {recentScans.map((scan) => (

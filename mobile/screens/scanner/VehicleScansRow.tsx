@@ -7,7 +7,7 @@ import { usePaidFeatureLink } from '@/hooks/usePaidFeatureLink'
 import { joinCaption } from '@/lang/locale'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { useScans } from './useScans'
-import { getVerdictStyle } from './verdictStyles'
+import { useVerdictTitle } from './useVerdictTitle'
 
 interface VehicleScansRowProps {
   vehicle: Vehicle
@@ -17,6 +17,7 @@ const VehicleScansRow = ({ vehicle }: VehicleScansRowProps): ReactElement => {
   const { t, formatRecentDay } = useLocale()
   const navigation = useAppNavigation()
   const now = useNow()
+  const getVerdictTitle = useVerdictTitle()
   const latestScan = useScans(vehicle.id).at(0)
   const link = usePaidFeatureLink(
     'scanner',
@@ -24,7 +25,7 @@ const VehicleScansRow = ({ vehicle }: VehicleScansRowProps): ReactElement => {
     latestScan !== undefined,
   )
   const subtitle = latestScan
-    ? joinCaption(t(getVerdictStyle(latestScan.verdict).titleKey), formatRecentDay(latestScan.scannedAt, now))
+    ? joinCaption(getVerdictTitle(latestScan), formatRecentDay(latestScan.scannedAt, now))
     : t('scanner.noScans')
 
   return <ListRow icon="engine-outline" title={t('scanner.history')} subtitle={subtitle} {...link} />

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react'
 import ScrollScreen from '@/components/layout/ScrollScreen'
 import { useLocale } from '@/hooks/useLocale'
+import ReminderPermissionSection from '../deadlines/ReminderPermissionSection'
+import VoiceSection from '../guidance/VoiceSection'
+import MapStorageSection from '../mapPack/MapStorageSection'
 import AboutSection from './AboutSection'
 import PreferencesSection from './PreferencesSection'
 import SubscriptionSection from './SubscriptionSection'
-import VoiceSection from '../guidance/VoiceSection'
-import MapStorageSection from '../mapPack/MapStorageSection'
-import ReminderPermissionSection from '../deadlines/ReminderPermissionSection'
 
 const SettingsScreen = (): ReactElement => {
   const { t } = useLocale()

@@ -8,25 +8,23 @@ import TextSection from '@/components/troubleCodes/TextSection'
 import UrgencyCard from '@/components/troubleCodes/UrgencyCard'
 import { useDependencies } from '@/context/RuntimeContext'
 import type { Language } from '@/domain/settings/settings'
-import { useAsyncAction } from '@/hooks/useAsyncAction'
 import { useLocale } from '@/hooks/useLocale'
+import { useShareText } from '@/hooks/useShareText'
 import { LOCALES } from '@/lang/locale'
 import type { ScreenProps } from '@/navigation/routeTypes'
 import CodeSummaryCard from './CodeSummaryCard'
 import { formatCodeReport } from './formatCodeReport'
 
 const CodeDetailScreen = ({ route }: ScreenProps<'CodeDetail'>): ReactElement => {
-  const { loadTroubleCodeCatalog, systemActions } = useDependencies()
+  const { loadTroubleCodeCatalog } = useDependencies()
+  const shareText = useShareText()
   const appLocale = useLocale()
   const [selectedLanguage, setSelectedLanguage] = useState<Language | null>(null)
   const locale = selectedLanguage ? LOCALES[selectedLanguage] : appLocale
   const { t, language } = locale
   const troubleCode = loadTroubleCodeCatalog().describeCode(route.params.code)
   const { kind, explanation, advice, causes, mechanic, urgency, stopReason } = troubleCode
-  const [shareCode] = useAsyncAction(
-    () => systemActions.shareText(formatCodeReport(troubleCode, locale)),
-    'common.actionFailed',
-  )
+  const shareCode = (): void => shareText(formatCodeReport(troubleCode, locale))
 
   return (
     <ScrollScreen

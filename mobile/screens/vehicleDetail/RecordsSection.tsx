@@ -3,11 +3,11 @@ import ListCard from '@/components/ListCard'
 import SectionHeader from '@/components/SectionHeader'
 import type { Vehicle } from '@/domain/vehicle/vehicle'
 import { useLocale } from '@/hooks/useLocale'
-import VehicleScansRow from '../scanner/VehicleScansRow'
-import VehicleDocumentsRow from '../documents/VehicleDocumentsRow'
-import VehicleCustomsRow from '../customs/VehicleCustomsRow'
 import VehicleAuctionRow from '../auctionHistory/VehicleAuctionRow'
+import VehicleCustomsRow from '../customs/VehicleCustomsRow'
+import VehicleDocumentsRow from '../documents/VehicleDocumentsRow'
 import VehicleQrCardRow from '../qrCard/VehicleQrCardRow'
+import VehicleScansRow from '../scanner/VehicleScansRow'
 
 interface RecordsSectionProps {
   vehicle: Vehicle

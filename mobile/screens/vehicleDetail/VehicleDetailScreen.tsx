@@ -9,12 +9,12 @@ import { useAccess } from '@/hooks/useAccess'
 import { useLocale } from '@/hooks/useLocale'
 import { useVehicle } from '@/hooks/useVehicles'
 import type { ScreenProps } from '@/navigation/routeTypes'
+import VehicleDeadlinesSection from '../deadlines/VehicleDeadlinesSection'
 import DeleteVehicleDialog from '../garage/DeleteVehicleDialog'
 import MissingVehicleScreen from './MissingVehicleScreen'
 import RecordsSection from './RecordsSection'
 import ValueSection from './ValueSection'
 import VehicleDetailsSection from './VehicleDetailsSection'
-import VehicleDeadlinesSection from '../deadlines/VehicleDeadlinesSection'
 
 const VehicleDetailScreen = ({ navigation, route }: ScreenProps<'VehicleDetail'>): ReactElement => {
   const { t } = useLocale()

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 import { useController, useWatch } from 'react-hook-form'
 import FieldRow from '@/components/forms/FieldRow'
+import FormMileageField from '@/components/forms/FormMileageField'
 import FormSelectField from '@/components/forms/FormSelectField'
 import FormTextField from '@/components/forms/FormTextField'
 import MakeModelFields, { type MakeModel } from '@/components/forms/MakeModelFields'
-import UnitToggle from '@/components/forms/UnitToggle'
 import SegmentedControl from '@/components/SegmentedControl'
 import { useLocale } from '@/hooks/useLocale'
 import { useVehicleOptions } from '@/hooks/useVehicleOptions'
@@ -19,7 +19,6 @@ const VehicleFields = ({ form: { control, setValue } }: VehicleFieldsProps): Rea
   const options = useVehicleOptions()
   const make = useController({ control, name: 'make' })
   const model = useController({ control, name: 'model' })
-  const { field: mileageUnit } = useController({ control, name: 'mileageUnit' })
   const { field: steeringSide } = useController({ control, name: 'steeringSide' })
   const isElectric = useWatch({ control, name: 'fuel' }) === 'electric'
 
@@ -55,20 +54,7 @@ const VehicleFields = ({ form: { control, setValue } }: VehicleFieldsProps): Rea
       </FieldRow>
       <FieldRow>
         <FormSelectField control={control} name="fuel" label={t('vehicle.fuel')} options={options.fuels} />
-        <FormTextField
-          control={control}
-          name="mileage"
-          label={t('vehicle.mileage')}
-          keyboardType="number-pad"
-          errorMessage={t('vehicleForm.invalidMileage')}
-          trailing={
-            <UnitToggle
-              unitLabel={t(`common.${mileageUnit.value}`)}
-              hint={t('vehicleForm.switchMileageUnit')}
-              onPress={() => mileageUnit.onChange(mileageUnit.value === 'km' ? 'mi' : 'km')}
-            />
-          }
-        />
+        <FormMileageField control={control} name="mileage" unitName="mileageUnit" label={t('vehicle.mileage')} />
       </FieldRow>
       <FormSelectField control={control} name="bodyType" label={t('vehicle.bodyType')} options={options.bodyTypes} />
       <SegmentedControl

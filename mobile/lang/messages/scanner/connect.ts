@@ -94,7 +94,7 @@ export const connect = defineMessages({
     progressHint: 'ანთება ჩართული დატოვეთ. ძველ მანქანას შეიძლება ერთი წუთი დასჭირდეს.',
     changeAdapter: 'ადაპტერის შეცვლა',
     failureTitle_bluetoothOff: 'Bluetooth გამორთულია',
-    failure_bluetoothOff: 'ჩართეთ Bluetooth ტელეფონში და სცადეთ თავიდან.',
+    failure_bluetoothOff: 'ჩართეთ Bluetooth ტელეფონში და სცადეთ ხელახლა.',
     failureTitle_bluetoothDenied: 'დაუშვით Bluetooth',
     failure_bluetoothDenied:
       'ის ადაპტერის საპოვნელადაა საჭირო. Android-ზე ამ ნებართვას „ახლომდებარე მოწყობილობები“ ჰქვია, ძველ ტელეფონებზე კი — „მდებარეობა“.',
@@ -147,7 +147,7 @@ export const connect = defineMessages({
     signal_weak: 'Слабый сигнал',
     step_link: 'Подключение к адаптеру',
     step_adapter: 'Подготовка адаптера',
-    step_protocol: 'Связь с автомобилем',
+    step_protocol: 'Связь с машиной',
     step_fallbackProtocol: 'Пробуем настройки для машин японского рынка',
     step_reading: 'Чтение кодов',
     progressTitle: 'Идёт проверка',
@@ -176,7 +176,7 @@ export const connect = defineMessages({
       'Время ожидания вышло. Выньте адаптер и вставьте снова. Для Wi-Fi проверьте, что телефон в его сети.',
     failureTitle_unsupportedDevice: 'Это не адаптер ELM327',
     failure_unsupportedDevice: 'Устройство подключилось, но не понимает команд сканера. Выберите другое.',
-    failureTitle_ignitionOff: 'Автомобиль не отвечает',
+    failureTitle_ignitionOff: 'Машина не отвечает',
     failure_ignitionOff:
       'Адаптер работает, но зажигание, похоже, выключено. Включите его, чтобы загорелась панель. Некоторые старые машины не поддерживают OBD-II.',
     failureTitle_connectionLost: 'Связь потеряна',

@@ -43,7 +43,7 @@ export const liveData = defineMessages({
   },
   ka: {
     liveData: 'ცოცხალი მონაცემები',
-    liveDataHint: 'ბრუნები, ტემპერატურა, ძაბვა',
+    liveDataHint: 'ბრუნები, ტემპერატურა, საწვავის კორექცია',
     liveDataWarning: 'საჭესთან ეკრანს ნუ უყურებთ.',
     noGaugesTitle: 'მონაცემები არ არის',
     noGaugesMessage: 'ეს მანქანა სტანდარტულ მაჩვენებლებს არ გადმოსცემს.',
@@ -86,7 +86,7 @@ export const liveData = defineMessages({
     liveDataHint: 'Обороты, температура, коррекция топлива',
     liveDataWarning: 'Не смотрите на экран за рулём.',
     noGaugesTitle: 'Нет текущих данных',
-    noGaugesMessage: 'Этот автомобиль не передаёт стандартных показателей.',
+    noGaugesMessage: 'Эта машина не передаёт стандартных показателей.',
     level_low: 'Низко',
     level_high: 'Высоко',
     gauge_engineSpeed: 'Обороты',

@@ -9,7 +9,8 @@ import FormTextField from '@/components/forms/FormTextField'
 import PressableField from '@/components/forms/PressableField'
 import ScrollScreen from '@/components/layout/ScrollScreen'
 import OfflineMap from '@/components/map/OfflineMap'
-import ConfirmDialog from '@/components/overlays/ConfirmDialog'
+import DeleteDialog from '@/components/overlays/DeleteDialog'
+import { useStores } from '@/context/RuntimeContext'
 import { MAX_PLACE_LABEL_LENGTH, type PlaceFormValues } from '@/domain/destinations/place'
 import type { MapMarker } from '@/domain/mapStyle/overlayFeatures'
 import { useLocale } from '@/hooks/useLocale'
@@ -19,13 +20,14 @@ import { usePlaceForm } from './usePlaceForm'
 
 const PlaceFormScreen = ({ route, navigation }: ScreenProps<'PlaceForm'>): ReactElement => {
   const { t } = useLocale()
-  const { form, place, availableKinds, savePlace, isSaving, deletePlace, isDeleting } = usePlaceForm(route.params)
+  const { places } = useStores()
+  const { form, place, availableKinds, savePlace, isSaving } = usePlaceForm(route.params)
   const { control } = form
   const kind = useWatch({ control, name: 'kind' })
   const location: PlaceFormValues['location'] | undefined = useWatch({ control, name: 'location' })
   const coordinate = location?.coordinate
   const markers = useMemo((): MapMarker[] => (coordinate ? [{ kind: 'destination', coordinate }] : []), [coordinate])
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false)
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false)
 
   return (
     <ScrollScreen
@@ -66,20 +68,19 @@ const PlaceFormScreen = ({ route, navigation }: ScreenProps<'PlaceForm'>): React
           label={t('map.deletePlace')}
           icon="trash-can-outline"
           variant="dangerOutlined"
-          onPress={() => setIsConfirmingDelete(true)}
+          onPress={() => setIsConfirmingDeletion(true)}
         />
       )}
-      <ConfirmDialog
-        isVisible={isConfirmingDelete}
-        title={t('map.deletePlaceTitle')}
-        message={t('map.deletePlaceMessage')}
-        confirmLabel={t('common.delete')}
-        isDestructive
-        isBusy={isDeleting}
-        onConfirm={deletePlace}
-        onCancel={() => setIsConfirmingDelete(false)}
-      />
-      <DiscardGuard hasUnsavedChanges={form.formState.isDirty && !isSaving && !isDeleting} />
+      {place && isConfirmingDeletion && (
+        <DeleteDialog
+          title={t('map.deletePlaceTitle')}
+          message={t('map.deletePlaceMessage')}
+          onDelete={() => places.getState().deletePlace(place.id)}
+          onClose={() => setIsConfirmingDeletion(false)}
+          onDeleted={navigation.goBack}
+        />
+      )}
+      <DiscardGuard hasUnsavedChanges={form.formState.isDirty && !isSaving && !isConfirmingDeletion} />
     </ScrollScreen>
   )
 }

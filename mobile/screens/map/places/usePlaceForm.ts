@@ -23,8 +23,6 @@ interface PlaceFormControls {
   availableKinds: PlaceKind[]
   savePlace: () => void
   isSaving: boolean
-  deletePlace: () => void
-  isDeleting: boolean
 }
 
 export const usePlaceForm = ({
@@ -58,20 +56,6 @@ export const usePlaceForm = ({
       navigation.goBack()
     }),
   )
-  const [deletePlace, isDeleting] = useAsyncAction(async () => {
-    if (place) {
-      await placesStore.getState().deletePlace(place.id)
-      navigation.goBack()
-    }
-  }, 'common.actionFailed')
 
-  return {
-    form,
-    place,
-    availableKinds: listAvailableKinds(places, placeId),
-    savePlace,
-    isSaving,
-    deletePlace,
-    isDeleting,
-  }
+  return { form, place, availableKinds: listAvailableKinds(places, placeId), savePlace, isSaving }
 }

@@ -3,11 +3,10 @@ import { useStore } from 'zustand'
 import AppText from '@/components/AppText'
 import ListCard from '@/components/ListCard'
 import ListRow from '@/components/ListRow'
-import ConfirmDialog from '@/components/overlays/ConfirmDialog'
+import DeleteDialog from '@/components/overlays/DeleteDialog'
 import SectionHeader from '@/components/SectionHeader'
 import { useStores } from '@/context/RuntimeContext'
 import type { LatLon } from '@/domain/geo/LatLon'
-import { useAsyncAction } from '@/hooks/useAsyncAction'
 import { useLocale } from '@/hooks/useLocale'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { usePlaceEntries } from '../places/usePlaceEntries'
@@ -29,11 +28,7 @@ const SearchSuggestions = ({ target, origin, onSelectQuery }: SearchSuggestionsP
   const { recentDestinations, clearRecentDestinations } = useStore(useStores().places)
   const { entries } = usePlaceEntries()
   const selectLocation = useSelectLocation(target)
-  const [isConfirmingClear, setIsConfirmingClear] = useState(false)
-  const [clearRecents] = useAsyncAction(async () => {
-    setIsConfirmingClear(false)
-    await clearRecentDestinations()
-  }, 'common.actionFailed')
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false)
   const isForPlace = target.role === 'place'
 
   return (
@@ -66,7 +61,7 @@ const SearchSuggestions = ({ target, origin, onSelectQuery }: SearchSuggestionsP
         <>
           <SectionHeader
             title={t('map.recent')}
-            action={{ label: t('map.clear'), onPress: () => setIsConfirmingClear(true) }}
+            action={{ label: t('map.clear'), onPress: () => setIsConfirmingDeletion(true) }}
           />
           <ListCard>
             <RecentRows destinations={recentDestinations} onSelect={selectLocation} />
@@ -77,15 +72,14 @@ const SearchSuggestions = ({ target, origin, onSelectQuery }: SearchSuggestionsP
       <AppText variant="caption" color="textSecondary" isCentered>
         {t('map.searchHint')}
       </AppText>
-      <ConfirmDialog
-        isVisible={isConfirmingClear}
-        title={t('map.clearRecentTitle')}
-        message={t('map.clearRecentMessage')}
-        confirmLabel={t('map.clearRecent')}
-        isDestructive
-        onConfirm={clearRecents}
-        onCancel={() => setIsConfirmingClear(false)}
-      />
+      {isConfirmingDeletion && (
+        <DeleteDialog
+          title={t('map.clearRecentTitle')}
+          message={t('map.clearRecentMessage')}
+          onDelete={clearRecentDestinations}
+          onClose={() => setIsConfirmingDeletion(false)}
+        />
+      )}
     </>
   )
 }

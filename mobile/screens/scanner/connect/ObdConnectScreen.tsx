@@ -9,10 +9,14 @@ import ObdFailureCard from './ObdFailureCard'
 import ProgressCard from './ProgressCard'
 import { useObdConnect, type ObdConnectControls } from './useObdConnect'
 
-const getFooterAction = (controls: ObdConnectControls, t: Translate): ActionButtonProps => {
+const getFooterAction = (controls: ObdConnectControls, t: Translate): ActionButtonProps | null => {
   const { step, failure, transport, wifiForm, lastBleAdapter, search, connectAdapter, cancelAttempt } = controls
-  if (step || failure) {
-    return { label: t(step ? 'common.cancel' : 'scanner.changeAdapter'), variant: 'outlined', onPress: cancelAttempt }
+  // Cancel is not in the footer, where the second tap of a double tap on Connect would press it.
+  if (step) {
+    return null
+  }
+  if (failure) {
+    return { label: t('scanner.changeAdapter'), variant: 'outlined', onPress: cancelAttempt }
   }
   if (transport === 'wifi') {
     return { label: t('scanner.connect'), icon: 'wifi', onPress: wifiForm.handleSubmit(connectAdapter) }
@@ -32,15 +36,16 @@ const ObdConnectScreen = ({ navigation, route }: ScreenProps<'ObdConnect'>): Rea
   const { t } = useLocale()
   const controls = useObdConnect((scanId) => {
     navigation.replace('ScanResult', { scanId })
-    if (route.params) {
+    if (route.params?.nextScreen) {
       navigation.navigate(route.params.nextScreen, { scanId })
     }
   })
-  const { step, failure, retryAttempt } = controls
+  const { step, failure, retryAttempt, cancelAttempt } = controls
+  const footerAction = getFooterAction(controls, t)
 
   return (
-    <ScrollScreen title={t('scanner.connectTitle')} footer={<ActionButton {...getFooterAction(controls, t)} />}>
-      {step && <ProgressCard step={step} />}
+    <ScrollScreen title={t('scanner.connectTitle')} footer={footerAction && <ActionButton {...footerAction} />}>
+      {step && <ProgressCard step={step} onCancel={cancelAttempt} />}
       {failure && <ObdFailureCard failure={failure} onRetry={retryAttempt} />}
       {!step && !failure && <AdapterSetup controls={controls} />}
     </ScrollScreen>

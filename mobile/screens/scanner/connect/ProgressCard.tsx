@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import ActionButton from '@/components/ActionButton'
 import StateCard from '@/components/states/StateCard'
 import { SPACING } from '@/config/theme.config'
 import type { ConnectStep } from '@/domain/obd/session/openSession'
@@ -9,9 +10,10 @@ import StepRow from './StepRow'
 
 interface ProgressCardProps {
   step: ConnectStep
+  onCancel: () => void
 }
 
-const ProgressCard = ({ step: activeStep }: ProgressCardProps): ReactElement => {
+const ProgressCard = ({ step: activeStep, onCancel }: ProgressCardProps): ReactElement => {
   const { t } = useLocale()
   const steps: ConnectStep[] = [
     'link',
@@ -38,6 +40,7 @@ const ProgressCard = ({ step: activeStep }: ProgressCardProps): ReactElement => 
           />
         ))}
       </View>
+      <ActionButton label={t('common.cancel')} variant="outlined" onPress={onCancel} />
     </StateCard>
   )
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react'
-import ConfirmDialog from '@/components/overlays/ConfirmDialog'
+import DeleteDialog from '@/components/overlays/DeleteDialog'
 import { useStores } from '@/context/RuntimeContext'
-import { useAsyncAction } from '@/hooks/useAsyncAction'
 import { useLocale } from '@/hooks/useLocale'
 
 interface DeleteScanDialogProps {
@@ -11,21 +10,17 @@ interface DeleteScanDialogProps {
   onDeleted?: () => void
 }
 
-const DeleteScanDialog = ({ scanId, onClose, onDeleted = onClose }: DeleteScanDialogProps): ReactElement => {
+const DeleteScanDialog = ({ scanId, onClose, onDeleted }: DeleteScanDialogProps): ReactElement => {
   const { t } = useLocale()
   const { scans } = useStores()
-  const [deleteScan, isDeleting] = useAsyncAction(() => scans.getState().deleteScan(scanId).then(onDeleted))
 
   return (
-    <ConfirmDialog
-      isVisible
-      isDestructive
+    <DeleteDialog
       title={t('scanner.deleteTitle')}
       message={t('scanner.deleteMessage')}
-      confirmLabel={t('common.delete')}
-      isBusy={isDeleting}
-      onConfirm={deleteScan}
-      onCancel={onClose}
+      onDelete={() => scans.getState().deleteScan(scanId)}
+      onClose={onClose}
+      onDeleted={onDeleted}
     />
   )
 }

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react'
+import ActionButton from '@/components/ActionButton'
 import SelectField from '@/components/forms/SelectField'
 import CardList from '@/components/layout/CardList'
 import ScreenFrame from '@/components/layout/ScreenFrame'
@@ -6,10 +7,10 @@ import ListCard from '@/components/ListCard'
 import ReadOnlyBanner from '@/components/states/ReadOnlyBanner'
 import StateCard from '@/components/states/StateCard'
 import SwipeToDelete from '@/components/SwipeToDelete'
+import { useGarageOptions } from '@/hooks/useGarageOptions'
 import { useLocale } from '@/hooks/useLocale'
 import { usePaidFeatureLink } from '@/hooks/usePaidFeatureLink'
 import type { ScreenProps } from '@/navigation/routeTypes'
-import { useGarageOptions } from '../useGarageOptions'
 import { useScans } from '../useScans'
 import DeleteScanDialog from './DeleteScanDialog'
 import ScanRow from './ScanRow'
@@ -19,34 +20,40 @@ const ScanHistoryScreen = ({ navigation, route }: ScreenProps<'ScanHistory'>): R
   const [vehicleId, setVehicleId] = useState(route.params?.vehicleId ?? null)
   const [scanIdToDelete, setScanIdToDelete] = useState<string | null>(null)
   const scans = useScans(vehicleId)
-  const vehicleOptions = useGarageOptions(t('scanner.allScans'))
-  const { isLocked, onPress: startScan } = usePaidFeatureLink('scanner', () => navigation.navigate('ObdConnect'))
+  const { options, isSearchable } = useGarageOptions()
+  const { isLocked, onPress } = usePaidFeatureLink('scanner', () => navigation.navigate('ObdConnect'))
+  const scanAction = { label: t('scanner.scanCar'), icon: isLocked ? 'lock' : 'engine', onPress } as const
+  const hasScans = scans.length > 0
 
-  const emptyState = (
-    <StateCard
-      icon="engine-outline"
-      title={t('scanner.noScans')}
-      message={t('scanner.noScansMessage')}
-      action={{ label: t('scanner.scanCar'), onPress: startScan }}
-    />
+  const header = (
+    <>
+      {isLocked && hasScans && <ReadOnlyBanner feature="scanner" />}
+      {options.length > 0 && (
+        <SelectField
+          label={t('vehicle.vehicle')}
+          options={[{ value: null, label: t('scanner.allScans') }, ...options]}
+          isSearchable={isSearchable}
+          value={vehicleId}
+          onChange={setVehicleId}
+        />
+      )}
+      {!hasScans && (
+        <StateCard
+          icon="engine-outline"
+          title={t('scanner.noScans')}
+          message={t('scanner.noScansMessage')}
+          action={scanAction}
+        />
+      )}
+    </>
   )
 
   return (
-    <ScreenFrame title={t('scanner.history')}>
+    <ScreenFrame title={t('scanner.history')} footer={hasScans && <ActionButton {...scanAction} />}>
       <CardList
         data={scans}
         keyExtractor={({ id }) => id}
-        header={
-          vehicleOptions.length > 1 && (
-            <SelectField
-              label={t('vehicle.vehicle')}
-              options={vehicleOptions}
-              value={vehicleId}
-              onChange={setVehicleId}
-            />
-          )
-        }
-        footer={scans.length === 0 ? emptyState : isLocked && <ReadOnlyBanner feature="scanner" />}
+        header={header}
         renderCard={(scan) => (
           <SwipeToDelete onDelete={() => setScanIdToDelete(scan.id)}>
             <ListCard>

@@ -7,6 +7,7 @@ import { useNow } from '@/hooks/useNow'
 import { useVehicle } from '@/hooks/useVehicles'
 import { joinCaption } from '@/lang/locale'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { useVerdictTitle } from '../useVerdictTitle'
 import { getVerdictStyle } from '../verdictStyles'
 
 interface ScanRowProps {
@@ -18,7 +19,8 @@ const ScanRow = ({ scan }: ScanRowProps): ReactElement => {
   const navigation = useAppNavigation()
   const now = useNow()
   const vehicle = useVehicle(scan.vehicleId)
-  const { titleKey, icon, tone } = getVerdictStyle(scan.verdict)
+  const getVerdictTitle = useVerdictTitle()
+  const { icon, tone } = getVerdictStyle(scan.verdict)
   const carName = vehicle ? getVehicleName(vehicle) : (scan.vinRead ?? t('scanner.otherCar'))
   const subtitleLines = [
     joinCaption(carName, formatRecentTime(scan.scannedAt, now), scan.isAfterClear && t('scanner.afterClear')),
@@ -29,7 +31,7 @@ const ScanRow = ({ scan }: ScanRowProps): ReactElement => {
     <ListRow
       icon={icon}
       tone={tone}
-      title={t(titleKey)}
+      title={getVerdictTitle(scan)}
       subtitle={subtitleLines.filter(Boolean).join('\n')}
       onPress={() => navigation.navigate('ScanResult', { scanId: scan.id })}
     />

@@ -4,9 +4,8 @@ import { useController, useForm } from 'react-hook-form'
 import { Keyboard } from 'react-native'
 import ActionButton from '@/components/ActionButton'
 import DiscardGuard from '@/components/forms/DiscardGuard'
-import FormTextField from '@/components/forms/FormTextField'
+import FormMileageField from '@/components/forms/FormMileageField'
 import IdentifierInput from '@/components/forms/IdentifierInput'
-import UnitToggle from '@/components/forms/UnitToggle'
 import { useStores } from '@/context/RuntimeContext'
 import { listingFormSchema, toListingFormValues } from '@/domain/obd/listingForm'
 import type { ListingClaims, Scan } from '@/domain/obd/scan'
@@ -26,7 +25,6 @@ const ListingForm = ({ scan }: ListingFormProps): ReactElement => {
     resolver: zodResolver(listingFormSchema),
     defaultValues: toListingFormValues(scan),
   })
-  const { field: unit } = useController({ control, name: 'listingUnit' })
   const vin = useController({ control, name: 'listingVin' })
 
   const storeClaims = async (claims: ListingClaims): Promise<void> => {
@@ -39,20 +37,12 @@ const ListingForm = ({ scan }: ListingFormProps): ReactElement => {
 
   return (
     <>
-      <FormTextField
+      <FormMileageField
         control={control}
         name="listingMileage"
+        unitName="listingUnit"
         label={t('scanner.listingMileage')}
-        keyboardType="number-pad"
-        errorMessage={t('vehicleForm.invalidMileage')}
         onSubmitEditing={compareListing}
-        trailing={
-          <UnitToggle
-            unitLabel={t(`common.${unit.value}`)}
-            hint={t('vehicleForm.switchMileageUnit')}
-            onPress={() => unit.onChange(unit.value === 'km' ? 'mi' : 'km')}
-          />
-        }
       />
       {scan.vinRead !== null && (
         <IdentifierInput

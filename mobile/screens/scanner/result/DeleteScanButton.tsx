@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react'
-import TextButton from '@/components/TextButton'
+import ActionButton from '@/components/ActionButton'
 import { useLocale } from '@/hooks/useLocale'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import DeleteScanDialog from '../history/DeleteScanDialog'
@@ -14,7 +14,12 @@ const DeleteScanButton = ({ scanId }: DeleteScanButtonProps): ReactElement => {
   const [isConfirming, setIsConfirming] = useState(false)
   return (
     <>
-      <TextButton label={t('scanner.deleteScan')} color="danger" onPress={() => setIsConfirming(true)} />
+      <ActionButton
+        variant="dangerOutlined"
+        icon="trash-can-outline"
+        label={t('scanner.deleteScan')}
+        onPress={() => setIsConfirming(true)}
+      />
       {isConfirming && (
         <DeleteScanDialog scanId={scanId} onClose={() => setIsConfirming(false)} onDeleted={navigation.goBack} />
       )}

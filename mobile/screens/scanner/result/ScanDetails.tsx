@@ -23,7 +23,7 @@ const ScanDetails = ({ scan }: ScanDetailsProps): ReactElement => {
       <SectionHeader title={t('scanner.details')} />
       <ListCard>
         {hasVehicles && !scan.isSample && <ScanVehicleRow scan={scan} />}
-        <ListRow icon="barcode" title={t('scanner.vin')} subtitle={scan.vinRead ?? t('scanner.notReported')} />
+        <ListRow icon="barcode" title={t('vehicle.vin')} subtitle={scan.vinRead ?? t('scanner.notReported')} />
         <ListRow
           icon="car-battery"
           title={t('scanner.battery')}

@@ -6,10 +6,10 @@ import type { Scan } from '@/domain/obd/scan'
 import { compareVins } from '@/domain/obd/verdict/prePurchase'
 import { getVehicleName } from '@/domain/vehicle/vehicle'
 import { useAsyncAction } from '@/hooks/useAsyncAction'
+import { useGarageOptions } from '@/hooks/useGarageOptions'
 import { useLocale } from '@/hooks/useLocale'
 import { usePaidFeatureLink } from '@/hooks/usePaidFeatureLink'
 import { useVehicle } from '@/hooks/useVehicles'
-import { useGarageOptions } from '../useGarageOptions'
 
 interface ScanVehicleRowProps {
   scan: Scan
@@ -20,7 +20,7 @@ const ScanVehicleRow = ({ scan }: ScanVehicleRowProps): ReactElement => {
   const { t } = useLocale()
   const { scans } = useStores()
   const vehicle = useVehicle(scan.vehicleId)
-  const options = useGarageOptions(t('scanner.otherCar'))
+  const { options, isSearchable } = useGarageOptions()
   const [isOpen, setIsOpen] = useState(false)
   const link = usePaidFeatureLink('scanner', () => setIsOpen(true))
   const [attachScan] = useAsyncAction((vehicleId: string | null) => scans.getState().saveScan({ ...scan, vehicleId }))
@@ -38,7 +38,8 @@ const ScanVehicleRow = ({ scan }: ScanVehicleRowProps): ReactElement => {
       />
       <PickerSheet
         label={t('scanner.chooseVehicle')}
-        options={options}
+        options={[{ value: null, label: t('scanner.otherCar') }, ...options]}
+        isSearchable={isSearchable}
         value={scan.vehicleId}
         onChange={attachScan}
         isVisible={isOpen}

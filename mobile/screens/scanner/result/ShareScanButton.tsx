@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react'
 import IconButton from '@/components/IconButton'
 import PickerSheet from '@/components/overlays/PickerSheet'
-import { useDependencies } from '@/context/RuntimeContext'
 import type { Scan } from '@/domain/obd/scan'
 import { LANGUAGES, type Language } from '@/domain/settings/settings'
-import { useAsyncAction } from '@/hooks/useAsyncAction'
 import { useLocale } from '@/hooks/useLocale'
+import { useShareText } from '@/hooks/useShareText'
 import { useVehicle } from '@/hooks/useVehicles'
 import { LANGUAGE_NAMES, LOCALES } from '@/lang/locale'
 import { useScanTroubleCodes } from '../useScans'
@@ -19,15 +18,12 @@ const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAME
 
 const ShareScanButton = ({ scan }: ShareScanButtonProps): ReactElement => {
   const { t, language } = useLocale()
-  const { systemActions } = useDependencies()
+  const shareText = useShareText()
   const troubleCodes = useScanTroubleCodes(scan)
   const vehicle = useVehicle(scan.vehicleId)
   const [isOpen, setIsOpen] = useState(false)
-  const [shareScan] = useAsyncAction(
-    (reportLanguage: Language) =>
-      systemActions.shareText(formatScanReport(scan, troubleCodes, vehicle, LOCALES[reportLanguage])),
-    'common.actionFailed',
-  )
+  const shareScan = (reportLanguage: Language): void =>
+    shareText(formatScanReport(scan, troubleCodes, vehicle, LOCALES[reportLanguage]))
 
   return (
     <>

@@ -78,7 +78,7 @@ export const formatScanReport = (
     [
       formatField('scanner.resultTitle', formatDate(scan.scannedAt, 'd MMMM yyyy, HH:mm')),
       formatField('vehicle.vehicle', vehicle && `${getVehicleName(vehicle)} ${vehicle.year}`),
-      formatField('scanner.vin', scan.vinRead),
+      formatField('vehicle.vin', scan.vinRead),
       scan.odometerKm !== null && formatField('vehicle.mileage', formatMileage(scan.odometerKm, 'km')),
     ],
     [

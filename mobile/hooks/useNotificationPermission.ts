@@ -1,10 +1,10 @@
 import type { PermissionStatus } from '@/adapters/permissions/Permission'
 import { useRuntime } from '@/context/RuntimeContext'
-import { useAsyncAction } from '@/hooks/useAsyncAction'
-import { usePermission } from '@/hooks/usePermission'
 import { reconcileReminders } from '@/stores/workflows/reconcileReminders'
+import { useAsyncAction } from './useAsyncAction'
+import { usePermission } from './usePermission'
 
-interface ReminderPermission {
+interface NotificationPermission {
   /** Null until it is known. */
   status: PermissionStatus | null
   /** Shows the system dialog if it can still be shown, then schedules the reminders. */
@@ -13,7 +13,7 @@ interface ReminderPermission {
   changePermission: () => void
 }
 
-export const useReminderPermission = (): ReminderPermission => {
+export const useNotificationPermission = (): NotificationPermission => {
   const runtime = useRuntime()
   const { localNotifications, systemActions } = runtime.dependencies
   const [status, requestAccess] = usePermission(localNotifications.permission)
