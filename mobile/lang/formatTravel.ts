@@ -6,6 +6,20 @@ const METERS_PER_FOOT = 0.3048
 
 /** A distance below this many metres or feet is shown in that unit. */
 const SHORT_DISTANCE_LIMIT = 1000
+/** A distance below this many kilometres or miles has one decimal. */
+const FRACTION_LIMIT = 10
+
+const UNIT_KEYS = {
+  meters: 'guidance.meters',
+  feet: 'guidance.feet',
+  kilometers: 'common.km',
+  miles: 'guidance.miles',
+} as const
+
+export interface TravelDistance {
+  value: number
+  unit: keyof typeof UNIT_KEYS
+}
 
 /** Distances, speeds and durations in one language and one system of units. */
 export interface TravelFormat {
@@ -13,6 +27,8 @@ export interface TravelFormat {
   formatDistance(distanceM: number): string
   /** Like `formatDistance`, in steps of 10 or 50, so that a driver can read it while it changes. */
   formatRoundedDistance(distanceM: number): string
+  /** What `formatRoundedDistance` shows, for a display that formats distances itself. */
+  roundDistance(distanceM: number): TravelDistance
   /** "5 h 11 min", and at least "1 min". */
   formatDuration(durationS: number): string
   /** A whole number of `speedUnit`. */
@@ -29,18 +45,25 @@ export const createTravelFormat = ({ t, formatQuantity }: Locale, unit: MileageU
   const isMetric = unit === 'km'
   const kmPerUnit = isMetric ? 1 : KM_PER_MILE
 
-  const formatWithRounding = (distanceM: number, roundValue: (value: number) => number): string => {
+  const convertDistance = (distanceM: number, roundValue: (value: number) => number): TravelDistance => {
     const shortDistance = roundValue(isMetric ? distanceM : distanceM / METERS_PER_FOOT)
     if (shortDistance < SHORT_DISTANCE_LIMIT) {
-      return formatQuantity(shortDistance, t(isMetric ? 'guidance.meters' : 'guidance.feet'))
+      return { value: shortDistance, unit: isMetric ? 'meters' : 'feet' }
     }
     const distance = distanceM / 1000 / kmPerUnit
-    return formatQuantity(distance, t(isMetric ? 'common.km' : 'guidance.miles'), distance < 9.95 ? 1 : 0)
+    const value = distance < FRACTION_LIMIT ? Math.round(distance * 10) / 10 : Math.round(distance)
+    return { value, unit: isMetric ? 'kilometers' : 'miles' }
+  }
+
+  const formatTravelDistance = (distance: TravelDistance): string => {
+    const hasFraction = (distance.unit === 'kilometers' || distance.unit === 'miles') && distance.value < FRACTION_LIMIT
+    return formatQuantity(distance.value, t(UNIT_KEYS[distance.unit]), hasFraction ? 1 : 0)
   }
 
   return {
-    formatDistance: (distanceM) => formatWithRounding(distanceM, Math.round),
-    formatRoundedDistance: (distanceM) => formatWithRounding(distanceM, roundToStep),
+    formatDistance: (distanceM) => formatTravelDistance(convertDistance(distanceM, Math.round)),
+    formatRoundedDistance: (distanceM) => formatTravelDistance(convertDistance(distanceM, roundToStep)),
+    roundDistance: (distanceM) => convertDistance(distanceM, roundToStep),
     formatDuration: (durationS) => {
       const totalMinutes = Math.max(1, Math.round(durationS / 60))
       const hours = Math.floor(totalMinutes / 60)

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react'
 import { useStore } from 'zustand'
-import type { MapCamera } from '@/adapters/mapView/MapView'
+import type { MapCamera, MapPadding } from '@/adapters/mapView/MapView'
 import OfflineMap from '@/components/map/OfflineMap'
 import { useStores } from '@/context/RuntimeContext'
 import { getFollowZoom, getRemainingBounds } from '@/domain/guidance/mapFraming'
@@ -14,10 +14,9 @@ export type MapMode = 'follow' | 'overview' | 'free'
 interface GuidanceMapProps {
   mode: MapMode
   progress: TripProgress | null
-  /** The heights that the banner and the bottom panel cover. */
-  coveredTop: number
-  coveredBottom: number
-  onUserPan: () => void
+  /** The edges that other views cover. */
+  padding: MapPadding
+  onUserPan?: () => void
 }
 
 const ARRIVAL_ZOOM = 16
@@ -28,7 +27,7 @@ const HAZARD_MARKERS: Partial<Record<HazardType, MapMarker['kind']>> = {
   speedBump: 'bump',
 }
 
-const GuidanceMap = ({ mode, progress, coveredTop, coveredBottom, onUserPan }: GuidanceMapProps): ReactElement => {
+const GuidanceMap = ({ mode, progress, padding, onUserPan }: GuidanceMapProps): ReactElement => {
   const { trip, guidance, arrival } = useStore(useStores().trip)
   const route = guidance?.route
   const destination = (trip ?? arrival)?.destination
@@ -67,7 +66,7 @@ const GuidanceMap = ({ mode, progress, coveredTop, coveredBottom, onUserPan }: G
   return (
     <OfflineMap
       camera={getCamera()}
-      padding={{ top: coveredTop, right: 0, bottom: coveredBottom, left: 0 }}
+      padding={padding}
       route={route}
       drivenDistanceM={guidance?.distanceM}
       markers={markers}

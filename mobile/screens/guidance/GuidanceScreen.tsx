@@ -52,8 +52,7 @@ const GuidanceScreen = ({ navigation }: ScreenProps<'Guidance'>): ReactElement =
       <GuidanceMap
         mode={mapMode}
         progress={progress}
-        coveredTop={topMargin + (isDriving ? bannerHeight : 0)}
-        coveredBottom={panelHeight}
+        padding={{ top: topMargin + (isDriving ? bannerHeight : 0), right: 0, bottom: panelHeight, left: 0 }}
         onUserPan={() => setMapMode('free')}
       />
       {guidance && progress && (

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
 import ActionButton from '@/components/ActionButton'
-import type { NoRoute, NoRouteReason, RouteEndpoint } from '@/domain/routing/Router'
+import type { NoRoute } from '@/domain/routing/Router'
 import { useLocale } from '@/hooks/useLocale'
-import type { MessageKey } from '@/lang/i18n'
+import { formatNoRouteReason } from '@/lang/formatRoute'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import MapPanel from '../layout/MapPanel'
 import PanelHeader from '../layout/PanelHeader'
@@ -13,17 +13,11 @@ interface NoRoutePanelProps {
   onChooseStart: () => void
 }
 
-const REASON_KEYS: Record<NoRouteReason, Record<RouteEndpoint, MessageKey>> = {
-  occupiedTerritory: { origin: 'map.startOccupied', destination: 'map.destinationOccupied' },
-  outsideGeorgia: { origin: 'map.startAbroad', destination: 'map.destinationAbroad' },
-  noRoadNearby: { origin: 'map.startOffRoad', destination: 'map.destinationOffRoad' },
-  notConnected: { origin: 'map.notConnected', destination: 'map.notConnected' },
-}
-
 const NoRoutePanel = ({ noRoute, onChooseStart }: NoRoutePanelProps): ReactElement => {
-  const { t } = useLocale()
+  const locale = useLocale()
+  const { t } = locale
   const navigation = useAppNavigation()
-  const message = t(noRoute ? REASON_KEYS[noRoute.reason][noRoute.endpoint] : 'map.readFailedMessage')
+  const message = noRoute ? formatNoRouteReason(locale, noRoute) : t('map.readFailedMessage')
   const action =
     noRoute?.endpoint === 'origin'
       ? { label: t('map.chooseStart'), onPress: onChooseStart }

@@ -4,6 +4,7 @@ import type { IconName } from '@/components/Icon'
 import type { RoadWarningType, RouteWarning } from '@/domain/routing/DrivingRoute'
 import { useLocale } from '@/hooks/useLocale'
 import { useTravelFormat } from '@/hooks/useTravelFormat'
+import { formatRouteWarning } from '@/lang/formatRoute'
 
 interface RouteWarningBannerProps {
   warning: RouteWarning
@@ -16,12 +17,10 @@ const ROAD_WARNING_ICONS: Record<RoadWarningType, IconName> = {
 }
 
 const RouteWarningBanner = ({ warning }: RouteWarningBannerProps): ReactElement => {
-  const { t } = useLocale()
-  const { formatRoundedDistance } = useTravelFormat()
+  const message = formatRouteWarning(useLocale(), useTravelFormat(), warning)
   if (warning.type === 'nearOccupationLine') {
-    return <Banner tone="danger" message={t('map.nearOccupationLine')} />
+    return <Banner tone="danger" message={message} />
   }
-  const message = t(`map.${warning.type}`, { length: formatRoundedDistance(warning.lengthM) })
   return <Banner tone="warning" icon={ROAD_WARNING_ICONS[warning.type]} message={message} />
 }
 
