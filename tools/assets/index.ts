@@ -1,6 +1,7 @@
 import path from 'node:path'
 import { ROOT_DIRECTORY } from '../utils/paths'
 import { runCommand } from '../utils/runCommand'
+import { buildCarArrows } from './buildCarArrows'
 import { buildFonts } from './buildFonts'
 import { buildImages } from './buildImages'
 import { buildPageFonts } from './buildPageFonts'
@@ -14,5 +15,6 @@ runCommand(async () => {
   await buildPageFonts(path.join(ASSET_DIRECTORY, 'fonts'), PAGE_FONT_DIRECTORY)
   await buildImages(path.join(ASSET_DIRECTORY, 'images'))
   await buildWidgetArtwork(path.join(ASSET_DIRECTORY, 'widgets'))
+  await buildCarArrows(path.join(ASSET_DIRECTORY, 'carArrows'))
   console.log(`Wrote fonts and images to ${ASSET_DIRECTORY} and ${PAGE_FONT_DIRECTORY}`)
 })

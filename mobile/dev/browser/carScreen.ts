@@ -1,3 +1,4 @@
 import type { CarScreenDependencies } from '@/runtime/features/carScreen'
+import { simulatedCarDisplay } from '../standIns/simulatedCarDisplay'
 
-export const createBrowserCarScreenDependencies = (): CarScreenDependencies => ({})
+export const createBrowserCarScreenDependencies = (): CarScreenDependencies => ({ carDisplay: simulatedCarDisplay })

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 import SectionHeader from '@/components/SectionHeader'
 import { SPACING } from '@/config/theme.config'
+import CarScreenSection from './carScreen/CarScreenSection'
 import DeviceSection from './DeviceSection'
 import GarageSection from './GarageSection'
 import SubscriptionSection from './SubscriptionSection'
@@ -20,6 +21,7 @@ const DeveloperPanel = ({ onClose }: DeveloperPanelProps): ReactElement => (
     <SubscriptionSection />
     <GarageSection />
     <LocationSection />
+    <CarScreenSection />
     <SharedLinkSection />
     <ScannerSection />
     <ReminderSection />

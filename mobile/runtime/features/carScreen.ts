@@ -1,7 +1,20 @@
+import type { CarDisplay } from '@/carScreen/CarDisplay'
+import { serveCarScreen } from '@/carScreen/serveCarScreen'
+import { createCarScreenStore, type CarScreenStore } from '@/stores/carScreenStore'
 import type { Feature } from '../Feature'
 
-export type CarScreenDependencies = object
+export interface CarScreenDependencies {
+  carDisplay: CarDisplay
+}
 
-export type CarScreenStores = object
+export interface CarScreenStores {
+  carScreen: CarScreenStore
+}
 
-export const carScreenFeature: Feature<CarScreenStores> = { createStores: () => ({}) }
+export const carScreenFeature: Feature<CarScreenStores> = {
+  createStores: (dependencies) => ({ carScreen: createCarScreenStore(dependencies) }),
+
+  loadStores: ({ carScreen }) => carScreen.getState().loadSignsNotice(),
+
+  registerHeadlessTasks: serveCarScreen,
+}
