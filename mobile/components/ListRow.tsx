@@ -42,7 +42,7 @@ const ListRow = ({ title, subtitle, icon, tone, status, trailing, isLocked, onPr
         )}
       </View>
       {isLocked && <LockMark />}
-      {trailing ?? (onPress && <Icon name="chevron-right" color="textSecondary" />)}
+      {trailing ?? (onPress && !isLocked && <Icon name="chevron-right" color="textSecondary" />)}
     </>
   )
   return onPress ? (

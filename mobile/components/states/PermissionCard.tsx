@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react'
-import { useDependencies } from '@/context/RuntimeContext'
-import { useAsyncAction } from '@/hooks/useAsyncAction'
 import { useLocale } from '@/hooks/useLocale'
+import { useOpenAppSettings } from '@/hooks/useOpenAppSettings'
 import type { IconName } from '../Icon'
 import StateCard from './StateCard'
 
@@ -14,8 +13,7 @@ interface PermissionCardProps {
 
 const PermissionCard = (stateProps: PermissionCardProps): ReactElement => {
   const { t } = useLocale()
-  const { systemActions } = useDependencies()
-  const [openSettings] = useAsyncAction(() => systemActions.openAppSettings(), 'common.actionFailed')
+  const openSettings = useOpenAppSettings()
   return (
     <StateCard
       {...stateProps}

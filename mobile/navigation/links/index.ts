@@ -2,10 +2,9 @@ import type { Runtime } from '@/runtime/createRuntime'
 import { deadlinesLinks } from './deadlinesLinks'
 import { destinationsLinks } from './destinationsLinks'
 import { garageLinks } from './garageLinks'
-import { guidanceLinks } from './guidanceLinks'
 import { noticesLinks } from './noticesLinks'
 
-const DEEP_LINKS = [...garageLinks, ...deadlinesLinks, ...noticesLinks, ...guidanceLinks, ...destinationsLinks]
+const DEEP_LINKS = [...garageLinks, ...deadlinesLinks, ...noticesLinks, ...destinationsLinks]
 
 /** Opens the screen of the first link that matches `url`. An unknown `url` leaves the app where it is. */
 export const openDeepLink = (url: string, runtime: Runtime): void => {

@@ -6,8 +6,8 @@ import ScanResultScreen from '@/screens/scanner/result/ScanResultScreen'
 import { RootStack } from '../RootStack'
 
 export type ScannerRouteParams = {
-  /** `nextScreen` opens above the result. */
-  ObdConnect: { nextScreen: 'LiveData' | 'PrePurchase' } | undefined
+  /** `nextScreen` opens above the result. `vehicleId` is the vehicle from whose history the scan starts. */
+  ObdConnect: { nextScreen?: 'LiveData' | 'PrePurchase'; vehicleId?: string | null } | undefined
   ScanResult: { scanId: string }
   LiveData: { scanId: string }
   PrePurchase: { scanId: string }

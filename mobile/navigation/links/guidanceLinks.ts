@@ -1,3 +1,0 @@
-import type { DeepLink } from './DeepLink'
-
-export const guidanceLinks: DeepLink[] = []
