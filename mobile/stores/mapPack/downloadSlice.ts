@@ -99,9 +99,10 @@ export const createDownloadSlice = (
   }
 
   const endDownload = async (): Promise<void> => {
-    await storedTarget.writeValue(null)
     setState({ download: null })
+    // First, because a full disk has no room for the record until the files are gone.
     await deleteUnusedFiles()
+    await storedTarget.writeValue(null)
     await refreshFreeBytes()
   }
 
@@ -169,7 +170,8 @@ export const createDownloadSlice = (
       const { signal } = abortController
       await enqueueTask(() => runDownload(hasStreetNames, signal)).catch(async (error: unknown) => {
         if (!signal.aborted) {
-          const isDiskFull = !(error instanceof ApiError) && (await refreshFreeBytes()) < RESERVED_BYTES
+          const isDiskFull =
+            !(error instanceof ApiError) && (await refreshFreeBytes().catch(() => Infinity)) < RESERVED_BYTES
           updateDownload({ status: isDiskFull ? 'noSpace' : toManifestFailure(error) })
         }
       })

@@ -68,8 +68,14 @@ export const createInstallationSlice = (
     },
 
     replaceInstallation: async (installation) => {
-      await storedInstallation.writeValue(installation)
-      activateInstallation(installation, installation ? 'ready' : 'missing')
+      if (installation) {
+        await storedInstallation.writeValue(installation)
+        activateInstallation(installation, 'ready')
+      } else {
+        // Removal must work on a full disk, and a record without files loads as `missing`.
+        await storedInstallation.writeValue(null).catch((error) => logError('Clearing the map installation', error))
+        activateInstallation(null, 'missing')
+      }
     },
 
     getRouter: () => openPart((source) => source.getRouter()),

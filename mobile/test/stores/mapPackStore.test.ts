@@ -246,3 +246,31 @@ describe('installed map', () => {
     expect(listStoredNames()).toHaveLength(4)
   })
 })
+
+describe('a disk that map files have filled', () => {
+  const refuseWritesWhileFilesExist = () => {
+    const { setItem } = fakes.preferenceStorage
+    fakes.preferenceStorage.setItem = (key, value) =>
+      listStoredNames().length > 0 ? Promise.reject(new Error('Disk full')) : setItem(key, value)
+  }
+
+  it('is freed by removing the map', async () => {
+    await startWithInstalledMap()
+    refuseWritesWhileFilesExist()
+
+    await getState().removeMap()
+
+    expect(listStoredNames()).toEqual([])
+  })
+
+  it('is freed by cancelling the download', async () => {
+    await restartApp()
+    interceptAfterFirstChunk(() => Promise.reject(new Error('Connection lost')))
+    await downloadMap()
+    refuseWritesWhileFilesExist()
+
+    await getState().cancelDownload()
+
+    expect(listStoredNames()).toEqual([])
+  })
+})
