@@ -16,6 +16,9 @@ import { createSerialQueue } from '@/utils/createSerialQueue'
 import { logError } from '@/utils/logError'
 import { toFailureStatus, type RequestStatus } from './requestStatus'
 
+/** The app store's list of subscriptions can lag this long behind a purchase that it has confirmed. */
+const PURCHASE_LISTING_DELAY_MS = 10 * 60_000
+
 /** The state is itself an AccessContext, so it can be passed to the functions of `domain/entitlement/access`. */
 export interface EntitlementState extends AccessContext {
   entitlement: Entitlement
@@ -41,6 +44,15 @@ export const createEntitlementStore = ({
 }: StoreDependencies): EntitlementStore => {
   const cachedEntitlement = createStoredValue(preferenceStorage, 'entitlement', entitlementSchema)
   const enqueueTask = createSerialQueue()
+  let unlistedPurchase: { plan: Plan; purchasedAtMs: number } | null = null
+
+  const applyUnlistedPurchase = (listedSubscription: Subscription | null): Subscription | null => {
+    const ageMs = clock.getNow().getTime() - (unlistedPurchase?.purchasedAtMs ?? 0)
+    if (listedSubscription || ageMs > PURCHASE_LISTING_DELAY_MS) {
+      unlistedPurchase = null
+    }
+    return unlistedPurchase ? { plan: unlistedPurchase.plan, expiresAt: null } : listedSubscription
+  }
 
   return createStore((set, get) => {
     const showEntitlement = (entitlement: Entitlement): void =>
@@ -59,7 +71,7 @@ export const createEntitlementStore = ({
     // Queued, so that a slow answer from before a purchase cannot overwrite the purchase.
     const syncSubscription = (getSubscription: () => Promise<Subscription | null>): Promise<void> =>
       enqueueTask(async () => {
-        const subscription = await getSubscription()
+        const subscription = applyUnlistedPurchase(await getSubscription())
         await saveEntitlement(applySubscription(get().entitlement, subscription, clock.getNow()))
       })
 
@@ -89,10 +101,10 @@ export const createEntitlementStore = ({
       purchasePlan: async (plan) => {
         const result = await billing.purchasePlan(plan)
         if (result === 'purchased') {
-          // The store's list of subscriptions can lag behind a purchase that it has just confirmed.
-          await syncSubscription(
-            async () => (await billing.getEntitlement().catch(() => null)) ?? { plan, expiresAt: null },
-          )
+          await syncSubscription(() => {
+            unlistedPurchase = { plan, purchasedAtMs: clock.getNow().getTime() }
+            return billing.getEntitlement().catch(() => null)
+          })
         }
         return result
       },

@@ -47,4 +47,18 @@ describe('entitlement store', () => {
 
     expect(isSubscribed(stores)).toBe(true)
   })
+
+  it.each([
+    ['2027-01-08T09:13:00', true],
+    ['2027-01-08T09:30:00', false],
+  ])('counts a purchase that the store still does not list at %s as %s', async (refreshTime, isExpectedActive) => {
+    const { stores, fakes } = await startRuntime()
+    fakes.billing.purchasePlan.mockResolvedValue('purchased')
+    await stores.entitlement.getState().purchasePlan('yearly')
+    fakes.clock.setNow(refreshTime)
+
+    await stores.entitlement.getState().refreshEntitlement()
+
+    expect(isSubscribed(stores)).toBe(isExpectedActive)
+  })
 })
