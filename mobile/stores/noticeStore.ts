@@ -42,12 +42,16 @@ export const createNoticeStore = ({ apiClient, database }: StoreDependencies): N
       try {
         const cursor = await NoticeRepository.getCursor(database)
         const { qrNotices, news, hasMore } = await NoticeService.getNotices(apiClient, cursor, options)
-        if (qrNotices.length > 0 || news.length > 0) {
+        const hasItems = qrNotices.length > 0 || news.length > 0
+        if (hasItems) {
           await NoticeRepository.savePage(database, qrNotices, news)
           await get().loadNotices()
         }
         set({ fetchStatus: 'ready' })
-        return hasMore ? get().fetchNotices({ signal: options?.signal }) : true
+        // A server that ignores the cursor would otherwise be asked for the same page without end.
+        const isRepeated =
+          qrNotices.some(({ id }) => id === cursor.afterQrNoticeId) || news.some(({ id }) => id === cursor.afterNewsId)
+        return hasMore && hasItems && !isRepeated ? get().fetchNotices({ signal: options?.signal }) : true
       } catch (error) {
         if (!options?.signal?.aborted) {
           set({ fetchStatus: toFailureStatus('Fetching notices', error) })

@@ -112,6 +112,21 @@ describe('a backlog', () => {
   })
 })
 
+describe('a server that always reports another page', () => {
+  it.each([
+    ['an empty', [], 1],
+    ['the same', [NEWS_ITEM], 2],
+  ])('is not asked again after %s page', async (_title, news, expectedCount) => {
+    const { fakes, runtime } = await startRuntime()
+    const handler = jest.fn(() => ({ body: { qrNotices: [], news, hasMore: true } }))
+    fakes.server.setHandler('GET /notices', handler)
+
+    await syncNotices(runtime)
+
+    expect(handler).toHaveBeenCalledTimes(expectedCount)
+  })
+})
+
 describe('news', () => {
   it('reaches the bell without a system notification', async () => {
     const { backend, fakes, runtime, stores } = await startWithCard()
