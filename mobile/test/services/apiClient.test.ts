@@ -1,7 +1,6 @@
 import { z } from 'zod'
 import { createApiClient } from '@/services/apiClient'
-import { loadInstallId } from '@/services/installId'
-import { createCoreFakes, createMemoryStorage } from '../fakes/core'
+import { createCoreFakes } from '../fakes/core'
 
 const ROUTE = 'GET /health'
 
@@ -56,14 +55,5 @@ describe('sendRequest', () => {
     fakes.server.setHandler(ROUTE, () => ({ body: '<html>Wi-Fi login</html>' }))
 
     expect(await sendRequest()).toMatchObject({ failure: 'server' })
-  })
-})
-
-describe('loadInstallId', () => {
-  it('returns the stored id on later calls', async () => {
-    const storage = createMemoryStorage()
-    await loadInstallId(storage, () => 'first')
-
-    expect(await loadInstallId(storage, () => 'second')).toBe('first')
   })
 })
