@@ -1,25 +1,12 @@
 import { createFakePermission } from './core'
-
-/** Holds a URL that arrives before the subscription, as the system holds the one that started the app. */
-const createUrlSource = () => {
-  const pendingUrls = []
-  let currentListener = null
-  return {
-    emitUrl: (url) => void (currentListener ? currentListener(url) : pendingUrls.push(url)),
-    subscribe: (listener) => {
-      currentListener = listener
-      pendingUrls.splice(0).forEach((url) => listener(url))
-      return () => (currentListener = null)
-    },
-  }
-}
+import { createBufferedEmitter } from './createBufferedEmitter'
 
 const createFakeNotifications = () => {
   const scheduled = new Map()
-  const taps = createUrlSource()
+  const taps = createBufferedEmitter()
   return {
     scheduled,
-    tapNotification: ({ url }) => taps.emitUrl(url),
+    tapNotification: ({ url }) => taps.emit(url),
     permission: createFakePermission(),
     showNotification: jest.fn(async () => undefined),
     scheduleNotification: jest.fn(async (notification) => void scheduled.set(notification.id, notification)),
@@ -30,11 +17,11 @@ const createFakeNotifications = () => {
 }
 
 export const createDeadlinesFakes = () => {
-  const links = createUrlSource()
+  const links = createBufferedEmitter()
   return {
     datePicker: { kind: 'dialog', selectDate: jest.fn(async () => null) },
     homeWidgets: { timelineDayCount: 1, updateWidgets: jest.fn(async () => undefined), registerDataSource: jest.fn() },
-    incomingLinks: { openUrl: links.emitUrl, subscribeToUrls: links.subscribe },
+    incomingLinks: { openUrl: links.emit, subscribeToUrls: links.subscribe },
     localNotifications: createFakeNotifications(),
   }
 }

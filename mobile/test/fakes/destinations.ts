@@ -1,19 +1,8 @@
-/** A text that is shared before the app renders is the one that started it. */
+import { createBufferedEmitter } from './createBufferedEmitter'
+
 const createFakeShareTarget = () => {
-  let listener = null
-  let initialText = null
-  return {
-    shareText: (text) => (listener ? listener(text) : void (initialText = text)),
-    subscribeToShares: (nextListener) => {
-      listener = nextListener
-      if (initialText) {
-        listener(initialText)
-        initialText = null
-      }
-      return () => void (listener = null)
-    },
-    loadExtensionShare: jest.fn(),
-  }
+  const shares = createBufferedEmitter()
+  return { shareText: shares.emit, subscribeToShares: shares.subscribe, loadExtensionShare: jest.fn() }
 }
 
 export const createDestinationsFakes = () => ({

@@ -14,6 +14,8 @@ export const openScreen = (name, params?) => actAndFlush(() => navigationRef.nav
 
 export const pressButton = (name) => actAndFlush(() => void fireEvent.press(screen.getByRole('button', { name })))
 
+export const selectOption = (name) => actAndFlush(() => void fireEvent.press(screen.getByRole('radio', { name })))
+
 export const typeText = (label, text) =>
   actAndFlush(() => fireEvent.changeText(screen.getAllByLabelText(label).at(-1), text))
 
