@@ -1,13 +1,18 @@
+import type { z } from 'zod'
 import type { SqlConnection, SqlValue } from '@/adapters/sqlite/SqlConnection'
 import { cacheSuccess } from '@/utils/cacheSuccess'
 import { createSerialQueue } from '@/utils/createSerialQueue'
+import { logError } from '@/utils/logError'
 
 export interface SqlExecutor {
   runStatement(sql: string, parameters?: SqlValue[]): Promise<void>
-  selectRows<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>
 }
 
 export interface Database extends SqlExecutor {
+  /** Opens and migrates the database. Every other call does so too. */
+  ensureOpen(): Promise<void>
+  /** Omits and reports a row that does not match `rowSchema`. The row stays in the database. */
+  selectRows<Row>(rowSchema: z.ZodType<Row>, sql: string, parameters?: SqlValue[]): Promise<Row[]>
   /** `task` must use the executor that it receives: a call on the Database waits for the transaction to end. */
   runTransaction<Result>(task: (transaction: SqlExecutor) => Promise<Result>): Promise<Result>
 }
@@ -21,7 +26,6 @@ const createExecutor = (connection: SqlConnection): SqlExecutor => ({
   runStatement: async (sql, parameters = []) => {
     await connection.runAsync(sql, parameters)
   },
-  selectRows: (sql, parameters = []) => connection.getAllAsync(sql, parameters),
 })
 
 const runAtomically = async <Result>(connection: SqlConnection, task: () => Promise<Result>): Promise<Result> => {
@@ -51,8 +55,12 @@ const applyMigrations = async (connection: SqlConnection, migrations: Migration[
   }
 }
 
-/** Opens and migrates on first use. Calls run one at a time, so a statement never joins another caller's transaction. */
-export const createDatabase = (openConnection: () => Promise<SqlConnection>, migrations: Migration[]): Database => {
+/** Calls run one at a time, so a statement never joins another caller's transaction. */
+export const createDatabase = (
+  openConnection: () => Promise<SqlConnection>,
+  migrations: Migration[],
+  onDamagedRow: () => void,
+): Database => {
   const enqueueTask = createSerialQueue()
   const getConnection = cacheSuccess(async () => {
     const connection = await openConnection()
@@ -63,11 +71,26 @@ export const createDatabase = (openConnection: () => Promise<SqlConnection>, mig
   const runExclusively = <Result>(task: (connection: SqlConnection) => Promise<Result>): Promise<Result> =>
     enqueueTask(async () => task(await getConnection()))
 
+  const parseRow = <Row>(rowSchema: z.ZodType<Row>, row: unknown, sql: string): Row[] => {
+    const result = rowSchema.safeParse(row)
+    if (result.success) {
+      return [result.data]
+    }
+    logError(`Parsing a row of "${sql}"`, result.error)
+    onDamagedRow()
+    return []
+  }
+
   return {
+    ensureOpen: async () => {
+      await getConnection()
+    },
     runStatement: (sql, parameters) =>
       runExclusively((connection) => createExecutor(connection).runStatement(sql, parameters)),
-    selectRows: (sql, parameters) =>
-      runExclusively((connection) => createExecutor(connection).selectRows(sql, parameters)),
+    selectRows: async (rowSchema, sql, parameters = []) => {
+      const rows = await runExclusively((connection) => connection.getAllAsync(sql, parameters))
+      return rows.flatMap((row) => parseRow(rowSchema, row, sql))
+    },
     runTransaction: (task) =>
       runExclusively((connection) => runAtomically(connection, () => task(createExecutor(connection)))),
   }

@@ -1,23 +1,26 @@
+import { z } from 'zod'
 import type { CalendarDate } from '@/domain/dates/calendarDate'
-import type { Deadline, DeadlineDetails } from '@/domain/deadlines/deadline'
+import { DEADLINE_TYPES, REMINDER_OFFSETS, type Deadline, type DeadlineDetails } from '@/domain/deadlines/deadline'
+import { calendarDateSchema, flagSchema, jsonTextSchema } from './columnSchemas'
 import type { Database } from './Database'
 
-type DeadlineRow = Omit<Deadline, 'reminderDays' | 'isDone'> & { reminderDaysJson: string; isDone: number }
+const rowSchema = z
+  .object({
+    id: z.string(),
+    vehicleId: z.string(),
+    type: z.enum(DEADLINE_TYPES),
+    dueDate: calendarDateSchema,
+    dueDateSetOn: calendarDateSchema,
+    // An extra reminder does less harm than a hidden deadline.
+    reminderDaysJson: jsonTextSchema.pipe(z.array(z.literal(REMINDER_OFFSETS))).catch([...REMINDER_OFFSETS]),
+    note: z.string(),
+    isDone: flagSchema,
+  })
+  .transform(({ reminderDaysJson, ...columns }) => ({ ...columns, reminderDays: reminderDaysJson }))
 
 /** Lists the earliest due date first. */
-export const listDeadlines = async (database: Database): Promise<Deadline[]> => {
-  const rows = await database.selectRows<DeadlineRow>('SELECT * FROM deadlines ORDER BY dueDate, rowid')
-  return rows.map((row) => ({
-    id: row.id,
-    vehicleId: row.vehicleId,
-    type: row.type,
-    dueDate: row.dueDate,
-    dueDateSetOn: row.dueDateSetOn,
-    reminderDays: JSON.parse(row.reminderDaysJson),
-    note: row.note,
-    isDone: row.isDone === 1,
-  }))
-}
+export const listDeadlines = (database: Database): Promise<Deadline[]> =>
+  database.selectRows(rowSchema, 'SELECT * FROM deadlines ORDER BY dueDate, rowid')
 
 /** Inserts or updates the deadline `id`. An update keeps `dueDateSetOn` unless the due date changes. */
 export const saveDeadline = (

@@ -1,19 +1,41 @@
-import type { NewsItem, NoticeCursor, QrNotice } from '@/domain/notices/notice'
+import { z } from 'zod'
+import { QR_NOTICE_REASONS, type NewsItem, type NoticeCursor, type QrNotice } from '@/domain/notices/notice'
+import { LANGUAGES } from '@/domain/settings/settings'
+import { instantSchema, jsonTextSchema } from './columnSchemas'
 import type { Database } from './Database'
 
-type NewsRow = Omit<NewsItem, 'texts'> & { textsJson: string }
+const cursorRowSchema = z.object({
+  afterQrNoticeId: z.guid().nullable().catch(null),
+  afterNewsId: z.guid().nullable().catch(null),
+})
 
-const QR_NOTICE_COLUMNS = 'id, vehicleId, reason, sentAt'
+const qrNoticeRowSchema = z.object({
+  id: z.string(),
+  vehicleId: z.string(),
+  reason: z.enum(QR_NOTICE_REASONS),
+  sentAt: instantSchema,
+})
 
+const newsRowSchema = z
+  .object({
+    id: z.string(),
+    textsJson: jsonTextSchema.pipe(z.record(z.enum(LANGUAGES), z.object({ title: z.string(), body: z.string() }))),
+    publishedAt: instantSchema,
+  })
+  .transform(({ textsJson, ...columns }) => ({ ...columns, texts: textsJson }))
+
+const readNoticeRowSchema = z.object({ id: z.string() }).transform(({ id }) => id)
+
+/** The server refuses a malformed id, so a damaged one becomes null and its list is fetched from the beginning. */
 export const getCursor = async (database: Database): Promise<NoticeCursor> =>
-  (await database.selectRows<NoticeCursor>('SELECT * FROM noticeCursor'))[0]
+  (await database.selectRows(cursorRowSchema, 'SELECT * FROM noticeCursor'))[0]
 
 /** Stores a page and moves the cursor in one transaction. Skips a stored notice and one of a deleted vehicle. */
 export const savePage = (database: Database, qrNotices: QrNotice[], news: NewsItem[]): Promise<void> =>
   database.runTransaction(async (transaction) => {
     for (const { id, vehicleId, reason, sentAt } of qrNotices) {
       await transaction.runStatement(
-        `INSERT OR IGNORE INTO qrNotices (${QR_NOTICE_COLUMNS}) SELECT ?, id, ?, ? FROM vehicles WHERE id = ?`,
+        'INSERT OR IGNORE INTO qrNotices (id, vehicleId, reason, sentAt) SELECT ?, id, ?, ? FROM vehicles WHERE id = ?',
         [id, reason, sentAt, vehicleId],
       )
     }
@@ -31,23 +53,21 @@ export const savePage = (database: Database, qrNotices: QrNotice[], news: NewsIt
   })
 
 export const listQrNotices = (database: Database): Promise<QrNotice[]> =>
-  database.selectRows(`SELECT ${QR_NOTICE_COLUMNS} FROM qrNotices ORDER BY rowid DESC`)
+  database.selectRows(qrNoticeRowSchema, 'SELECT * FROM qrNotices ORDER BY rowid DESC')
 
-export const listNews = async (database: Database): Promise<NewsItem[]> => {
-  const rows = await database.selectRows<NewsRow>('SELECT * FROM news ORDER BY rowid DESC')
-  return rows.map(({ textsJson, ...item }) => ({ ...item, texts: JSON.parse(textsJson) }))
-}
+export const listNews = (database: Database): Promise<NewsItem[]> =>
+  database.selectRows(newsRowSchema, 'SELECT * FROM news ORDER BY rowid DESC')
 
 export const listUnannouncedNotices = (database: Database): Promise<QrNotice[]> =>
-  database.selectRows(`SELECT ${QR_NOTICE_COLUMNS} FROM qrNotices WHERE NOT isAnnounced ORDER BY rowid DESC`)
+  database.selectRows(qrNoticeRowSchema, 'SELECT * FROM qrNotices WHERE NOT isAnnounced ORDER BY rowid DESC')
 
 export const markAnnounced = (database: Database, ids: string[]): Promise<void> =>
   database.runStatement('UPDATE qrNotices SET isAnnounced = 1 WHERE id IN (SELECT value FROM json_each(?))', [
     JSON.stringify(ids),
   ])
 
-export const listReadIds = async (database: Database): Promise<string[]> =>
-  (await database.selectRows<{ id: string }>('SELECT id FROM readNotices')).map(({ id }) => id)
+export const listReadIds = (database: Database): Promise<string[]> =>
+  database.selectRows(readNoticeRowSchema, 'SELECT id FROM readNotices')
 
 export const markRead = (database: Database, ids: string[]): Promise<void> =>
   database.runStatement('INSERT OR IGNORE INTO readNotices SELECT value FROM json_each(?)', [JSON.stringify(ids)])

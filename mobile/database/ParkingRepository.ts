@@ -1,22 +1,31 @@
+import { z } from 'zod'
 import type { ParkingSpot } from '@/domain/parking/parkingSpot'
+import { instantSchema } from './columnSchemas'
 import type { Database } from './Database'
 
-type ParkingRow = Pick<ParkingSpot, 'note' | 'savedAt'> &
-  ({ lat: number; lon: number; accuracyM: number } | { lat: null })
+const rowSchema = z
+  .object({
+    lat: z.number().nullable(),
+    lon: z.number().nullable(),
+    accuracyM: z.number().nullable(),
+    note: z.string(),
+    savedAt: instantSchema,
+  })
+  .transform(({ lat, lon, accuracyM, ...columns }) => ({
+    ...columns,
+    position: lat === null || lon === null || accuracyM === null ? null : { location: { lat, lon }, accuracyM },
+  }))
 
-export const getParkingSpot = async (database: Database): Promise<ParkingSpot | null> => {
-  const [row] = await database.selectRows<ParkingRow>('SELECT * FROM parkingSpot')
-  if (!row) {
-    return null
-  }
-  const position = row.lat === null ? null : { location: { lat: row.lat, lon: row.lon }, accuracyM: row.accuracyM }
-  return { position, note: row.note, savedAt: row.savedAt }
-}
+export const findParkingSpot = async (database: Database): Promise<ParkingSpot | null> =>
+  (await database.selectRows(rowSchema, 'SELECT * FROM parkingSpot')).at(0) ?? null
 
 export const saveParkingSpot = (database: Database, { position, note, savedAt }: ParkingSpot): Promise<void> =>
   database.runStatement(
     'INSERT OR REPLACE INTO parkingSpot (id, lat, lon, accuracyM, note, savedAt) VALUES (1, ?, ?, ?, ?, ?)',
     [position?.location.lat ?? null, position?.location.lon ?? null, position?.accuracyM ?? null, note, savedAt],
   )
+
+export const setParkingNote = (database: Database, note: string): Promise<void> =>
+  database.runStatement('UPDATE parkingSpot SET note = ?', [note])
 
 export const deleteParkingSpot = (database: Database): Promise<void> => database.runStatement('DELETE FROM parkingSpot')

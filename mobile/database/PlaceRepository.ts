@@ -1,19 +1,24 @@
-import type { Place } from '@/domain/destinations/place'
-import type { LatLon } from '@/domain/geo/LatLon'
+import { z } from 'zod'
+import { PLACE_KINDS, type Place } from '@/domain/destinations/place'
 import type { Database } from './Database'
 
-type PlaceRow = Omit<Place, 'coordinate'> & LatLon
+const rowSchema = z
+  .object({
+    id: z.string(),
+    kind: z.enum(PLACE_KINDS),
+    label: z.string(),
+    detail: z.string().nullable(),
+    lat: z.number(),
+    lon: z.number(),
+  })
+  .transform(({ lat, lon, ...columns }) => ({ ...columns, coordinate: { lat, lon } }))
 
 /** Lists home, work, and then the custom places from the oldest. */
-export const listPlaces = async (database: Database): Promise<Place[]> => {
-  const rows = await database.selectRows<PlaceRow>(
-    "SELECT * FROM places ORDER BY kind = 'home' DESC, kind = 'work' DESC, rowid",
-  )
-  return rows.map(({ lat, lon, ...columns }) => ({ ...columns, coordinate: { lat, lon } }))
-}
+export const listPlaces = (database: Database): Promise<Place[]> =>
+  database.selectRows(rowSchema, "SELECT * FROM places ORDER BY kind = 'home' DESC, kind = 'work' DESC, rowid")
 
 /** Rejects a second home or work place. */
-export const upsertPlace = (database: Database, { id, kind, label, detail, coordinate }: Place): Promise<void> =>
+export const savePlace = (database: Database, { id, kind, label, detail, coordinate }: Place): Promise<void> =>
   database.runStatement(
     `INSERT INTO places (id, kind, label, detail, lat, lon) VALUES (?, ?, ?, ?, ?, ?)
      ON CONFLICT (id) DO UPDATE SET (kind, label, detail, lat, lon) =

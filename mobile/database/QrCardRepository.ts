@@ -1,14 +1,24 @@
-import type { QrCard, QrCardDetails } from '@/domain/qrCard/qrCard'
+import { z } from 'zod'
+import { QR_CARD_STATUSES, type QrCard, type QrCardDetails } from '@/domain/qrCard/qrCard'
+import { instantSchema } from './columnSchemas'
 import type { Database } from './Database'
 
-export const listCards = (database: Database): Promise<QrCard[]> => database.selectRows('SELECT * FROM qrCards')
+const rowSchema = z.object({
+  vehicleId: z.string(),
+  url: z.string(),
+  status: z.enum(QR_CARD_STATUSES),
+  updatedAt: instantSchema,
+})
+
+export const listCards = (database: Database): Promise<QrCard[]> =>
+  database.selectRows(rowSchema, 'SELECT * FROM qrCards')
 
 /** Lists the cards of deleted vehicles. */
 export const listOrphanedCards = (database: Database): Promise<QrCard[]> =>
-  database.selectRows('SELECT * FROM qrCards WHERE vehicleId NOT IN (SELECT id FROM vehicles)')
+  database.selectRows(rowSchema, 'SELECT * FROM qrCards WHERE vehicleId NOT IN (SELECT id FROM vehicles)')
 
 export const saveCard = (database: Database, { vehicleId, url, status }: QrCardDetails, now: Date): Promise<void> =>
-  database.runStatement('REPLACE INTO qrCards (vehicleId, url, status, updatedAt) VALUES (?, ?, ?, ?)', [
+  database.runStatement('INSERT OR REPLACE INTO qrCards (vehicleId, url, status, updatedAt) VALUES (?, ?, ?, ?)', [
     vehicleId,
     url,
     status,

@@ -1,6 +1,8 @@
+import { z } from 'zod'
 import type { TripPosition } from '@/domain/guidance/GuidanceState'
 import type { Trip } from '@/domain/guidance/trip'
 import type { DrivingRoute } from '@/domain/routing/DrivingRoute'
+import { instantSchema, jsonTextSchema } from './columnSchemas'
 import type { Database, SqlExecutor } from './Database'
 
 interface ActiveTrip {
@@ -9,30 +11,49 @@ interface ActiveTrip {
   position: TripPosition
 }
 
-interface ActiveTripRow {
-  id: string
-  startedAt: string
-  destLat: number
-  destLon: number
-  distanceM: number
-  routePositionM: number
-  label: string
-  detail: string | null
-  routeJson: string
-}
+const pointValuesSchema = z.array(z.number()).min(2)
+const objectListSchema = z.array(z.object({}))
 
-export const findActiveTrip = async (database: Database): Promise<ActiveTrip | null> => {
-  const [row] = await database.selectRows<ActiveTripRow>('SELECT * FROM activeTrip JOIN trips ON id = tripId')
-  if (!row) {
-    return null
-  }
-  const { id, startedAt, label, detail, destLat, destLon } = row
-  return {
+/** Checks the structure that guidance iterates over, not each field of a manoeuvre or span. */
+const routeStructureSchema = z.object({
+  distanceM: z.number(),
+  durationS: z.number(),
+  geometry: z.object({
+    lats: pointValuesSchema,
+    lons: pointValuesSchema,
+    distancesM: pointValuesSchema,
+    durationsS: pointValuesSchema,
+  }),
+  maneuvers: objectListSchema.min(2),
+  speedLimits: objectListSchema,
+  hazards: objectListSchema,
+  bridges: objectListSchema,
+  tunnels: objectListSchema,
+  averageSpeedSections: objectListSchema,
+  elevationProfile: objectListSchema,
+  warnings: objectListSchema,
+} satisfies Record<keyof DrivingRoute, z.ZodType>)
+
+const activeTripRowSchema = z
+  .object({
+    id: z.string(),
+    startedAt: instantSchema,
+    destLat: z.number(),
+    destLon: z.number(),
+    distanceM: z.number(),
+    routePositionM: z.number(),
+    label: z.string(),
+    detail: z.string().nullable(),
+    routeJson: jsonTextSchema.pipe(z.custom<DrivingRoute>((route) => routeStructureSchema.safeParse(route).success)),
+  })
+  .transform(({ id, startedAt, label, detail, destLat, destLon, distanceM, routePositionM, routeJson }) => ({
     trip: { id, startedAt, destination: { label, detail, coordinate: { lat: destLat, lon: destLon } } },
-    route: JSON.parse(row.routeJson),
-    position: { distanceM: row.routePositionM, odometerM: row.distanceM },
-  }
-}
+    route: routeJson,
+    position: { distanceM: routePositionM, odometerM: distanceM },
+  }))
+
+export const findActiveTrip = async (database: Database): Promise<ActiveTrip | null> =>
+  (await database.selectRows(activeTripRowSchema, 'SELECT * FROM activeTrip JOIN trips ON id = tripId')).at(0) ?? null
 
 /** Replaces the active trip, if there is one. */
 export const insertActiveTrip = (

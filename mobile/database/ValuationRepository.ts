@@ -1,31 +1,55 @@
+import { z } from 'zod'
 import { getValuationSubject, type Valuation, type ValuePoint } from '@/domain/valuation/valuation'
 import type { Vehicle } from '@/domain/vehicle/vehicle'
+import { instantSchema, jsonTextSchema } from './columnSchemas'
 import type { Database } from './Database'
 
-interface ValuationRow extends Pick<Valuation, 'computedAt' | 'medianGel' | 'listingCount'> {
-  valuationKey: string
-  detailsJson: string
-}
-
-export interface VehicleValuation {
+interface VehicleValuation {
   vehicle: Vehicle
   valuation: Valuation
 }
 
+const detailsSchema = z.object({
+  lowerQuartileGel: z.number().nullable(),
+  upperQuartileGel: z.number().nullable(),
+  priceSampleGel: z.array(z.number()),
+  dataUpdatedAt: instantSchema.nullable(),
+  isDataStale: z.boolean(),
+  filters: z.object({
+    yearFrom: z.number(),
+    yearTo: z.number(),
+    ccFrom: z.number().nullable(),
+    ccTo: z.number().nullable(),
+  }),
+})
+
+const valuationRowSchema = z.object({
+  valuationKey: z.string(),
+  computedAt: instantSchema,
+  medianGel: z.number().nullable(),
+  listingCount: z.number(),
+  detailsJson: jsonTextSchema.pipe(detailsSchema),
+})
+
+const valuePointRowSchema = z.object({ computedAt: instantSchema, medianGel: z.number() })
+
 /** Returns the newest valuation for each result of `getValuationKey`. */
 export const getLatestValuations = async (database: Database): Promise<Record<string, Valuation>> => {
-  // With max(), SQLite takes the other columns from the row that holds the maximum.
-  const rows = await database.selectRows<ValuationRow>(
-    `SELECT vehicleId || subject AS valuationKey, max(computedAt) AS computedAt, medianGel, listingCount, detailsJson
-     FROM valuations GROUP BY vehicleId, subject`,
+  // The subquery reads only the primary key's index, so startup does not read every day's row.
+  const rows = await database.selectRows(
+    valuationRowSchema,
+    `SELECT vehicleId || subject AS valuationKey, computedAt, medianGel, listingCount, detailsJson FROM valuations
+     WHERE (vehicleId, subject, computedOn) IN
+       (SELECT vehicleId, subject, max(computedOn) FROM valuations GROUP BY vehicleId, subject)`,
   )
   return Object.fromEntries(
-    rows.map(({ valuationKey, detailsJson, ...columns }) => [valuationKey, { ...JSON.parse(detailsJson), ...columns }]),
+    rows.map(({ valuationKey, detailsJson, ...columns }) => [valuationKey, { ...detailsJson, ...columns }]),
   )
 }
 
-export const getValueHistory = (database: Database, vehicle: Vehicle): Promise<ValuePoint[]> =>
+export const listValueHistory = (database: Database, vehicle: Vehicle): Promise<ValuePoint[]> =>
   database.selectRows(
+    valuePointRowSchema,
     `SELECT computedAt, medianGel FROM valuations
      WHERE vehicleId = ? AND subject = ? AND medianGel IS NOT NULL ORDER BY computedOn`,
     [vehicle.id, getValuationSubject(vehicle)],

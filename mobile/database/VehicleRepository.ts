@@ -1,32 +1,41 @@
+import { z } from 'zod'
 import type { SqlValue } from '@/adapters/sqlite/SqlConnection'
-import type { Vehicle, VehicleDetails } from '@/domain/vehicle/vehicle'
+import {
+  BODY_TYPES,
+  FUELS,
+  MILEAGE_UNITS,
+  STEERING_SIDES,
+  type Vehicle,
+  type VehicleDetails,
+} from '@/domain/vehicle/vehicle'
+import { flagSchema, instantSchema } from './columnSchemas'
 import type { Database } from './Database'
 
-type VehicleRow = Omit<Vehicle, 'isPrimary'> & { isPrimary: number }
+const detailsSchema = z.object({
+  vin: z.string().nullable(),
+  frameNo: z.string().nullable(),
+  make: z.string(),
+  model: z.string(),
+  year: z.number(),
+  engineCc: z.number(),
+  fuel: z.enum(FUELS),
+  mileage: z.number().nullable(),
+  mileageUnit: z.enum(MILEAGE_UNITS),
+  steeringSide: z.enum(STEERING_SIDES),
+  bodyType: z.enum(BODY_TYPES),
+})
 
-const DETAIL_COLUMNS: (keyof VehicleDetails)[] = [
-  'vin',
-  'frameNo',
-  'make',
-  'model',
-  'year',
-  'engineCc',
-  'fuel',
-  'mileage',
-  'mileageUnit',
-  'steeringSide',
-  'bodyType',
-]
+const rowSchema = detailsSchema.extend({ id: z.string(), isPrimary: flagSchema, createdAt: instantSchema })
+
+const DETAIL_COLUMNS = detailsSchema.keyof().options
 const COLUMN_LIST = DETAIL_COLUMNS.join(', ')
 const PLACEHOLDER_LIST = DETAIL_COLUMNS.map(() => '?').join(', ')
 
 const toParameters = (details: VehicleDetails): SqlValue[] => DETAIL_COLUMNS.map((column) => details[column])
 
 /** Lists the primary vehicle first, then the newest. */
-export const listVehicles = async (database: Database): Promise<Vehicle[]> => {
-  const rows = await database.selectRows<VehicleRow>('SELECT * FROM vehicles ORDER BY isPrimary DESC, rowid DESC')
-  return rows.map((row) => ({ ...row, isPrimary: row.isPrimary === 1 }))
-}
+export const listVehicles = (database: Database): Promise<Vehicle[]> =>
+  database.selectRows(rowSchema, 'SELECT * FROM vehicles ORDER BY isPrimary DESC, rowid DESC')
 
 /** The first vehicle of a garage becomes the primary one. */
 export const insertVehicle = (

@@ -1,6 +1,7 @@
 import type { z } from 'zod'
 import type { KeyValueStorage } from '@/adapters/storage/KeyValueStorage'
 import { logError } from '@/utils/logError'
+import { jsonTextSchema } from './columnSchemas'
 
 /** One JSON value in key-value storage, for preferences and small caches. */
 export interface StoredValue<Value> {
@@ -16,12 +17,11 @@ export const createStoredValue = <Value>(
 ): StoredValue<Value> => ({
   readValue: async () => {
     const json = await storage.getItem(key)
-    try {
-      return json === null ? null : schema.parse(JSON.parse(json))
-    } catch (error) {
+    const { data, error } = jsonTextSchema.pipe(schema).nullable().safeParse(json)
+    if (error) {
       logError(`Parsing stored value "${key}"`, error)
-      return null
     }
+    return data ?? null
   },
   writeValue: (value) => storage.setItem(key, JSON.stringify(value)),
 })

@@ -6,26 +6,27 @@ import { cacheSuccess } from '@/utils/cacheSuccess'
 import type { AppDependencies, StoreDependencies } from './dependencies'
 import { coreFeature, type CoreStores } from './features/core'
 import { garageFeature, type GarageStores } from './features/garage'
+import { valuationFeature, type ValuationStores } from './features/valuation'
 import { mapPackFeature, type MapPackStores } from './features/mapPack'
 import { destinationsFeature, type DestinationsStores } from './features/destinations'
 import { guidanceFeature, type GuidanceStores } from './features/guidance'
 import { carScreenFeature, type CarScreenStores } from './features/carScreen'
 import { parkingFeature, type ParkingStores } from './features/parking'
-import { troubleCodesFeature, type TroubleCodesStores } from './features/troubleCodes'
 import { scannerFeature, type ScannerStores } from './features/scanner'
 import { deadlinesFeature, type DeadlinesStores } from './features/deadlines'
 import { noticesFeature, type NoticesStores } from './features/notices'
 import { documentsFeature, type DocumentsStores } from './features/documents'
 import { importCostsFeature, type ImportCostsStores } from './features/importCosts'
+import { startFeatures } from './startFeatures'
 
 export type Stores = CoreStores &
   GarageStores &
+  ValuationStores &
   MapPackStores &
   DestinationsStores &
   GuidanceStores &
   CarScreenStores &
   ParkingStores &
-  TroubleCodesStores &
   ScannerStores &
   DeadlinesStores &
   NoticesStores &
@@ -36,19 +37,22 @@ export type Stores = CoreStores &
 export interface Runtime {
   dependencies: AppDependencies
   stores: Stores
-  /** Migrates, loads the stores and starts their effects, once. After a rejection, the next call tries again. */
+  /**
+   * Migrates, loads the stores and starts their effects, once. Rejects only when the database or the preferences cannot
+   * be opened at all; the next call then tries again.
+   */
   ensureStarted(): Promise<void>
 }
 
+/** Every feature but the core, in the order in which their effects start. */
 const FEATURES = [
-  coreFeature,
   garageFeature,
+  valuationFeature,
   mapPackFeature,
   destinationsFeature,
   guidanceFeature,
   carScreenFeature,
   parkingFeature,
-  troubleCodesFeature,
   scannerFeature,
   deadlinesFeature,
   noticesFeature,
@@ -59,12 +63,12 @@ const FEATURES = [
 const createStores = (dependencies: StoreDependencies): Stores => ({
   ...coreFeature.createStores(dependencies),
   ...garageFeature.createStores(dependencies),
+  ...valuationFeature.createStores(dependencies),
   ...mapPackFeature.createStores(dependencies),
   ...destinationsFeature.createStores(dependencies),
   ...guidanceFeature.createStores(dependencies),
   ...carScreenFeature.createStores(dependencies),
   ...parkingFeature.createStores(dependencies),
-  ...troubleCodesFeature.createStores(dependencies),
   ...scannerFeature.createStores(dependencies),
   ...deadlinesFeature.createStores(dependencies),
   ...noticesFeature.createStores(dependencies),
@@ -75,9 +79,12 @@ const createStores = (dependencies: StoreDependencies): Stores => ({
 export const createRuntime = (dependencies: AppDependencies): Runtime => {
   const { httpConfig, connectivity, secureStorage, createId, openSqlConnection } = dependencies
   const getInstallId = cacheSuccess(() => loadInstallId(secureStorage, createId))
-  const stores = createStores({
+  const database = createDatabase(openSqlConnection, MIGRATIONS, () =>
+    stores.storageHealth.getState().reportDamagedRow(),
+  )
+  const stores: Stores = createStores({
     ...dependencies,
-    database: createDatabase(openSqlConnection, MIGRATIONS),
+    database,
     apiClient: createApiClient({ httpConfig, connectivity, getInstallId }),
   })
 
@@ -85,8 +92,9 @@ export const createRuntime = (dependencies: AppDependencies): Runtime => {
     dependencies,
     stores,
     ensureStarted: cacheSuccess(async () => {
-      await Promise.all(FEATURES.map((feature) => feature.loadStores?.(stores)))
-      FEATURES.forEach((feature) => feature.startEffects?.(runtime))
+      await Promise.all([database.ensureOpen(), coreFeature.loadStores?.(stores)])
+      coreFeature.startEffects?.(runtime)
+      await startFeatures(runtime, FEATURES)
     }),
   }
   return runtime

@@ -3,6 +3,7 @@ import * as AuctionHistoryRepository from '@/database/AuctionHistoryRepository'
 import type { AuctionHistory } from '@/domain/auction/auctionHistory'
 import type { StoreDependencies } from '@/runtime/dependencies'
 import * as AuctionService from '@/services/AuctionService'
+import { runInBackground } from '@/utils/logError'
 import { toFailureStatus, type RequestStatus } from './requestStatus'
 
 export interface AuctionState {
@@ -30,8 +31,9 @@ export const createAuctionStore = ({ apiClient, clock, database }: StoreDependen
       setStatus('loading')
       try {
         const records = await AuctionService.getAuctionRecords(apiClient, vin)
-        await AuctionHistoryRepository.saveHistory(database, { vin, records, fetchedAt: clock.getNow().toISOString() })
-        await get().loadHistories()
+        const history = { vin, records, fetchedAt: clock.getNow().toISOString() }
+        runInBackground('Caching an auction history', AuctionHistoryRepository.saveHistory(database, history))
+        set({ histories: [history, ...get().histories.filter((other) => other.vin !== vin)] })
         setStatus('ready')
       } catch (error) {
         setStatus(toFailureStatus('Fetching an auction history', error))

@@ -3,6 +3,7 @@ import * as DocumentRepository from '@/database/DocumentRepository'
 import type { DocumentType, VehicleDocument } from '@/domain/documents/document'
 import type { StoreDependencies } from '@/runtime/dependencies'
 import { createSerialQueue } from '@/utils/createSerialQueue'
+import { logError } from '@/utils/logError'
 
 export interface DocumentState {
   /** Of every vehicle, oldest first. */
@@ -25,23 +26,22 @@ export const createDocumentStore = ({ database, documentPhotos, clock, createId 
     // One operation at a time, so that the cleanup never deletes a photo whose row is about to be written.
     const enqueueTask = createSerialQueue()
 
+    const deleteUnusedPhotos = async (storedPaths: string[]): Promise<void> => {
+      const usedPaths = new Set(await DocumentRepository.listPhotoPaths(database))
+      const unusedPaths = storedPaths.filter((photoPath) => !usedPaths.has(photoPath))
+      await Promise.all(unusedPaths.map((photoPath) => documentPhotos.deletePhoto(photoPath)))
+    }
+
     const reconcilePhotos = async (): Promise<void> => {
       const documents = await DocumentRepository.listDocuments(database)
       const photoUris = await documentPhotos.listPhotoUris()
       set({ documents, photoUris })
-
-      const usedPaths = new Set(documents.map(({ photoPath }) => photoPath))
-      const unusedPaths = [...photoUris.keys()].filter((photoPath) => !usedPaths.has(photoPath))
-      await Promise.all(unusedPaths.map((photoPath) => documentPhotos.deletePhoto(photoPath)))
+      // The next change or start tries again, so this failure must not make a completed save look failed.
+      await deleteUnusedPhotos([...photoUris.keys()]).catch((error) => logError('Deleting unused photos', error))
     }
 
     const applyChange = (change: () => Promise<void>): Promise<void> =>
       enqueueTask(() => change().finally(reconcilePhotos))
-
-    const saveWithPhoto = async (document: Omit<VehicleDocument, 'photoPath'>, sourceUri: string): Promise<void> => {
-      const photoPath = await documentPhotos.savePhoto(sourceUri, createId())
-      await DocumentRepository.saveDocument(database, { ...document, photoPath })
-    }
 
     return {
       documents: [],
@@ -52,14 +52,19 @@ export const createDocumentStore = ({ database, documentPhotos, clock, createId 
       addDocuments: (vehicleId, type, sourceUris) =>
         applyChange(async () => {
           for (const sourceUri of sourceUris) {
-            await saveWithPhoto({ id: createId(), vehicleId, type, createdAt: clock.getNow().toISOString() }, sourceUri)
+            const photoPath = await documentPhotos.savePhoto(sourceUri, createId())
+            const createdAt = clock.getNow().toISOString()
+            await DocumentRepository.insertDocument(database, { id: createId(), vehicleId, type, photoPath, createdAt })
           }
         }),
 
-      setDocumentType: (document, type) =>
-        applyChange(() => DocumentRepository.saveDocument(database, { ...document, type })),
+      setDocumentType: ({ id }, type) => applyChange(() => DocumentRepository.setDocumentType(database, id, type)),
 
-      replacePhoto: (document, sourceUri) => applyChange(() => saveWithPhoto(document, sourceUri)),
+      replacePhoto: ({ id }, sourceUri) =>
+        applyChange(async () => {
+          const photoPath = await documentPhotos.savePhoto(sourceUri, createId())
+          await DocumentRepository.setPhotoPath(database, id, photoPath)
+        }),
 
       deleteDocument: (id) => applyChange(() => DocumentRepository.deleteDocument(database, id)),
     }

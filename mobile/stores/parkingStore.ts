@@ -15,29 +15,24 @@ export interface ParkingState {
 export type ParkingStore = StoreApi<ParkingState>
 
 export const createParkingStore = ({ database, clock }: StoreDependencies): ParkingStore =>
-  createStore((set, get) => {
-    const writeSpot = async (spot: ParkingSpot): Promise<void> => {
-      await ParkingRepository.saveParkingSpot(database, { ...spot, note: spot.note.trim() })
+  createStore((set, get) => ({
+    spot: null,
+
+    loadSpot: async () => set({ spot: await ParkingRepository.findParkingSpot(database) }),
+
+    saveSpot: async (position, note) => {
+      const savedAt = clock.getNow().toISOString()
+      await ParkingRepository.saveParkingSpot(database, { position, note: note.trim(), savedAt })
       await get().loadSpot()
-    }
+    },
 
-    return {
-      spot: null,
+    updateNote: async (note) => {
+      await ParkingRepository.setParkingNote(database, note.trim())
+      await get().loadSpot()
+    },
 
-      loadSpot: async () => set({ spot: await ParkingRepository.getParkingSpot(database) }),
-
-      saveSpot: (position, note) => writeSpot({ position, note, savedAt: clock.getNow().toISOString() }),
-
-      updateNote: async (note) => {
-        const { spot } = get()
-        if (spot) {
-          await writeSpot({ ...spot, note })
-        }
-      },
-
-      clearSpot: async () => {
-        await ParkingRepository.deleteParkingSpot(database)
-        set({ spot: null })
-      },
-    }
-  })
+    clearSpot: async () => {
+      await ParkingRepository.deleteParkingSpot(database)
+      await get().loadSpot()
+    },
+  }))

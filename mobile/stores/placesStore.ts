@@ -38,7 +38,7 @@ export const createPlacesStore = ({ database, preferenceStorage, createId }: Sto
       loadPlaces: async () => set({ places: await PlaceRepository.listPlaces(database) }),
 
       savePlace: async (details, id = createId()) => {
-        await PlaceRepository.upsertPlace(database, { ...details, id })
+        await PlaceRepository.savePlace(database, { ...details, id })
         await get().loadPlaces()
       },
 

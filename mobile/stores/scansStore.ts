@@ -43,7 +43,7 @@ export const createScansStore = ({ database }: StoreDependencies): ScansStore =>
         set({ unsavedScan: scan })
         return
       }
-      await ScanRepository.upsertScan(database, scan)
+      await ScanRepository.saveScan(database, scan)
       await get().loadScans()
       if (get().unsavedScan?.id === scan.id) {
         set({ unsavedScan: null })

@@ -4,6 +4,7 @@ import { getValuationKey, mergeValuation, type Valuation, type ValuePoint } from
 import type { Vehicle } from '@/domain/vehicle/vehicle'
 import type { StoreDependencies } from '@/runtime/dependencies'
 import * as ValuationService from '@/services/ValuationService'
+import { runInBackground } from '@/utils/logError'
 import { toFailureStatus, type RequestStatus } from './requestStatus'
 
 /** Each record is keyed by `getValuationKey`. */
@@ -37,7 +38,7 @@ export const createValuationStore = ({ apiClient, database }: StoreDependencies)
       loadValuations: async () => set({ valuations: await ValuationRepository.getLatestValuations(database) }),
 
       loadHistory: async (vehicle) => {
-        const history = await ValuationRepository.getValueHistory(database, vehicle)
+        const history = await ValuationRepository.listValueHistory(database, vehicle)
         set({ histories: { ...get().histories, [getValuationKey(vehicle)]: history } })
       },
 
@@ -53,8 +54,9 @@ export const createValuationStore = ({ apiClient, database }: StoreDependencies)
             vehicle,
             valuation: mergeValuation(get().valuations[getValuationKey(vehicle)], received[index]),
           }))
-          await ValuationRepository.saveValuations(database, entries)
-          await get().loadValuations()
+          runInBackground('Caching valuations', ValuationRepository.saveValuations(database, entries))
+          const changes = entries.map(({ vehicle, valuation }) => [getValuationKey(vehicle), valuation])
+          set({ valuations: { ...get().valuations, ...Object.fromEntries(changes) } })
           setStatus(vehicles, 'ready')
         } catch (error) {
           setStatus(vehicles, toFailureStatus('Refreshing valuations', error))

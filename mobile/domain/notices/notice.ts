@@ -3,7 +3,8 @@ import type { QrCard } from '../qrCard/qrCard'
 import type { Language } from '../settings/settings'
 import type { Vehicle } from '../vehicle/vehicle'
 
-export type QrNoticeReason = 'blocking' | 'lightsOn' | 'windowOpen' | 'alarm' | 'towing' | 'damage'
+export const QR_NOTICE_REASONS = ['blocking', 'lightsOn', 'windowOpen', 'alarm', 'towing', 'damage'] as const
+export type QrNoticeReason = (typeof QR_NOTICE_REASONS)[number]
 
 export interface QrNotice {
   id: string

@@ -20,7 +20,8 @@ export interface Counter {
   saturated: boolean
 }
 
-export type Verdict = 'ok' | 'caution' | 'stop'
+export const VERDICTS = ['ok', 'caution', 'stop'] as const
+export type Verdict = (typeof VERDICTS)[number]
 
 /** What the car reported. Null, or a missing counter, is a reading that it did not give. */
 export interface ScanReading {

@@ -1,5 +1,6 @@
 /** `unlinked`: the server has no such card for this InstallId, as on a phone that was restored from a backup. */
-export type QrCardStatus = 'active' | 'paused' | 'unlinked'
+export const QR_CARD_STATUSES = ['active', 'paused', 'unlinked'] as const
+export type QrCardStatus = (typeof QR_CARD_STATUSES)[number]
 
 export interface QrCardDetails {
   vehicleId: string

@@ -9,6 +9,7 @@ import type { SystemActions } from '@/adapters/system/SystemActions'
 import { createDeviceStore, subscribeToResume, type DeviceStore } from '@/stores/deviceStore'
 import { createEntitlementStore, type EntitlementStore } from '@/stores/entitlementStore'
 import { createSettingsStore, type SettingsStore } from '@/stores/settingsStore'
+import { createStorageHealthStore, type StorageHealthStore } from '@/stores/storageHealthStore'
 import { runInBackground } from '@/utils/logError'
 import type { Feature } from '../Feature'
 
@@ -34,6 +35,7 @@ export interface CoreStores {
   device: DeviceStore
   settings: SettingsStore
   entitlement: EntitlementStore
+  storageHealth: StorageHealthStore
 }
 
 export const coreFeature: Feature<CoreStores> = {
@@ -41,6 +43,7 @@ export const coreFeature: Feature<CoreStores> = {
     device: createDeviceStore(dependencies),
     settings: createSettingsStore(dependencies),
     entitlement: createEntitlementStore(dependencies),
+    storageHealth: createStorageHealthStore(),
   }),
 
   loadStores: ({ settings, entitlement }) =>

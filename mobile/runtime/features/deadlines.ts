@@ -11,6 +11,7 @@ import type { HomeWidgets } from '@/widgets/HomeWidgets'
 import { readWidgetData } from '@/widgets/readWidgetData'
 import type { Runtime, Stores } from '../createRuntime'
 import type { Feature } from '../Feature'
+import { garageFeature } from './garage'
 
 export interface DeadlinesDependencies {
   datePicker: DatePicker
@@ -72,6 +73,8 @@ export const deadlinesFeature: Feature<DeadlinesStores> = {
   }),
 
   loadStores: ({ deadlines }) => deadlines.getState().loadDeadlines(),
+
+  requiredFeatures: [garageFeature],
 
   startEffects: (runtime) => {
     startReminderUpdates(runtime)

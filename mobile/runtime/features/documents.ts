@@ -3,7 +3,6 @@ import type { PhotoPicker } from '@/adapters/photos/PhotoPicker'
 import type { PhotoStorage } from '@/adapters/photos/PhotoStorage'
 import type { PhotoViewProps } from '@/adapters/photos/PhotoView'
 import { createDocumentStore, type DocumentStore } from '@/stores/documentStore'
-import { runInBackground } from '@/utils/logError'
 import type { Feature } from '../Feature'
 
 export interface DocumentsDependencies {
@@ -19,6 +18,5 @@ export interface DocumentsStores {
 export const documentsFeature: Feature<DocumentsStores> = {
   createStores: (dependencies) => ({ documents: createDocumentStore(dependencies) }),
 
-  // Home shows no document, so startup does not wait for the photo directory.
-  startEffects: ({ stores }) => runInBackground('Loading documents', stores.documents.getState().loadDocuments()),
+  loadStores: ({ documents }) => documents.getState().loadDocuments(),
 }

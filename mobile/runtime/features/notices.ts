@@ -5,6 +5,7 @@ import { createQrCardStore, type QrCardStore } from '@/stores/qrCardStore'
 import { startNoticeSync } from '@/stores/workflows/startNoticeSync'
 import { syncNotices } from '@/stores/workflows/syncNotices'
 import type { Feature } from '../Feature'
+import { garageFeature } from './garage'
 
 export interface NoticesDependencies {
   noticeTask: PeriodicTask
@@ -23,6 +24,8 @@ export const noticesFeature: Feature<NoticesStores> = {
   }),
 
   loadStores: ({ notices, qrCards }) => Promise.all([notices.getState().loadNotices(), qrCards.getState().loadCards()]),
+
+  requiredFeatures: [garageFeature],
 
   startEffects: startNoticeSync,
 

@@ -1,7 +1,9 @@
 import { findVehicleIdByVin, listCodes, type Scan, type ScanReading } from '@/domain/obd/scan'
 import { clearCodes } from '@/domain/obd/session/clearCodes'
 import { readScan } from '@/domain/obd/session/readScan'
+import { compareVins } from '@/domain/obd/verdict/prePurchase'
 import { getVerdict } from '@/domain/obd/verdict/verdict'
+import type { Vehicle } from '@/domain/vehicle/vehicle'
 import type { Runtime } from '@/runtime/createRuntime'
 import type { ScanSource } from '../obdConnectionStore'
 
@@ -29,8 +31,24 @@ const publishScan = async ({ stores: { scans, obdConnection } }: Runtime, scan: 
   return !isCancelled
 }
 
-/** Connects, reads the car and stores the scan. Resolves to its id, or to null after a failure or a cancellation. */
-export const scanCar = async (runtime: Runtime, source: ScanSource): Promise<string | null> => {
+const findScannedVehicleId = (
+  vehicles: Vehicle[],
+  vinRead: string | null,
+  expectedVehicleId: string | null,
+): string | null =>
+  findVehicleIdByVin(vehicles, vinRead) ??
+  vehicles.find(({ id, vin }) => id === expectedVehicleId && compareVins(vinRead, vin) !== 'mismatch')?.id ??
+  null
+
+/**
+ * Connects, reads the car and stores the scan. Resolves to its id, or to null after a failure or a cancellation.
+ * `expectedVehicleId` is the vehicle that the user chose to scan; the VIN that is read overrules it.
+ */
+export const scanCar = async (
+  runtime: Runtime,
+  source: ScanSource,
+  expectedVehicleId: string | null = null,
+): Promise<string | null> => {
   const { garage, settings, obdConnection } = runtime.stores
   const reading = await obdConnection.getState().connectAndRead(source)
   if (!reading) {
@@ -40,7 +58,7 @@ export const scanCar = async (runtime: Runtime, source: ScanSource): Promise<str
   const context = {
     isSample,
     isAfterClear: false,
-    vehicleId: isSample ? null : findVehicleIdByVin(garage.getState().vehicles, reading.vinRead),
+    vehicleId: isSample ? null : findScannedVehicleId(garage.getState().vehicles, reading.vinRead, expectedVehicleId),
     listingMileage: null,
     listingUnit: settings.getState().mileageUnit,
     listingVin: null,

@@ -1,11 +1,12 @@
+import { z } from 'zod'
 import { createDatabase } from '@/database/Database'
 import { createSqlJsConnection } from '../fakes/createSqlJsConnection'
 
 const FIRST_MIGRATION = { version: 1, sql: 'CREATE TABLE notes (text TEXT);' }
 
 let connection
-const openDatabase = (...migrations) => createDatabase(async () => connection, migrations)
-const listNotes = (database) => database.selectRows('SELECT * FROM notes')
+const openDatabase = (...migrations) => createDatabase(async () => connection, migrations, jest.fn())
+const listNotes = (database) => database.selectRows(z.unknown(), 'SELECT * FROM notes')
 
 beforeEach(async () => {
   connection = await createSqlJsConnection()

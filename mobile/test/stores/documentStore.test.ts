@@ -56,4 +56,20 @@ describe('documentStore', () => {
 
     expect(fakes.documentPhotos.photoPaths.size).toBe(2)
   })
+
+  it('keeps a new photo when the type changes while it is being copied', async () => {
+    const { store, fakes, document } = await startWithDocument()
+    const { replacePhoto, setDocumentType } = store.getState()
+
+    await Promise.all([replacePhoto(document, SOURCE_URI), setDocumentType(document, 'receipt')])
+
+    expect([...fakes.documentPhotos.photoPaths]).toEqual([store.getState().documents[0].photoPath])
+  })
+
+  it('completes a save although the replaced photo cannot be deleted', async () => {
+    const { store, fakes, document } = await startWithDocument()
+    jest.spyOn(fakes.documentPhotos, 'deletePhoto').mockRejectedValue(new Error('I/O error'))
+
+    await expect(store.getState().replacePhoto(document, SOURCE_URI)).resolves.toBeUndefined()
+  })
 })

@@ -36,4 +36,14 @@ describe('parking store', () => {
 
     expect(await readSpotAfterRestart(fakes)).toBeNull()
   })
+
+  it('is not restored by a note that is saved during Clear', async () => {
+    const { stores } = await startRuntime()
+    const { saveSpot, clearSpot, updateNote } = stores.parking.getState()
+    await saveSpot(POSITION, '')
+
+    await Promise.all([clearSpot(), updateNote('Row C')])
+
+    expect(stores.parking.getState().spot).toBeNull()
+  })
 })

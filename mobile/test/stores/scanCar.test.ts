@@ -29,6 +29,18 @@ describe('scanCar', () => {
   })
 
   it.each([
+    ['no VIN', 'japaneseMarket', true],
+    ['another VIN', 'usedCar', false],
+  ])('decides whether a car with %s is the expected vehicle', async (_title, scenario, isExpectedAttached) => {
+    const { runtime, stores, fakes, vehicleIds } = await startRuntime({ isSubscribed: true, vehicles: [PRIUS] })
+    fakes.scannerControls.setState({ scenario })
+
+    await scanCar(runtime, ADAPTER, vehicleIds[0])
+
+    expect(stores.scans.getState().scans[0].vehicleId === vehicleIds[0]).toBe(isExpectedAttached)
+  })
+
+  it.each([
     ['healthy', 'ok'],
     ['catalyst', 'caution'],
     ['lightWithoutCode', 'caution'],
@@ -118,11 +130,11 @@ describe('clearCarCodes', () => {
 })
 
 describe('with a full disk', () => {
-  let upsertScan
+  let saveScan
   beforeEach(() => {
-    upsertScan = jest.spyOn(ScanRepository, 'upsertScan').mockRejectedValue(new Error('SQLITE_FULL'))
+    saveScan = jest.spyOn(ScanRepository, 'saveScan').mockRejectedValue(new Error('SQLITE_FULL'))
   })
-  afterEach(() => upsertScan.mockRestore())
+  afterEach(() => saveScan.mockRestore())
 
   it('still gives the verdict', async () => {
     const { stores } = await runScan('catalyst')
