@@ -7,6 +7,7 @@ import { PREVIEW_PORT, SERVER_PORT } from './support/ports'
 export default defineConfig({
   outputDir: 'output/results',
   fullyParallel: true,
+workers: 2,
   forbidOnly: true,
   timeout: 90_000,
   expect: { timeout: 20_000 },

@@ -1,12 +1,5 @@
-import type { AppDriver } from '../support/AppDriver'
 import { expect, test } from '../support/fixtures'
 
-const selectImportDate = async (app: AppDriver, date: string) => {
-  await app.pressButton('Import date')
-  await app.getField('Import date').fill(date)
-  await app.pressButton('Done')
-  await app.page.getByRole('dialog').waitFor({ state: 'hidden' })
-}
 
 test('acceptance 5: customs for a 2015 two-litre car are higher on 1 January, and the parts sum to the total', async ({
   app,
@@ -18,10 +11,10 @@ test('acceptance 5: customs for a 2015 two-litre car are higher on 1 January, an
   await app.getField('Engine').fill('2000')
   const totalCard = app.getText('Estimated total').locator('..')
 
-  await selectImportDate(app, '2026-12-31')
+  await app.selectDate('Import date', '2026-12-31')
   await expect(totalCard).toContainText(/9,635\s₾Excise9,000\s₾.Duty155\s₾.Fees480\s₾/u)
 
-  await selectImportDate(app, '2027-01-01')
+  await app.selectDate('Import date', '2027-01-01')
   await expect(totalCard).toContainText(/9,640\s₾Excise9,000\s₾.Duty160\s₾.Fees480\s₾/u)
 })
 

@@ -1,5 +1,6 @@
 import type { AppDriver } from '../support/AppDriver'
-import { addDeadline, NOW } from '../support/deadlines'
+import { NOW } from '../support/clock'
+import { addDeadline } from '../support/deadlines'
 import { defineScene } from '../support/defineScene'
 
 const startWithDeadlines = async (app: AppDriver) => {

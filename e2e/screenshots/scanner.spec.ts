@@ -2,7 +2,7 @@ import type { AppDriver } from '../support/AppDriver'
 import { defineScene } from '../support/defineScene'
 import { connectByWifi, openScanner } from '../support/scanner'
 
-const GAUGE_HISTORY_MS = 4000
+
 
 const runScan = async (app: AppDriver, scenario: string, entryButton?: string) => {
   await openScanner(app, { scenario })
@@ -64,7 +64,7 @@ defineScene('scanner-clear', async (app) => {
 
 defineScene('scanner-live-data', async (app) => {
   await runScan(app, 'overheating', 'Live data')
-  await app.page.waitForTimeout(GAUGE_HISTORY_MS)
+  await app.page.waitForFunction(() => testHandle.runtime.stores.liveData.getState().histories.engineSpeed?.length > 10)
 })
 
 defineScene('scanner-pre-purchase', (app) => compareListing(app, 'usedCar', '98000'))

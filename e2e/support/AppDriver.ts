@@ -88,7 +88,14 @@ export class AppDriver {
     return this.page.getByRole('radio', { name, exact: true }).click()
   }
 
-  openTab(name: string) {
+  async selectDate(label: string, date: string) {
+await this.pressButton(label)
+await this.getField(label).fill(date)
+await this.pressButton(/^Done$/)
+await this.page.getByRole('dialog').waitFor({ state: 'hidden' })
+}
+
+openTab(name: string) {
     return this.page.getByRole('tab', { name }).click()
   }
 }

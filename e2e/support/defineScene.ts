@@ -5,6 +5,7 @@ import type { Translate } from '../../mobile/lang/i18n'
 import { LOCALES } from '../../mobile/lang/locale'
 import type { AppDriver } from './AppDriver'
 import { expect, test } from './fixtures'
+import { getMap, waitForMap } from './mapPack'
 
 const OUTPUT_DIRECTORY = join(__dirname, '../output/screenshots')
 const ANIMATION_TIMEOUT_MS = 500
@@ -16,13 +17,13 @@ const VARIANTS = (process.env.SCREENSHOT_VARIANTS ?? 'en-light-390,ka-dark-390,k
 
 const applyVariant = async (page: Page, variant: string) => {
   const [language, theme, width] = variant.split('-')
-  await page.evaluate((changes) => testHandle.runtime.stores.settings.getState().updateSettings(changes), { language })
+  await page.evaluate((changes) => testHandle.runtime.stores.settings.setState(changes), { language })
   await page.emulateMedia({ colorScheme: theme === 'dark' ? 'dark' : 'light' })
   await page.setViewportSize({ width: Number(width), height: Math.round(Number(width) * ASPECT_RATIO) })
   await page.waitForTimeout(ANIMATION_TIMEOUT_MS)
 }
 
-export const listSeriousViolations = async (page: Page) => {
+const listSeriousViolations = async (page: Page) => {
   // A phone scrolls by touch, so the rule about scrolling by keyboard does not apply.
   const { violations } = await new AxeBuilder({ page })
     .disableRules('scrollable-region-focusable')
@@ -45,6 +46,9 @@ export const defineScene = (name: string, arrangeScene: (app: AppDriver, t: Tran
     const scannedThemes = new Set()
     for (const variant of VARIANTS) {
       await applyVariant(page, variant)
+      if (await getMap(app).isVisible()) {
+        await waitForMap(app)
+      }
       await page.screenshot({ path: join(OUTPUT_DIRECTORY, `${name}.${variant}.png`), style: HIDE_PANEL_HANDLE })
       const [, theme] = variant.split('-')
       if (!scannedThemes.has(theme)) {

@@ -1,9 +1,10 @@
 import type { AppDriver } from './AppDriver'
+import { NOW } from './clock'
 import { getMap, installMapPack, waitForMap } from './mapPack'
 
 /** Starts the app at Freedom Square with the map installed, on the Navigator tab. */
 export const openNavigator = async (app: AppDriver, { locationPermission = 'granted', hasStreetNames = true } = {}) => {
-  await app.startApp({ controls: { permissions: { location: locationPermission } } })
+  await app.startApp({ now: NOW, controls: { permissions: { location: locationPermission } } })
   await installMapPack(app, { hasStreetNames })
   await app.openTab('Navigator')
 }

@@ -59,7 +59,7 @@ const createLocale = (language: Language): Locale => {
     if (dayCount === 0 || dayCount === 1) {
       return t(dayCount === 0 ? 'common.today' : 'common.yesterday')
     }
-    return isSameYear(toDate(date), now) ? formatDate(date, 'd MMMM') : formatDate(date)
+    return formatDate(date, isSameYear(toDate(date), now) ? 'd\u00A0MMMM' : 'd\u00A0MMMM yyyy')
   }
 
   return {

@@ -62,7 +62,7 @@ export const auction = defineMessages({
     tile: 'აუქციონი',
     check: 'ისტორიის შემოწმება',
     recentChecks: 'წინა შემოწმებები',
-    rowHint: 'აშშ-ის აუქციონზე აღრიცხული დაზიანებები',
+    rowHint: 'დაზიანებები აშშ-ის აუქციონებიდან',
     incomplete: 'შეიძლება არასრული იყოს',
     recordCount: '%{count} ჩანაწერი',
     introTitle: 'გაყიდულა აშშ-ის აუქციონზე?',

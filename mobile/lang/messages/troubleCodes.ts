@@ -3,6 +3,7 @@ import { defineMessages } from '../defineMessages'
 export const troubleCodes = defineMessages({
   en: {
     title: 'Trouble codes',
+    tile: 'Trouble codes',
     detailTitle: 'Trouble code',
     searchLabel: 'Code or words',
     searchHint: 'For example P0420 or “misfire”. All %{total} codes work offline.',
@@ -57,6 +58,7 @@ export const troubleCodes = defineMessages({
   },
   ka: {
     title: 'შეცდომის კოდები',
+    tile: 'კოდები',
     detailTitle: 'შეცდომის კოდი',
     searchLabel: 'კოდი ან სიტყვა',
     searchHint: 'მაგალითად, P0420 ან „კატალიზატორი“. %{total} კოდი, ინტერნეტის გარეშეც.',
@@ -111,6 +113,7 @@ export const troubleCodes = defineMessages({
   },
   ru: {
     title: 'Коды ошибок',
+    tile: 'Коды ошибок',
     detailTitle: 'Код ошибки',
     searchLabel: 'Код или слова',
     searchHint: 'Например, P0420 или «катализатор». Работает без интернета. Всего кодов: %{total}.',

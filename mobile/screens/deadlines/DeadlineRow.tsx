@@ -7,7 +7,6 @@ import { useLocale } from '@/hooks/useLocale'
 import { useToday } from '@/hooks/useToday'
 import { formatDueDate } from '@/lang/formatDeadline'
 import { formatVehicleLabel } from '@/lang/formatVehicle'
-import { joinCaption } from '@/lang/locale'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { useCountdown } from './useCountdown'
 
@@ -20,14 +19,14 @@ interface DeadlineRowProps {
 const DeadlineRow = ({ deadline, vehicle }: DeadlineRowProps): ReactElement => {
   const locale = useLocale()
   const navigation = useAppNavigation()
-  const today = useToday()
+  const dueDateText = formatDueDate(locale, deadline.dueDate, useToday())
   const countdown = useCountdown(deadline)
   return (
     <ListRow
       icon={DEADLINE_ICONS[deadline.type]}
       tone={countdown.tone}
       title={locale.t(`deadlines.${deadline.type}`)}
-      subtitle={joinCaption(formatDueDate(locale, deadline.dueDate, today), vehicle && formatVehicleLabel(vehicle))}
+      subtitle={vehicle ? `${dueDateText}\n${formatVehicleLabel(vehicle)}` : dueDateText}
       status={countdown}
       trailing={false}
       onPress={() => navigation.navigate('Deadline', { deadlineId: deadline.id })}

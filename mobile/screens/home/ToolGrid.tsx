@@ -34,7 +34,7 @@ const ToolGrid = (): ReactElement => {
   return (
     <View style={styles.grid}>
       <ToolTile label={t('parking.title')} icon="parking" {...parkingLink} />
-      <ToolTile label={t('troubleCodes.title')} icon="text-search" onPress={() => navigation.navigate('CodeLookup')} />
+      <ToolTile label={t('troubleCodes.tile')} icon="text-search" onPress={() => navigation.navigate('CodeLookup')} />
       <ToolTile label={t('customs.title')} icon="calculator-variant-outline" {...customsLink} />
       <ToolTile label={t('market.title')} icon="car-search-outline" {...marketLink} />
       <ToolTile label={t('wallet.title')} icon="wallet-outline" {...walletLink} />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import ActionButton from '@/components/ActionButton'
+import TextButton from '@/components/TextButton'
 import { useAsyncAction } from '@/hooks/useAsyncAction'
 import { useLocale } from '@/hooks/useLocale'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
@@ -19,17 +20,12 @@ const DownloadActions = ({ map }: DownloadActionsProps): ReactElement => {
   const startDownload = (): void => runInBackground('Downloading the map', map.startDownload(map.includesStreetNames))
 
   if (map.download) {
+    const isRunning = map.download.status === 'running'
+    // Cancel is the upper button, so that the second tap of a double tap on Download does not press it.
     return (
       <>
-        {map.download.status !== 'running' && (
-          <ActionButton label={t('mapPack.resume')} icon="download" onPress={startDownload} />
-        )}
-        <ActionButton
-          label={t('mapPack.cancelDownload')}
-          variant="outlined"
-          isBusy={isCancelling}
-          onPress={cancelDownload}
-        />
+        <TextButton label={t('mapPack.cancelDownload')} isDisabled={isCancelling} onPress={cancelDownload} />
+        <ActionButton label={t(isRunning ? 'mapPack.downloading' : 'mapPack.resume')} icon="download" isBusy={isRunning} onPress={startDownload} />
       </>
     )
   }
@@ -40,7 +36,7 @@ const DownloadActions = ({ map }: DownloadActionsProps): ReactElement => {
     return <ActionButton label={label} icon="download" onPress={startDownload} />
   }
   return map.status === 'ready' ? (
-    <ActionButton label={t('mapPack.done')} onPress={navigation.goBack} />
+    <ActionButton label={t('common.done')} onPress={navigation.goBack} />
   ) : (
     <ActionButton
       label={t('common.tryAgain')}

@@ -1,13 +1,14 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import ListCard from '@/components/ListCard'
 import ListRow from '@/components/ListRow'
 import SectionHeader from '@/components/SectionHeader'
+import type { PackId } from '@/domain/mapPack/manifest'
 import { useLocale } from '@/hooks/useLocale'
 import { joinCaption, type Locale } from '@/lang/locale'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { formatBytes, getDownloadPercent } from './formatDownload'
+import RemovePackDialog from './RemovePackDialog'
 import { usePublishedMap, type PublishedMap } from './usePublishedMap'
-import { useRemovalDialog } from './useRemovalDialog'
 
 const describeStorage = (locale: Locale, { status, installed, installedBytes, download }: PublishedMap): string => {
   const { t, formatDate } = locale
@@ -28,7 +29,7 @@ const MapStorageSection = (): ReactElement => {
   const { t } = locale
   const navigation = useAppNavigation()
   const map = usePublishedMap('whenInstalled')
-  const { requestRemoval, removalDialog } = useRemovalDialog()
+  const [packIdToRemove, setPackIdToRemove] = useState<PackId | null>(null)
   const openDownload = (): void => navigation.navigate('MapDownload')
 
   return (
@@ -52,14 +53,14 @@ const MapStorageSection = (): ReactElement => {
         )}
         {map.installed && (
           <ListRow
-            icon="delete-outline"
+            icon="trash-can-outline"
             tone="danger"
             title={t('mapPack.removeMap')}
-            onPress={() => requestRemoval('base')}
+            onPress={() => setPackIdToRemove('base')}
           />
         )}
       </ListCard>
-      {removalDialog}
+      {packIdToRemove && <RemovePackDialog packId={packIdToRemove} onClose={() => setPackIdToRemove(null)} />}
     </>
   )
 }

@@ -1,15 +1,15 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { Switch } from 'react-native-paper'
 import DetailRow from '@/components/DetailRow'
 import IconButton from '@/components/IconButton'
 import ListCard from '@/components/ListCard'
 import ListRow from '@/components/ListRow'
-import type { MapPackManifest, PackId } from '@/domain/mapPack/manifest'
+import type { PackId, MapPackManifest } from '@/domain/mapPack/manifest'
 import { useLocale } from '@/hooks/useLocale'
 import { joinCaption } from '@/lang/locale'
 import { formatBytes } from './formatDownload'
+import RemovePackDialog from './RemovePackDialog'
 import type { MapDownloadModel } from './useMapDownload'
-import { useRemovalDialog } from './useRemovalDialog'
 
 interface PackListProps {
   map: MapDownloadModel
@@ -19,7 +19,7 @@ interface PackListProps {
 const PackList = ({ map, manifest }: PackListProps): ReactElement => {
   const locale = useLocale()
   const { t } = locale
-  const { requestRemoval, removalDialog } = useRemovalDialog()
+  const [packIdToRemove, setPackIdToRemove] = useState<PackId | null>(null)
 
   const describePack = (packId: PackId): string =>
     joinCaption(formatBytes(locale, manifest.packs[packId].sizeBytes), t(`mapPack.${packId}Contents`))
@@ -27,9 +27,9 @@ const PackList = ({ map, manifest }: PackListProps): ReactElement => {
   const streetNamesControl =
     map.status === 'ready' && map.hasStreetNames && !map.download ? (
       <IconButton
-        icon="delete-outline"
+        icon="trash-can-outline"
         label={t('mapPack.removeStreetNames')}
-        onPress={() => requestRemoval('streetNames')}
+        onPress={() => setPackIdToRemove('streetNames')}
       />
     ) : (
       <Switch
@@ -50,7 +50,7 @@ const PackList = ({ map, manifest }: PackListProps): ReactElement => {
           trailing={
             map.installed &&
             !map.download && (
-              <IconButton icon="delete-outline" label={t('mapPack.removeMap')} onPress={() => requestRemoval('base')} />
+              <IconButton icon="trash-can-outline" label={t('mapPack.removeMap')} onPress={() => setPackIdToRemove('base')} />
             )
           }
         />
@@ -64,7 +64,7 @@ const PackList = ({ map, manifest }: PackListProps): ReactElement => {
           <DetailRow label={t('mapPack.freeSpace')} value={formatBytes(locale, map.freeBytes)} />
         )}
       </ListCard>
-      {removalDialog}
+      {packIdToRemove && <RemovePackDialog packId={packIdToRemove} onClose={() => setPackIdToRemove(null)} />}
     </>
   )
 }

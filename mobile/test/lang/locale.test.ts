@@ -27,7 +27,16 @@ describe('messages', () => {
     expect(ru.t('garage.vehicleCount', { count })).toBe(expected)
   })
 
-  it('insert text with replacement patterns literally', () => {
+  it.each([
+['ka', /[а-я]|ინსპექტირ|ძიება/i],
+['ru', /[ა-ჰ]|автомобил/i],
+])('in %s use one term for each thing and no other language', (language, forbiddenPattern) => {
+const texts = Object.values(sections).flatMap((section) => Object.values(section[language]))
+
+expect(texts.filter((text) => forbiddenPattern.test(JSON.stringify(text)))).toEqual([])
+})
+
+it('insert text with replacement patterns literally', () => {
     expect(en.t('garage.deleteTitle', { name: '$& $1' })).toBe('Delete $& $1?')
   })
 })
@@ -50,8 +59,8 @@ describe('dates', () => {
   it.each([
     ['2027-01-08T00:05:00', 'today\u00A000:05'],
     ['2027-01-07T18:40:00', 'yesterday\u00A018:40'],
-    ['2027-01-02T18:40:00', '2 January\u00A018:40'],
-    ['2026-12-20T18:40:00', '20 December 2026\u00A018:40'],
+    ['2027-01-02T18:40:00', '2\u00A0January\u00A018:40'],
+    ['2026-12-20T18:40:00', '20\u00A0December 2026\u00A018:40'],
   ])('formats %s as "%s"', (date, expected) => {
     expect(en.formatRecentTime(date, NOW)).toBe(expected)
   })

@@ -87,8 +87,8 @@ describe('Settings', () => {
   it('removes the map after a confirmation', async () => {
     const { fakes } = await openMapScreen('Settings', { isInstalled: true })
 
-    await pressButton('Remove map')
-    await pressButton('Remove')
+    await pressButton('Delete map')
+    await pressButton('Delete')
 
     expect(screen.getByText('Not downloaded', { includeHiddenElements: true })).toBeOnTheScreen()
     expect(fakes.mapPackFiles.contents.size).toBe(0)

@@ -17,6 +17,27 @@ describe('startup', () => {
   })
 })
 
+describe('Sounds and symptoms', () => {
+it('opens the Paywall for a free user', async () => {
+await renderApp()
+
+await pressButton(/^Symptoms/)
+
+expect(screen.getByText('Find the cause of that sound')).toBeOnTheScreen()
+})
+
+it('leads from a symptom to a related code', async () => {
+await renderApp({ isSubscribed: true })
+
+await pressButton('Symptoms')
+await pressButton(/^Smoke/)
+await pressButton(/Black smoke/)
+await pressButton(/P0172/)
+
+expect(screen.getByText(/The engine gets more fuel than it can burn/)).toBeOnTheScreen()
+})
+})
+
 describe('Code Detail', () => {
   it('advises stopping for an oil pressure code', async () => {
     await openCode('P0524')
