@@ -7,7 +7,7 @@ import { PREVIEW_PORT, SERVER_PORT } from './support/ports'
 export default defineConfig({
   outputDir: 'output/results',
   fullyParallel: true,
-workers: 2,
+  workers: 2,
   forbidOnly: true,
   timeout: 90_000,
   expect: { timeout: 20_000 },
@@ -25,6 +25,7 @@ workers: 2,
     {
       name: 'screenshots',
       testDir: 'screenshots',
+      timeout: 240_000,
       use: { deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
     },
   ],

@@ -4,7 +4,7 @@ import { expect, test } from '../support/fixtures'
 test('acceptance 4: the reminder of an inspection due in 7 days fires that day at 10:00', async ({ app, page }) => {
   await app.startApp({ vehicleCount: 1, now: NOW })
   await app.pressButton('Set the inspection date')
-  await app.selectDate( 'Due date', '2027-01-15')
+  await app.selectDate('Due date', '2027-01-15')
   await page.getByRole('checkbox', { name: '3 days before' }).click()
   await page.getByRole('checkbox', { name: '1 day before' }).click()
   await app.pressButton('Save deadline')

@@ -1,6 +1,5 @@
 import { expect, test } from '../support/fixtures'
 
-
 test('acceptance 5: customs for a 2015 two-litre car are higher on 1 January, and the parts sum to the total', async ({
   app,
 }) => {

@@ -2,8 +2,6 @@ import type { AppDriver } from '../support/AppDriver'
 import { defineScene } from '../support/defineScene'
 import { connectByWifi, openScanner } from '../support/scanner'
 
-
-
 const runScan = async (app: AppDriver, scenario: string, entryButton?: string) => {
   await openScanner(app, { scenario })
   await connectByWifi(app, entryButton)

@@ -89,13 +89,13 @@ export class AppDriver {
   }
 
   async selectDate(label: string, date: string) {
-await this.pressButton(label)
-await this.getField(label).fill(date)
-await this.pressButton(/^Done$/)
-await this.page.getByRole('dialog').waitFor({ state: 'hidden' })
-}
+    await this.pressButton(label)
+    await this.getField(label).fill(date)
+    await this.pressButton(/^Done$/)
+    await this.page.getByRole('dialog').waitFor({ state: 'hidden' })
+  }
 
-openTab(name: string) {
+  openTab(name: string) {
     return this.page.getByRole('tab', { name }).click()
   }
 }

@@ -16,7 +16,9 @@ export const installMapPack = async (app: AppDriver, { hasStreetNames = true } =
 
 /** Leaves every map blank, for a test that does not look at one. Without a GPU, drawing takes most of a test's time. */
 export const disableMapRendering = (app: AppDriver) =>
-  app.page.route('**/maplibre-gl.mjs', (route) => route.fulfill({ contentType: 'text/javascript', body: 'await new Promise(() => {})' }))
+  app.page.route('**/maplibre-gl.mjs', (route) =>
+    route.fulfill({ contentType: 'text/javascript', body: 'await new Promise(() => {})' }),
+  )
 
 export const getMap = (app: AppDriver) => app.page.getByTestId('map').filter({ visible: true }).last()
 

@@ -25,7 +25,12 @@ const DownloadActions = ({ map }: DownloadActionsProps): ReactElement => {
     return (
       <>
         <TextButton label={t('mapPack.cancelDownload')} isDisabled={isCancelling} onPress={cancelDownload} />
-        <ActionButton label={t(isRunning ? 'mapPack.downloading' : 'mapPack.resume')} icon="download" isBusy={isRunning} onPress={startDownload} />
+        <ActionButton
+          label={t(isRunning ? 'mapPack.downloading' : 'mapPack.resume')}
+          icon="download"
+          isBusy={isRunning}
+          onPress={startDownload}
+        />
       </>
     )
   }

@@ -50,7 +50,11 @@ const PackList = ({ map, manifest }: PackListProps): ReactElement => {
           trailing={
             map.installed &&
             !map.download && (
-              <IconButton icon="trash-can-outline" label={t('mapPack.removeMap')} onPress={() => setPackIdToRemove('base')} />
+              <IconButton
+                icon="trash-can-outline"
+                label={t('mapPack.removeMap')}
+                onPress={() => setPackIdToRemove('base')}
+              />
             )
           }
         />

@@ -15,7 +15,12 @@ const RemovePackDialog = ({ packId, onClose }: RemovePackDialogProps): ReactElem
   const { removeMap, removeStreetNames } = useStores().mapPack.getState()
 
   return (
-    <DeleteDialog title={t(`mapPack.${packId}RemovalTitle`)} message={t(`mapPack.${packId}RemovalMessage`)} onDelete={packId === 'base' ? removeMap : removeStreetNames} onClose={onClose} />
+    <DeleteDialog
+      title={t(`mapPack.${packId}RemovalTitle`)}
+      message={t(`mapPack.${packId}RemovalMessage`)}
+      onDelete={packId === 'base' ? removeMap : removeStreetNames}
+      onClose={onClose}
+    />
   )
 }
 

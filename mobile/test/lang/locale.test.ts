@@ -28,15 +28,15 @@ describe('messages', () => {
   })
 
   it.each([
-['ka', /[а-я]|ინსპექტირ|ძიება/i],
-['ru', /[ა-ჰ]|автомобил/i],
-])('in %s use one term for each thing and no other language', (language, forbiddenPattern) => {
-const texts = Object.values(sections).flatMap((section) => Object.values(section[language]))
+    ['ka', /[а-я]|ინსპექტირ|ძიება/i],
+    ['ru', /[ა-ჰ]|автомобил/i],
+  ])('in %s use one term for each thing and no other language', (language, forbiddenPattern) => {
+    const texts = Object.values(sections).flatMap((section) => Object.values(section[language]))
 
-expect(texts.filter((text) => forbiddenPattern.test(JSON.stringify(text)))).toEqual([])
-})
+    expect(texts.filter((text) => forbiddenPattern.test(JSON.stringify(text)))).toEqual([])
+  })
 
-it('insert text with replacement patterns literally', () => {
+  it('insert text with replacement patterns literally', () => {
     expect(en.t('garage.deleteTitle', { name: '$& $1' })).toBe('Delete $& $1?')
   })
 })

@@ -68,14 +68,14 @@ describe('the deadline form', () => {
     expect(screen.getByText('Next reminder: 27 January, about 10:00.')).toBeOnTheScreen()
   })
 
-it('selects a locked type after the purchase', async () => {
-const { fakes } = await openNewForm()
-await selectOption(/Insurance/)
+  it('selects a locked type after the purchase', async () => {
+    const { fakes } = await openNewForm()
+    await selectOption(/Insurance/)
 
-await actAndFlush(() => fakes.billing.setSubscription({ plan: 'yearly', expiresAt: null }))
+    await actAndFlush(() => fakes.billing.setSubscription({ plan: 'yearly', expiresAt: null }))
 
-expect(screen.getByRole('radio', { name: 'Insurance' })).toBeChecked()
-})
+    expect(screen.getByRole('radio', { name: 'Insurance' })).toBeChecked()
+  })
 
   it('says that notifications are denied', async () => {
     await openNewForm('denied')
@@ -113,36 +113,39 @@ describe('a deadline', () => {
     expect(stores.deadlines.getState().deadlines).toEqual([])
   })
 
-it('proposes the next date once it is done', async () => {
-const { stores } = await startFromReminder({ dueDate: '2027-01-05' })
+  it('proposes the next date once it is done', async () => {
+    const { stores } = await startFromReminder({ dueDate: '2027-01-05' })
 
-await pressButton('Mark as done')
-await pressButton('Save next date')
+    await pressButton('Mark as done')
+    await pressButton('Save next date')
 
-expect(stores.deadlines.getState().deadlines).toMatchObject([{ isDone: true }, { dueDate: '2028-01-05', isDone: false }])
-})
+    expect(stores.deadlines.getState().deadlines).toMatchObject([
+      { isDone: true },
+      { dueDate: '2028-01-05', isDone: false },
+    ])
+  })
 
-it('shows its edited date', async () => {
-const { fakes } = await startFromReminder()
-fakes.datePicker.selectDate.mockResolvedValue('2027-01-31')
+  it('shows its edited date', async () => {
+    const { fakes } = await startFromReminder()
+    fakes.datePicker.selectDate.mockResolvedValue('2027-01-31')
 
-await pressButton('Edit')
-await pressButton(/Due date/)
-await pressButton('Save deadline')
+    await pressButton('Edit')
+    await pressButton(/Due date/)
+    await pressButton('Save deadline')
 
-expect(screen.getByText('Sunday, 31 January 2027')).toBeOnTheScreen()
-})
+    expect(screen.getByText('Sunday, 31 January 2027')).toBeOnTheScreen()
+  })
 
-it('stays when its deletion fails', async () => {
-const { fakes, stores } = await startFromReminder()
-jest.spyOn(await fakes.openSqlConnection(), 'runAsync').mockRejectedValue(new Error('Disk I/O error'))
+  it('stays when its deletion fails', async () => {
+    const { fakes, stores } = await startFromReminder()
+    jest.spyOn(await fakes.openSqlConnection(), 'runAsync').mockRejectedValue(new Error('Disk I/O error'))
 
-await pressButton('Delete deadline')
-await pressButton('Delete')
+    await pressButton('Delete deadline')
+    await pressButton('Delete')
 
-expect(screen.getByText('Could not delete. Try again.')).toBeOnTheScreen()
-expect(stores.deadlines.getState().deadlines).toHaveLength(1)
-})
+    expect(screen.getByText('Could not delete. Try again.')).toBeOnTheScreen()
+    expect(stores.deadlines.getState().deadlines).toHaveLength(1)
+  })
 
   it('says that the phone refused its reminders', async () => {
     const { fakes } = await startFromReminder()

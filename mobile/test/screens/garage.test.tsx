@@ -2,9 +2,11 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import App from '@/App'
 import { createRuntime } from '@/runtime/createRuntime'
 import { createFakes } from '../fakes'
-import { selectOption, actAndFlush, openScreen, pressButton, renderApp, typeText } from '../support/renderApp'
+import { actAndFlush, openScreen, pressButton, renderApp, typeText } from '../support/renderApp'
 import { PRIUS, serveValuation } from '../support/samples'
 import { flushPromises } from '../support/startRuntime'
+
+const selectOption = (name) => actAndFlush(() => void fireEvent.press(screen.getByRole('radio', { name })))
 
 describe('startup', () => {
   it('renders Home without loading the VIN tables', async () => {
@@ -14,16 +16,16 @@ describe('startup', () => {
     expect(fakes.loadVinTables).not.toHaveBeenCalled()
   })
 
-it('keeps the language that was selected in Settings', async () => {
-const { fakes } = await renderApp()
-await pressButton('Settings')
-await selectOption('ქართული')
-screen.unmount()
+  it('keeps the language that was selected in Settings', async () => {
+    const { fakes } = await renderApp()
+    await pressButton('Settings')
+    await selectOption('ქართული')
+    screen.unmount()
 
-await renderApp({ fakes })
+    await renderApp({ fakes })
 
-expect(screen.getByText('დაამატეთ პირველი მანქანა')).toBeOnTheScreen()
-})
+    expect(screen.getByText('დაამატეთ პირველი მანქანა')).toBeOnTheScreen()
+  })
 
   it('recovers when the database opens on the second attempt', async () => {
     const fakes = createFakes()
@@ -77,16 +79,16 @@ describe('vehicle form', () => {
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen()
   })
 
-it('accepts a model that is not listed', async () => {
-const { stores } = await openDecodedForm()
+  it('accepts a model that is not listed', async () => {
+    const { stores } = await openDecodedForm()
 
-await pressButton(/^Model/)
-await typeText('Search', 'Prototype X')
-await selectOption('Use “Prototype X”')
-await pressButton('Save vehicle')
+    await pressButton(/^Model/)
+    await typeText('Search', 'Prototype X')
+    await selectOption('Use “Prototype X”')
+    await pressButton('Save vehicle')
 
-expect(stores.garage.getState().vehicles).toMatchObject([{ make: 'Toyota', model: 'Prototype X' }])
-})
+    expect(stores.garage.getState().vehicles).toMatchObject([{ make: 'Toyota', model: 'Prototype X' }])
+  })
 
   it('decodes the corrected VIN for one typed with O', async () => {
     await renderApp()
@@ -111,16 +113,16 @@ expect(stores.garage.getState().vehicles).toMatchObject([{ make: 'Toyota', model
 })
 
 describe('vehicle picker', () => {
-it('finds one of many cars of a model by the end of its frame number', async () => {
-const vehicles = Array.from({ length: 8 }, (_, index) => ({ ...PRIUS, vin: null, frameNo: `ZVW30-123456${index}` }))
-await renderApp({ isSubscribed: true, vehicles })
-await openScreen('QrCard')
+  it('finds one of many cars of a model by the end of its frame number', async () => {
+    const vehicles = Array.from({ length: 8 }, (_, index) => ({ ...PRIUS, vin: null, frameNo: `ZVW30-123456${index}` }))
+    await renderApp({ isSubscribed: true, vehicles })
+    await openScreen('QrCard')
 
-await pressButton(/^Vehicle/)
-await typeText('Search', '234565')
+    await pressButton(/^Vehicle/)
+    await typeText('Search', '234565')
 
-expect(screen.getByRole('radio')).toHaveTextContent('Toyota Prius · 2014 · 234565')
-})
+    expect(screen.getByRole('radio')).toHaveTextContent('Toyota Prius · 2014 · 234565')
+  })
 })
 
 describe('value card', () => {

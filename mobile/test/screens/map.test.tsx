@@ -185,13 +185,13 @@ describe('shared links', () => {
     expect(await screen.findByRole('heading', { name: 'Fort' })).toBeOnTheScreen()
   })
 
-it('opens a geo: link', async () => {
-const { fakes } = await renderNavigator()
+  it('opens a geo: link', async () => {
+    const { fakes } = await renderNavigator()
 
-await actAndFlush(() => fakes.incomingLinks.openUrl('geo:0,0?q=42.2679,42.6946(Hotel Rioni)'))
+    await actAndFlush(() => fakes.incomingLinks.openUrl('geo:0,0?q=42.2679,42.6946(Hotel Rioni)'))
 
-expect(await screen.findByRole('heading', { name: 'Hotel Rioni' })).toBeOnTheScreen()
-})
+    expect(await screen.findByRole('heading', { name: 'Hotel Rioni' })).toBeOnTheScreen()
+  })
 
   it('keeps a link until the map is installed', async () => {
     const { fakes, stores } = await renderApp()

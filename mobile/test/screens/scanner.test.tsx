@@ -71,16 +71,21 @@ describe('Scan result', () => {
     expect(screen.getByText(/The engine may be overheating/)).toBeOnTheScreen()
   })
 
-it('keeps the scans from before and after clearing', async () => {
-const { stores } = await openConnectScreen()
-await pressButton('Find my adapter')
-await pressButton(/IOS-Vlink/)
+  it('keeps the scans from before and after clearing', async () => {
+    const { stores } = await openConnectScreen()
+    await pressButton('Find my adapter')
+    await pressButton(/IOS-Vlink/)
 
-await pressButton('Clear codes')
-await pressButton('Clear now')
+    await pressButton('Clear codes')
+    await pressButton('Clear now')
 
-expect(stores.scans.getState().scans.map(({ verdict }) => verdict).sort()).toEqual(['caution', 'ok'])
-})
+    expect(
+      stores.scans
+        .getState()
+        .scans.map(({ verdict }) => verdict)
+        .sort(),
+    ).toEqual(['caution', 'ok'])
+  })
 
   it('explains a refusal to clear', async () => {
     await connectByWifi({ scenario: 'refusesClear' })
@@ -122,37 +127,37 @@ expect(stores.scans.getState().scans.map(({ verdict }) => verdict).sort()).toEqu
 })
 
 describe('Scan history', () => {
-it('does not invite driving after a code’s advice to stop', async () => {
-await connectByWifi({ scenario: 'overheating' })
+  it('does not invite driving after a code’s advice to stop', async () => {
+    await connectByWifi({ scenario: 'overheating' })
 
-await openScreen('ScanHistory')
+    await openScreen('ScanHistory')
 
-expect(screen.getByRole('button', { name: /^Caution/ })).toBeOnTheScreen()
-})
+    expect(screen.getByRole('button', { name: /^Caution/ })).toBeOnTheScreen()
+  })
 
-it('stays readable after the subscription ends', async () => {
-const { fakes } = await connectByWifi()
-await actAndFlush(() => fakes.billing.setSubscription(null))
+  it('stays readable after the subscription ends', async () => {
+    const { fakes } = await connectByWifi()
+    await actAndFlush(() => fakes.billing.setSubscription(null))
 
-await openScreen('ScanHistory')
+    await openScreen('ScanHistory')
 
-expect(screen.getByRole('button', { name: /^Drive with care/ })).toHaveTextContent(/P0420, P0456, P0171/)
-})
+    expect(screen.getByRole('button', { name: /^Drive with care/ })).toHaveTextContent(/P0420, P0456, P0171/)
+  })
 })
 
 describe('Live data', () => {
-it('resumes through the remembered adapter after the connection is lost', async () => {
-const { fakes } = await connectByWifi()
-await pressButton(/Live data/)
-await actAndFlush(() => fakes.scannerControls.setState({ link: 'refused' }))
-await screen.findByText('Connection lost')
-fakes.scannerControls.setState({ link: 'available', scenario: 'overheating' })
+  it('resumes through the remembered adapter after the connection is lost', async () => {
+    const { fakes } = await connectByWifi()
+    await pressButton(/Live data/)
+    await actAndFlush(() => fakes.scannerControls.setState({ link: 'refused' }))
+    await screen.findByText('Connection lost')
+    fakes.scannerControls.setState({ link: 'available', scenario: 'overheating' })
 
-await pressButton('Try again')
-await pressButton('Connect')
+    await pressButton('Try again')
+    await pressButton('Connect')
 
-expect(await screen.findByText('121')).toBeOnTheScreen()
-})
+    expect(await screen.findByText('121')).toBeOnTheScreen()
+  })
 
   it.each([
     ['on leaving', () => navigationRef.goBack()],
@@ -171,23 +176,23 @@ expect(await screen.findByText('121')).toBeOnTheScreen()
 })
 
 describe('Pre-purchase check', () => {
-it('never shows the distance since clearing as the mileage', async () => {
-  await connectByWifi()
+  it('never shows the distance since clearing as the mileage', async () => {
+    await connectByWifi()
 
-  await pressButton(/Pre-purchase check/)
+    await pressButton(/Pre-purchase check/)
 
-  expect(screen.getByText('This car does not report its mileage')).toBeOnTheScreen()
-  expect(screen.getByText('at least 65,535 km')).toBeOnTheScreen()
-})
+    expect(screen.getByText('This car does not report its mileage')).toBeOnTheScreen()
+    expect(screen.getByText('at least 65,535 km')).toBeOnTheScreen()
+  })
 
-it('finds miles listed as kilometres', async () => {
-await connectByWifi({ scenario: 'usedCar' })
-await pressButton(/Pre-purchase check/)
+  it('finds miles listed as kilometres', async () => {
+    await connectByWifi({ scenario: 'usedCar' })
+    await pressButton(/Pre-purchase check/)
 
-await typeText('Mileage in the listing', '98 000')
-await pressButton('Compare')
+    await typeText('Mileage in the listing', '98 000')
+    await pressButton('Compare')
 
-expect(screen.getByText(/59,716 km more than the listing says \(38%\)/)).toBeOnTheScreen()
-expect(screen.getByText(/given miles as kilometres/)).toBeOnTheScreen()
-})
+    expect(screen.getByText(/59,716 km more than the listing says \(38%\)/)).toBeOnTheScreen()
+    expect(screen.getByText(/given miles as kilometres/)).toBeOnTheScreen()
+  })
 })

@@ -18,24 +18,24 @@ describe('startup', () => {
 })
 
 describe('Sounds and symptoms', () => {
-it('opens the Paywall for a free user', async () => {
-await renderApp()
+  it('opens the Paywall for a free user', async () => {
+    await renderApp()
 
-await pressButton(/^Symptoms/)
+    await pressButton(/^Symptoms/)
 
-expect(screen.getByText('Find the cause of that sound')).toBeOnTheScreen()
-})
+    expect(screen.getByText('Find the cause of that sound')).toBeOnTheScreen()
+  })
 
-it('leads from a symptom to a related code', async () => {
-await renderApp({ isSubscribed: true })
+  it('leads from a symptom to a related code', async () => {
+    await renderApp({ isSubscribed: true })
 
-await pressButton('Symptoms')
-await pressButton(/^Smoke/)
-await pressButton(/Black smoke/)
-await pressButton(/P0172/)
+    await pressButton('Symptoms')
+    await pressButton(/^Smoke/)
+    await pressButton(/Black smoke/)
+    await pressButton(/P0172/)
 
-expect(screen.getByText(/The engine gets more fuel than it can burn/)).toBeOnTheScreen()
-})
+    expect(screen.getByText(/The engine gets more fuel than it can burn/)).toBeOnTheScreen()
+  })
 })
 
 describe('Code Detail', () => {
