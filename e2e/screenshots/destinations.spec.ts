@@ -121,5 +121,5 @@ defineScene('route-preview-no-route', async (app, t) => {
 
 defineScene('route-preview-location-denied', async (app, t) => {
   await openNavigator(app, { locationPermission: 'denied' })
-  await openPreview(app, BATUMI, t('map.locationDenied'))
+  await openPreview(app, BATUMI, t('common.locationDenied'))
 })

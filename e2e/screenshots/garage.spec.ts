@@ -12,6 +12,11 @@ defineScene('home', async (app) => {
   await app.getText(PRIUS_VALUE).waitFor()
 })
 
+defineScene('home-storage-warning', async (app) => {
+  await app.startApp({ vehicleCount: 1 })
+  await app.page.evaluate(() => testHandle.runtime.stores.storageHealth.getState().reportDamagedRow())
+})
+
 defineScene('garage-empty', async (app, t) => {
   await app.startApp()
   await app.openTab(t('garage.title'))
@@ -34,7 +39,7 @@ defineScene('garage-200-expired', async (app, t) => {
   await app.startApp({ subscription: 'active', vehicleCount: 200 })
   await app.openTab(t('garage.title'))
   await app.getText(/^200 vehicles/).waitFor()
-  await app.page.getByRole('progressbar').first().waitFor({ state: 'hidden' })
+  await app.getText('without a value').waitFor({ state: 'hidden' })
   await app.setControls('billing', { subscription: 'expired' })
 })
 

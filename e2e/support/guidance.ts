@@ -1,5 +1,6 @@
 import type { DrivingRoute } from '../../mobile/domain/routing/DrivingRoute'
 import type { AppDriver, StartOptions } from './AppDriver'
+import { NOW } from './clock'
 import { installMapPack } from './mapPack'
 
 const BATUMI = { label: 'Batumi', detail: 'Europe Square', coordinate: { lat: 41.6509, lon: 41.636 } }
@@ -11,6 +12,7 @@ export const pressStart = async (
   permissions = {},
 ) => {
   await app.startApp({
+    now: NOW,
     subscription,
     controls: { permissions: { location: 'granted', ...permissions }, location: { speedFactor: 0 } },
   })

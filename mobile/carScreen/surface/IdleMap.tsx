@@ -54,7 +54,7 @@ const IdleMap = ({ plan, padding }: IdleMapProps): ReactElement => {
         <View style={[styles.overlay, padding]}>
           <NoticePill
             icon="crosshairs-question"
-            label={t(isLocationOff ? 'map.locationDenied' : 'guidance.searching')}
+            label={t(isLocationOff ? 'common.locationDenied' : 'guidance.searching')}
           />
         </View>
       )}

@@ -30,7 +30,7 @@ const MESSAGES = {
   actionFailed: { icon: 'alert-circle-outline', title: 'common.crashTitle', text: 'common.crashMessage' },
   missingMap: { icon: 'map-outline', title: 'carScreen.missingMap', text: 'carScreen.downloadMapMessage' },
   damagedMap: { icon: 'map-outline', title: 'mapPack.damaged', text: 'carScreen.downloadMapMessage' },
-  noPermission: { icon: 'crosshairs-off', title: 'map.locationDenied', text: 'carScreen.noPermissionMessage' },
+  noPermission: { icon: 'crosshairs-off', title: 'common.locationDenied', text: 'carScreen.noPermissionMessage' },
   locating: {
     icon: 'crosshairs-question',
     title: 'map.locating',

@@ -82,7 +82,6 @@ export const guidance = defineMessages({
     freeDriveMessage: 'It lasts until you arrive or end it. Later drives need a subscription.',
     startDrive: 'Continue',
     startFreeDrive: 'Use my free drive',
-    locationDeniedTitle: 'Location is off for this app',
     locationDeniedMessage:
       'Guidance needs your position to know the next turn. Allow location in the phone’s settings.',
     voiceTitle: 'Navigator voice',
@@ -172,7 +171,6 @@ export const guidance = defineMessages({
     freeDriveMessage: 'ის ადგილზე მისვლამდე ან შეწყვეტამდე გრძელდება. შემდეგ საჭიროა გამოწერა.',
     startDrive: 'გაგრძელება',
     startFreeDrive: 'უფასო მგზავრობის დაწყება',
-    locationDeniedTitle: 'აპისთვის მდებარეობა გამორთულია',
     locationDeniedMessage:
       'შემდეგი მოსახვევის დასადგენად საჭიროა თქვენი მდებარეობა. დაუშვით ის ტელეფონის პარამეტრებში.',
     voiceTitle: 'ნავიგატორის ხმა',
@@ -262,7 +260,6 @@ export const guidance = defineMessages({
     freeDriveMessage: 'Она длится, пока вы не приедете или не завершите её. Дальше нужна подписка.',
     startDrive: 'Продолжить',
     startFreeDrive: 'Начать бесплатную поездку',
-    locationDeniedTitle: 'Нет доступа к геопозиции',
     locationDeniedMessage: 'Чтобы подсказать поворот, нужна ваша геопозиция. Разрешите её в настройках телефона.',
     voiceTitle: 'Голос навигатора',
     female: 'Женский',

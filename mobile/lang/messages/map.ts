@@ -28,7 +28,6 @@ export const map = defineMessages({
     useMyLocation: 'Use my location',
     locationTitle: 'Where are you now?',
     locationMessage: 'Your location starts routes and finds places nearby. It never leaves the phone.',
-    locationDenied: 'Location is off for this app',
     locationDeniedMessage: 'Allow location in the phone’s settings to start from where you are and find places nearby.',
     locating: 'Finding your location…',
     locatingMessage: 'Indoors this can take a while. Check that the phone’s location is switched on.',
@@ -113,7 +112,6 @@ export const map = defineMessages({
     useMyLocation: 'ჩემი მდებარეობა',
     locationTitle: 'სად ხართ ახლა?',
     locationMessage: 'მდებარეობა საჭიროა მარშრუტისა და ახლო ადგილებისთვის. ის ტელეფონიდან არსად იგზავნება.',
-    locationDenied: 'აპს მდებარეობაზე წვდომა არ აქვს',
     locationDeniedMessage: 'მარშრუტისა და ახლო ადგილებისთვის ტელეფონის პარამეტრებში დაუშვით მდებარეობაზე წვდომა.',
     locating: 'მდებარეობა დგინდება…',
     locatingMessage: 'შენობაში ამას მეტი დრო სჭირდება. შეამოწმეთ, ჩართულია თუ არა მდებარეობა ტელეფონში.',
@@ -197,7 +195,6 @@ export const map = defineMessages({
     useMyLocation: 'Определить, где я',
     locationTitle: 'Где вы сейчас?',
     locationMessage: 'Геопозиция нужна для маршрутов и поиска рядом. Она не покидает телефон.',
-    locationDenied: 'Нет доступа к геопозиции',
     locationDeniedMessage:
       'Разрешите доступ к геопозиции в настройках телефона, чтобы строить маршрут от вас и искать места рядом.',
     locating: 'Определяем, где вы…',

@@ -44,7 +44,6 @@ export const parking = defineMessages({
     clear: 'Clear',
     clearTitle: 'Clear the parking spot?',
     clearMessage: 'Its position and note are deleted.',
-    deniedTitle: 'Location is off for this app',
     deniedMessage: 'It is needed to save the spot and to lead you back. Your position never leaves the phone.',
   },
   ka: {
@@ -90,7 +89,6 @@ export const parking = defineMessages({
     clear: 'გასუფთავება',
     clearTitle: 'წაიშალოს პარკირების ადგილი?',
     clearMessage: 'მდებარეობაც და შენიშვნაც წაიშლება.',
-    deniedTitle: 'აპს მდებარეობაზე წვდომა არ აქვს',
     deniedMessage: 'ის საჭიროა ადგილის შესანახად და უკან დასაბრუნებლად. მდებარეობა ტელეფონიდან არსად იგზავნება.',
   },
   ru: {
@@ -136,7 +134,6 @@ export const parking = defineMessages({
     clear: 'Очистить',
     clearTitle: 'Удалить место парковки?',
     clearMessage: 'Координаты и заметка будут удалены.',
-    deniedTitle: 'Нет доступа к геопозиции',
     deniedMessage: 'Она нужна, чтобы сохранить место и привести вас обратно. Геопозиция не покидает телефон.',
   },
 })

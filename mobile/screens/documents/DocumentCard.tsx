@@ -40,7 +40,7 @@ const DocumentCard = ({ document }: DocumentCardProps): ReactElement => {
         </View>
       )}
       <View style={styles.texts}>
-        <AppText variant="bodyStrong">{t(`documents.${document.type}`)}</AppText>
+        <AppText variant="captionStrong">{t(`documents.${document.type}`)}</AppText>
         <AppText variant="caption" color="textSecondary">
           {formatDate(document.createdAt, 'd MMM yyyy')}
         </AppText>

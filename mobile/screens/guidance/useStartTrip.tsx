@@ -7,6 +7,7 @@ import type { DrivingRoute } from '@/domain/routing/DrivingRoute'
 import { useAccess } from '@/hooks/useAccess'
 import { useAsyncAction } from '@/hooks/useAsyncAction'
 import { useLocale } from '@/hooks/useLocale'
+import { useOpenAppSettings } from '@/hooks/useOpenAppSettings'
 import type { Runtime } from '@/runtime/createRuntime'
 import { startTrip } from '@/stores/workflows/trip/startTrip'
 import DriveNoticeSheet, { type DriveNotice } from './DriveNoticeSheet'
@@ -43,6 +44,7 @@ export const useStartTrip = (): StartTripControls => {
   const { dependencies, stores } = runtime
   const { t } = useLocale()
   const { accessContext, runWithAccess } = useAccess()
+  const openAppSettings = useOpenAppSettings()
   const [request, setRequest] = useState<TripRequest | null>(null)
   const [openDialog, setOpenDialog] = useState<'notices' | 'locationDenied' | null>(null)
   const closeDialog = (): void => setOpenDialog(null)
@@ -70,10 +72,10 @@ export const useStartTrip = (): StartTripControls => {
     }
   }, 'common.actionFailed')
 
-  const [openSettings] = useAsyncAction(async () => {
+  const openSettings = (): void => {
     closeDialog()
-    await dependencies.systemActions.openAppSettings()
-  }, 'common.actionFailed')
+    openAppSettings()
+  }
 
   return {
     startTrip: (destination, route) =>
@@ -90,7 +92,7 @@ export const useStartTrip = (): StartTripControls => {
         />
         <ConfirmDialog
           isVisible={openDialog === 'locationDenied'}
-          title={t('guidance.locationDeniedTitle')}
+          title={t('common.locationDenied')}
           message={t('guidance.locationDeniedMessage')}
           confirmLabel={t('common.openSettings')}
           onConfirm={openSettings}

@@ -10,6 +10,7 @@ import { refreshGarageValues } from '@/stores/workflows/refreshGarageValues'
 import NextDeadlineCard from '../deadlines/NextDeadlineCard'
 import NoticeBell from '../notices/NoticeBell'
 import TipCard from '../tips/TipCard'
+import StorageWarning from './StorageWarning'
 import ToolGrid from './ToolGrid'
 import VehicleHero from './VehicleHero'
 
@@ -37,6 +38,7 @@ const HomeScreen = (): ReactElement => {
     >
       {primaryVehicle ? <VehicleHero vehicle={primaryVehicle} /> : <EmptyGarageCard />}
       {primaryVehicle && <NextDeadlineCard vehicle={primaryVehicle} />}
+      <StorageWarning />
       <ToolGrid />
       <TipCard />
     </ScrollScreen>

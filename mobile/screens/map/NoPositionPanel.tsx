@@ -16,7 +16,7 @@ interface NoPositionPanelProps {
 
 const STATES = {
   undetermined: { icon: 'crosshairs-gps', titleKey: 'map.locationTitle', messageKey: 'map.locationMessage' },
-  denied: { icon: 'crosshairs-off', titleKey: 'map.locationDenied', messageKey: 'map.locationDeniedMessage' },
+  denied: { icon: 'crosshairs-off', titleKey: 'common.locationDenied', messageKey: 'map.locationDeniedMessage' },
   granted: { icon: 'crosshairs-question', titleKey: 'map.locating', messageKey: 'map.locatingMessage' },
 } as const
 

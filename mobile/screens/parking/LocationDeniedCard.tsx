@@ -7,7 +7,7 @@ const LocationDeniedCard = (): ReactElement => {
   return (
     <PermissionCard
       icon="map-marker-off-outline"
-      title={t('parking.deniedTitle')}
+      title={t('common.locationDenied')}
       message={t('parking.deniedMessage')}
     />
   )

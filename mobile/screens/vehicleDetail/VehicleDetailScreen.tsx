@@ -11,6 +11,7 @@ import { useVehicle } from '@/hooks/useVehicles'
 import type { ScreenProps } from '@/navigation/routeTypes'
 import VehicleDeadlinesSection from '../deadlines/VehicleDeadlinesSection'
 import DeleteVehicleDialog from '../garage/DeleteVehicleDialog'
+import MakePrimaryCard from './MakePrimaryCard'
 import MissingVehicleScreen from './MissingVehicleScreen'
 import RecordsSection from './RecordsSection'
 import ValueSection from './ValueSection'
@@ -35,11 +36,17 @@ const VehicleDetailScreen = ({ navigation, route }: ScreenProps<'VehicleDetail'>
       title={getVehicleName(vehicle)}
       actions={<IconButton icon="pencil-outline" label={t('common.edit')} color="onAppBar" onPress={editVehicle} />}
     >
-      {access === 'readOnly' && <ReadOnlyBanner feature="extraVehicles" />}
+      {access === 'readOnly' && (
+        <>
+          <ReadOnlyBanner feature="extraVehicles" />
+          <MakePrimaryCard vehicleId={vehicle.id} />
+        </>
+      )}
       <ValueSection vehicle={vehicle} />
       <VehicleDeadlinesSection vehicle={vehicle} />
       <RecordsSection vehicle={vehicle} />
       <VehicleDetailsSection vehicle={vehicle} />
+      {access === 'full' && !vehicle.isPrimary && <MakePrimaryCard vehicleId={vehicle.id} />}
       <ActionButton
         variant="dangerOutlined"
         icon="trash-can-outline"

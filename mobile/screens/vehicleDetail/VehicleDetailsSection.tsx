@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react'
 import DetailRow from '@/components/DetailRow'
 import ListCard from '@/components/ListCard'
-import ListRow from '@/components/ListRow'
 import SectionHeader from '@/components/SectionHeader'
-import { useStores } from '@/context/RuntimeContext'
 import type { Vehicle } from '@/domain/vehicle/vehicle'
-import { useAsyncAction } from '@/hooks/useAsyncAction'
 import { useLocale } from '@/hooks/useLocale'
 
 interface VehicleDetailsSectionProps {
@@ -14,8 +11,6 @@ interface VehicleDetailsSectionProps {
 
 const VehicleDetailsSection = ({ vehicle }: VehicleDetailsSectionProps): ReactElement => {
   const { t, formatMileage, formatQuantity } = useLocale()
-  const { garage } = useStores()
-  const [makePrimary] = useAsyncAction(() => garage.getState().setPrimaryVehicle(vehicle.id))
 
   return (
     <>
@@ -34,16 +29,6 @@ const VehicleDetailsSection = ({ vehicle }: VehicleDetailsSectionProps): ReactEl
         <DetailRow label={t('vehicle.bodyType')} value={t(`vehicle.${vehicle.bodyType}`)} />
         <DetailRow label={t('vehicle.steeringSide')} value={t(`vehicle.${vehicle.steeringSide}`)} />
       </ListCard>
-      {!vehicle.isPrimary && (
-        <ListCard>
-          <ListRow
-            icon="star-outline"
-            title={t('garage.makePrimary')}
-            subtitle={t('garage.makePrimaryHint')}
-            onPress={makePrimary}
-          />
-        </ListCard>
-      )}
     </>
   )
 }

@@ -1,11 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { navigationRef } from '@/navigation/RootStack'
 import { INSPECTION } from '../support/deadlineSamples'
-import { actAndFlush, openScreen, pressButton, renderApp } from '../support/renderApp'
+import { selectOption, actAndFlush, openScreen, pressButton, renderApp } from '../support/renderApp'
 import { PRIUS } from '../support/samples'
 import { startRuntime } from '../support/startRuntime'
-
-const selectOption = (name) => actAndFlush(() => void fireEvent.press(screen.getByRole('radio', { name })))
 
 const listRouteNames = () => navigationRef.getRootState().routes.map(({ name }) => name)
 

@@ -2,11 +2,9 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import App from '@/App'
 import { createRuntime } from '@/runtime/createRuntime'
 import { createFakes } from '../fakes'
-import { actAndFlush, openScreen, pressButton, renderApp, typeText } from '../support/renderApp'
+import { selectOption, actAndFlush, openScreen, pressButton, renderApp, typeText } from '../support/renderApp'
 import { PRIUS, serveValuation } from '../support/samples'
 import { flushPromises } from '../support/startRuntime'
-
-const selectOption = (name) => actAndFlush(() => void fireEvent.press(screen.getByRole('radio', { name })))
 
 describe('startup', () => {
   it('renders Home without loading the VIN tables', async () => {
@@ -25,6 +23,14 @@ describe('startup', () => {
     await renderApp({ fakes })
 
     expect(screen.getByText('დაამატეთ პირველი მანქანა')).toBeOnTheScreen()
+  })
+
+  it('says on Home that stored data could not be read', async () => {
+    const { stores } = await renderApp()
+
+    await actAndFlush(() => stores.storageHealth.getState().reportDamagedRow())
+
+    expect(screen.getByText(/^Some saved data could not be read/)).toBeOnTheScreen()
   })
 
   it('recovers when the database opens on the second attempt', async () => {
@@ -122,6 +128,19 @@ describe('vehicle picker', () => {
     await typeText('Search', '234565')
 
     expect(screen.getByRole('radio')).toHaveTextContent('Toyota Prius · 2014 · 234565')
+  })
+})
+
+describe('a read-only vehicle', () => {
+  it('can be edited once it is the main one', async () => {
+    const { fakes, vehicleIds } = await renderApp({ isSubscribed: true, vehicles: [PRIUS, { ...PRIUS, vin: null }] })
+    await actAndFlush(() => fakes.billing.setSubscription(null))
+    await openScreen('VehicleDetail', { vehicleId: vehicleIds[1] })
+
+    await pressButton(/^Make it my main vehicle/)
+    await pressButton('Edit')
+
+    expect(screen.getByText('Edit vehicle')).toBeOnTheScreen()
   })
 })
 

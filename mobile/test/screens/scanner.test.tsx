@@ -1,12 +1,10 @@
 import { setTimeout } from 'node:timers/promises'
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { navigationRef } from '@/navigation/RootStack'
-import { actAndFlush, openScreen, pressButton, renderApp, typeText } from '../support/renderApp'
+import { selectOption, actAndFlush, openScreen, pressButton, renderApp, typeText } from '../support/renderApp'
 import { PRIUS } from '../support/samples'
 
 const POLLING_CYCLE_MS = 200
-
-const selectOption = (name) => actAndFlush(() => fireEvent.press(screen.getByRole('radio', { name })))
 
 const openConnectScreen = async (controls = {}) => {
   const context = await renderApp({ isSubscribed: true, vehicles: [PRIUS] })
@@ -133,6 +131,17 @@ describe('Scan history', () => {
     await openScreen('ScanHistory')
 
     expect(screen.getByRole('button', { name: /^Caution/ })).toBeOnTheScreen()
+  })
+
+  it('of a vehicle without a VIN receives the scan that it starts', async () => {
+    const { stores, vehicleIds } = await renderApp({ isSubscribed: true, vehicles: [{ ...PRIUS, vin: null }] })
+    await openScreen('ScanHistory', { vehicleId: vehicleIds[0] })
+
+    await pressButton('Scan a car')
+    await selectOption('Wi-Fi')
+    await pressButton('Connect')
+
+    expect(stores.scans.getState().scans).toMatchObject([{ vehicleId: vehicleIds[0] }])
   })
 
   it('stays readable after the subscription ends', async () => {

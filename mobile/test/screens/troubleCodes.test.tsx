@@ -1,13 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native'
-import { actAndFlush, openScreen, pressButton, renderApp } from '../support/renderApp'
+import { screen } from '@testing-library/react-native'
+import { selectOption, openScreen, pressButton, renderApp } from '../support/renderApp'
 
 const openCode = async (code) => {
   const context = await renderApp()
   await openScreen('CodeDetail', { code })
   return context
 }
-
-const selectLanguage = (name) => actAndFlush(() => fireEvent.press(screen.getByRole('radio', { name })))
 
 describe('startup', () => {
   it('renders Home without loading the catalogue', async () => {
@@ -61,7 +59,7 @@ describe('Code Detail', () => {
   it('switches its language without changing the app’s', async () => {
     const { stores } = await openCode('P0420')
 
-    await selectLanguage('ქართული')
+    await selectOption('ქართული')
 
     expect(screen.getByText('კატალიზატორი ცუდად მუშაობს')).toBeOnTheScreen()
     expect(stores.settings.getState().language).toBe('en')
@@ -70,7 +68,7 @@ describe('Code Detail', () => {
   it('shares the code in the language on screen', async () => {
     const { fakes } = await openCode('P0420')
 
-    await selectLanguage('Русский')
+    await selectOption('Русский')
     await pressButton('Поделиться')
 
     expect(fakes.systemActions.shareText).toHaveBeenCalledWith(expect.stringMatching(/^P0420 — Система катализатора/))

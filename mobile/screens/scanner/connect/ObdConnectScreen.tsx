@@ -34,7 +34,7 @@ const getFooterAction = (controls: ObdConnectControls, t: Translate): ActionButt
 
 const ObdConnectScreen = ({ navigation, route }: ScreenProps<'ObdConnect'>): ReactElement => {
   const { t } = useLocale()
-  const controls = useObdConnect((scanId) => {
+  const controls = useObdConnect(route.params?.vehicleId ?? null, (scanId) => {
     navigation.replace('ScanResult', { scanId })
     if (route.params?.nextScreen) {
       navigation.navigate(route.params.nextScreen, { scanId })

@@ -31,7 +31,8 @@ export interface ObdConnectControls {
   cancelAttempt: () => void
 }
 
-export const useObdConnect = (onScanned: (scanId: string) => void): ObdConnectControls => {
+/** `vehicleId` receives the scan unless the VIN that is read says otherwise. */
+export const useObdConnect = (vehicleId: string | null, onScanned: (scanId: string) => void): ObdConnectControls => {
   const runtime = useRuntime()
   const { obdConnection, bleSearch } = runtime.stores
   const { lastAdapter, step, failure, disconnectAdapter } = useStore(obdConnection)
@@ -60,7 +61,7 @@ export const useObdConnect = (onScanned: (scanId: string) => void): ObdConnectCo
     Keyboard.dismiss()
     search.resetSearch()
     attemptedAddressRef.current = address
-    const scanId = await scanCar(runtime, address)
+    const scanId = await scanCar(runtime, address, vehicleId)
     if (scanId) {
       onScanned(scanId)
     }

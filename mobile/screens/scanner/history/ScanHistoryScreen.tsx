@@ -21,7 +21,7 @@ const ScanHistoryScreen = ({ navigation, route }: ScreenProps<'ScanHistory'>): R
   const [scanIdToDelete, setScanIdToDelete] = useState<string | null>(null)
   const scans = useScans(vehicleId)
   const { options, isSearchable } = useGarageOptions()
-  const { isLocked, onPress } = usePaidFeatureLink('scanner', () => navigation.navigate('ObdConnect'))
+  const { isLocked, onPress } = usePaidFeatureLink('scanner', () => navigation.navigate('ObdConnect', { vehicleId }))
   const scanAction = { label: t('scanner.scanCar'), icon: isLocked ? 'lock' : 'engine', onPress } as const
   const hasScans = scans.length > 0
 

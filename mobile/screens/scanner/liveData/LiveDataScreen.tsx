@@ -17,7 +17,7 @@ const LiveDataScreen = ({ navigation, route }: ScreenProps<'LiveData'>): ReactEl
   const reconnectAdapter = (): void => {
     // The result of the lost connection is below this screen.
     navigation.pop(2)
-    navigation.navigate('ObdConnect', { nextScreen: 'LiveData' })
+    navigation.navigate('ObdConnect', { nextScreen: 'LiveData', vehicleId: scan?.vehicleId })
   }
 
   return (

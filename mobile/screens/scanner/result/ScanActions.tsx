@@ -7,9 +7,9 @@ import { hasClearableFault, type Scan } from '@/domain/obd/scan'
 import { useLocale } from '@/hooks/useLocale'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import ScanToolRow from '../ScanToolRow'
-import { useRescan } from './useRescan'
 import { useScanAccess } from '../useScanAccess'
 import ClearCodesButton from './ClearCodesButton'
+import { useRescan } from './useRescan'
 
 interface ScanActionsProps {
   scan: Scan
@@ -20,7 +20,7 @@ const ScanActions = ({ scan, onCleared }: ScanActionsProps): ReactElement => {
   const { t } = useLocale()
   const navigation = useAppNavigation()
   const runPaidAction = useScanAccess(scan)
-  const rescanCar = useRescan()
+  const rescanCar = useRescan(scan.vehicleId)
   const isConnected = useStore(
     useStores().obdConnection,
     ({ session, scanId }) => session !== null && scanId === scan.id,

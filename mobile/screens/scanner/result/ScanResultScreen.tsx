@@ -25,7 +25,7 @@ const ScanResultScreen = ({ navigation, route }: ScreenProps<'ScanResult'>): Rea
   const { t } = useLocale()
   const { obdConnection } = useStores()
   const scan = useScan(scanId)
-  const rescanCar = useRescan()
+  const rescanCar = useRescan(scan?.vehicleId)
 
   // The adapter stays connected for as long as the result of its scan is in the stack.
   useEffect(
