@@ -34,7 +34,7 @@ const replaceDatabaseName = (databaseUrl: string, name: string): string => {
   return url.href
 }
 
-const createDatabaseIfMissing = (databaseUrl: string): Promise<void> =>
+export const createDatabaseIfMissing = (databaseUrl: string): Promise<void> =>
   withConnection(replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE), async (client) => {
     const name = getDatabaseName(databaseUrl)
     const { rowCount } = await client.query('SELECT 1 FROM pg_database WHERE datname = $1', [name])

@@ -45,12 +45,17 @@ const DEMO_SALES: AuctionCsvRow[] = [
   },
 ]
 
-export const seedAuctions = (dependencies: Dependencies): Promise<void> => {
+const generateSampleSales = (now: Date): AuctionCsvRow[] => {
   const random = new Random(FIRST_YEAR)
   // A date that stays the same between starts makes each sale replace its earlier copy.
-  const soldAt = startOfYear(dependencies.getCurrentTime())
+  const soldAt = startOfYear(now)
   const sales = SAMPLE_VEHICLES.filter(({ model, year }) => US_MODELS.includes(model) && year >= FIRST_YEAR)
     .flatMap((vehicle) => Array.from({ length: SALES_PER_VEHICLE }, () => vehicle))
     .map((vehicle, index) => generateSale(vehicle, index, soldAt, random))
-  return importSamples(dependencies, createAuctionImporter(), formatAuctionCsv([...DEMO_SALES, ...sales]))
+  return [...DEMO_SALES, ...sales]
 }
+
+export const seedAuctions = (dependencies: Dependencies): Promise<void> =>
+  importSamples(dependencies, createAuctionImporter(), () =>
+    formatAuctionCsv(generateSampleSales(dependencies.getCurrentTime())),
+  )

@@ -35,8 +35,6 @@ const generateSampleListings = (now: Date): ListingCsvRow[] => {
 }
 
 export const seedListings = (dependencies: Dependencies): Promise<void> =>
-  importSamples(
-    dependencies,
-    createListingImporter(),
+  importSamples(dependencies, createListingImporter(), () =>
     formatListingCsv(generateSampleListings(dependencies.getCurrentTime())),
   )

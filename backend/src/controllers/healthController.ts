@@ -7,8 +7,8 @@ export const getHealth: Controller<Health> =
   async (_request, response) => {
     try {
       await database.query('SELECT 1')
-    } catch {
-      throw new HttpError('service_unavailable', 'The database is unreachable')
+    } catch (error) {
+      throw new HttpError('service_unavailable', 'The database is unreachable', { cause: error })
     }
     response.json({ status: 'ok' })
   }

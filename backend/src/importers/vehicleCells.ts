@@ -13,6 +13,16 @@ interface VehicleColumns {
   fuel: Fuel | null
 }
 
+export const STAGED_VEHICLE_COLUMNS: Record<keyof VehicleColumns, string> = {
+  make: 'text',
+  model: 'text',
+  make_key: 'text COLLATE "C"',
+  model_key: 'text COLLATE "C"',
+  year: 'integer',
+  engine_cc: 'integer',
+  fuel: 'fuel',
+}
+
 const MIN_ENGINE_CC = 20
 
 const FUEL_ALIASES = new Map<string, Fuel>([

@@ -2,6 +2,7 @@ import type { ErrorRequestHandler, Request, RequestHandler, Response } from 'exp
 
 import { type ApiError, ERROR_STATUSES } from '@/schemas/errorSchemas'
 import { formatError, HttpError } from '@/utils/errors'
+import { isDatabaseUnavailable } from '@/utils/isDatabaseUnavailable'
 import type { Logger } from '@/utils/logger'
 
 /** Writes the body of an error response, whose status is already set. */
@@ -14,6 +15,9 @@ export const sendErrorJson: ErrorSender = ({ code, message }, _request, response
 const toHttpError = (error: unknown): HttpError => {
   if (error instanceof HttpError) {
     return error
+  }
+  if (isDatabaseUnavailable(error)) {
+    return new HttpError('service_unavailable', 'The database is unavailable; retry later')
   }
   // Express and its body parser mark the client's faults with a 4xx status.
   const status = typeof error === 'object' && error !== null && 'status' in error ? Number(error.status) : 500
@@ -34,12 +38,13 @@ export const createErrorHandler =
   (logger: Logger, sendError: ErrorSender): ErrorRequestHandler =>
   (error: unknown, request, response, _next) => {
     const httpError = toHttpError(error)
-    if (httpError.code === 'internal_error') {
+    const status = ERROR_STATUSES[httpError.code]
+    if (status >= 500) {
       logger.log({ level: 'error', message: formatError(error), route: request.route?.path })
     }
     if (response.headersSent) {
       response.destroy()
       return
     }
-    sendError(httpError, request, response.status(ERROR_STATUSES[httpError.code]))
+    sendError(httpError, request, response.status(status))
   }

@@ -1,6 +1,7 @@
 import { subYears } from 'date-fns/subYears'
 
 import type { SkippedRow } from '@/importers/csv/ImportReport'
+import { STAGED_VEHICLE_COLUMNS } from '@/importers/vehicleCells'
 import type { AuctionRecord } from '@/schemas/auctionSchemas'
 import type { Queryable } from '@/utils/database'
 
@@ -19,13 +20,7 @@ export const STAGED_SALE_COLUMNS = {
   odometer_miles: 'integer',
   title: 'text',
   price_usd: 'integer',
-  make: 'text',
-  model: 'text',
-  make_key: 'text',
-  model_key: 'text',
-  year: 'integer',
-  engine_cc: 'integer',
-  fuel: 'fuel',
+  ...STAGED_VEHICLE_COLUMNS,
 }
 
 const COLUMN_LIST = Object.keys(STAGED_SALE_COLUMNS).join(', ')

@@ -1,6 +1,7 @@
 /** Merges the temporary table `staged_rows`, which holds one import's valid rows, into `listings`. */
 import { getExpiryCutoff } from '@/domain/valuationPool'
 import type { SkippedRow } from '@/importers/csv/ImportReport'
+import { STAGED_VEHICLE_COLUMNS } from '@/importers/vehicleCells'
 import { rebuildModelPrices } from '@/models/ListingModelPrice'
 import { fillPriceCounts } from '@/models/ListingPrice'
 import { createGeneration, getPartitionName, publishGeneration } from '@/models/TableGeneration'
@@ -12,13 +13,7 @@ export const LISTING_TABLES = [...PARTITIONED_TABLES, 'listing_model_prices']
 
 export const STAGED_LISTING_COLUMNS = {
   id: 'text COLLATE "C"',
-  make: 'text',
-  model: 'text',
-  make_key: 'text',
-  model_key: 'text',
-  year: 'integer',
-  engine_cc: 'integer',
-  fuel: 'fuel',
+  ...STAGED_VEHICLE_COLUMNS,
   mileage_km: 'integer',
   price_gel: 'integer',
   customs_cleared: 'boolean',

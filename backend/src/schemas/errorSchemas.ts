@@ -35,4 +35,5 @@ export const errorResponses = {
   401: describeJsonResponse('The bearer token is missing or is not a UUID.', apiErrorSchema),
   429: describeJsonResponse('A rate limit is exceeded. See the Retry-After header.', apiErrorSchema),
   500: describeJsonResponse('The server failed.', apiErrorSchema),
+  503: describeJsonResponse('The database is unavailable.', apiErrorSchema),
 }

@@ -1,7 +1,7 @@
 import type { RouteConfig } from '@asteasolutions/zod-to-openapi'
 import { z } from 'zod'
 
-import { apiErrorSchema, describeJsonResponse, errorResponses } from '@/schemas/errorSchemas'
+import { describeJsonResponse, errorResponses } from '@/schemas/errorSchemas'
 
 const healthSchema = z.object({ status: z.literal('ok') }).meta({ id: 'Health' })
 
@@ -17,7 +17,7 @@ export const healthPaths: RouteConfig[] = [
     responses: {
       200: describeJsonResponse('The instance is ready.', healthSchema),
       429: errorResponses[429],
-      503: describeJsonResponse('The database is unreachable.', apiErrorSchema),
+      503: errorResponses[503],
     },
   },
 ]

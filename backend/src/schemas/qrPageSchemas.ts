@@ -31,6 +31,7 @@ const pageErrorResponses = {
     headers: z.object({ 'Retry-After': z.int().describe('Seconds until the card accepts a notice.') }),
   },
   500: describeHtmlResponse('The server failed.'),
+  503: describeHtmlResponse('The database is unavailable.'),
 }
 
 export const qrPagePaths: RouteConfig[] = [

@@ -4,10 +4,7 @@ import { createListingImporter } from '@/importers/listingImporter'
 import { type Job, runOnSchedule } from '@/tasks/scheduler'
 import { OperatorError } from '@/utils/errors'
 
-export const createListingFeedJob = (
-  { config, database, logger, getCurrentTime }: Dependencies,
-  feedUrl: string,
-): Job => ({
+export const createListingFeedJob = ({ config, logger, getCurrentTime }: Dependencies, feedUrl: string): Job => ({
   name: 'listing-feed',
   intervalMinutes: config.LISTINGS_FEED_INTERVAL_MINUTES,
   run: async (signal) => {
@@ -17,7 +14,10 @@ export const createListingFeedJob = (
       throw new OperatorError(`LISTINGS_FEED_URL answered with status ${response.status}`)
     }
     const importer = createListingImporter(config.LISTINGS_USD_RATE)
-    const report = await importCsv(database, importer, { input: response.body, importedAt: getCurrentTime() })
+    const report = await importCsv(config.DATABASE_URL, importer, {
+      input: response.body,
+      importedAt: getCurrentTime(),
+    })
     logger.info('Imported the listings feed', report)
   },
 })

@@ -7,6 +7,8 @@ import type { Logger } from '@/utils/logger'
 // Together they stay within the app's request timeout of 8 s.
 const CONNECTION_TIMEOUT_MS = 3000
 const STATEMENT_TIMEOUT_MS = 5000
+/** A host that vanishes cannot enforce the statement timeout, and its connections would stay in use for good. */
+const RESPONSE_TIMEOUT_MS = STATEMENT_TIMEOUT_MS + 500
 
 const CONNECTION_FAILURE_CAUSES: Record<string, string> = {
   '28000': 'PostgreSQL does not know the role, or does not let it connect',
@@ -24,6 +26,7 @@ export const createDatabasePool = (config: Config, logger: Logger): Pool => {
     max: config.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
+    query_timeout: RESPONSE_TIMEOUT_MS,
     // Compiling a broad search takes longer than running it.
     options: '-c jit=off',
   })
@@ -53,7 +56,13 @@ export const withConnection = async <Result>(
 ): Promise<Result> => {
   let client: Client | undefined
   try {
-    client = new Client({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS })
+    client = new Client({
+      connectionString: databaseUrl,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      keepAlive: true,
+    })
+    // A lost connection also rejects the running query, which is how `action` learns of it.
+    client.on('error', () => undefined)
     await client.connect()
   } catch (error) {
     await client?.end()

@@ -13,7 +13,7 @@ import { seedListings } from '../../dev/seeds/seedListings'
 import { buildListings, PRIUS } from '../support/fixtures'
 import { setUpBackend } from '../support/testBackend'
 
-const { client, createDependencies, importListings } = setUpBackend()
+const { client, createDependencies, importListings, advanceClock } = setUpBackend()
 
 const getDevStatus = async () => (await supertest(createDevApp(createDependencies())).get('/dev/status')).body
 
@@ -24,7 +24,7 @@ const importTwoSamples = () => {
       { id: 'sample-2', year: 2002 },
     ]),
   )
-  return importSamples(createDependencies(), createListingImporter(), csv)
+  return importSamples(createDependencies(), createListingImporter(), () => csv)
 }
 
 describe('sample listings', () => {
@@ -50,6 +50,18 @@ describe('sample listings', () => {
     await importTwoSamples()
 
     expect(await getDevStatus()).toEqual({ listingSource: 'samples', listingCount: 2 })
+  })
+
+  it.each([
+    [23, '2027-01-08T08:00:00.000Z'],
+    [25, '2027-01-09T09:00:00.000Z'],
+  ])('at a start %i hours later date from %s', async (hours, expectedTime) => {
+    await importTwoSamples()
+    advanceClock({ hours })
+
+    await importTwoSamples()
+
+    expect((await client.get('/valuation', PRIUS)).body.dataUpdatedAt).toBe(expectedTime)
   })
 
   it('are deleted by the first import', async () => {

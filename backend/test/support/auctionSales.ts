@@ -21,7 +21,7 @@ export const SALE = {
 }
 
 export const importSales = (backend, overrides) =>
-  importCsv(backend.createDependencies().database, createAuctionImporter(), {
+  importCsv(backend.createDependencies().config.DATABASE_URL, createAuctionImporter(), {
     input: [Buffer.from(formatAuctionCsv(overrides.map((override) => ({ ...SALE, ...override }))))],
     importedAt: START_TIME,
   })

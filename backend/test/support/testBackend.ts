@@ -1,6 +1,7 @@
 import { PassThrough } from 'node:stream'
 
-import { add, type Duration } from 'date-fns'
+import type { Duration } from 'date-fns'
+import { add } from 'date-fns/add'
 import type { Express } from 'express'
 import supertest from 'supertest'
 
@@ -67,7 +68,7 @@ export const setUpBackend = () => {
     content: string | Buffer,
     { usdRate, ...options }: Partial<ImportOptions> & { usdRate?: number } = {},
   ) =>
-    importCsv(database, createListingImporter(usdRate), {
+    importCsv(config.DATABASE_URL, createListingImporter(usdRate), {
       input: [Buffer.from(content)],
       importedAt: currentTime,
       ...options,

@@ -1,12 +1,10 @@
-import type { Pool } from 'pg'
-
 import { type CsvRow, InvalidRowError } from '@/importers/csv/CsvRow'
 import type { CsvColumns } from '@/importers/csv/header'
 import { addSkippedRow, formatReport, type ImportReport, type SkippedRow } from '@/importers/csv/ImportReport'
 import { type ByteSource, readCsvRows } from '@/importers/csv/readCsvRows'
 import { fillStagingTable, type StagedRow } from '@/importers/csv/stagingTable'
 import { findLastImport, saveLastImport } from '@/models/DatasetImport'
-import type { Queryable } from '@/utils/database'
+import { type Queryable, withConnection } from '@/utils/database'
 import { OperatorError } from '@/utils/errors'
 
 const DEFAULT_ORIGIN = 'operator'
@@ -35,15 +33,18 @@ export interface ImportOptions {
   onSkippedRow?: (row: SkippedRow) => void
 }
 
-/** Runs `action` in a transaction that holds the dataset's lock, so that imports are atomic and never overlap. */
-export const withImportTransaction = async <Result>(
-  database: Pool,
+/**
+ * Runs `action` in a transaction that holds the dataset's lock, so that imports are atomic and never overlap.
+ * It has a connection of its own, without the timeouts of the pool.
+ */
+export const withImportTransaction = <Result>(
+  databaseUrl: string,
   importer: CsvImporter,
   action: (transaction: Queryable) => Promise<Result>,
-): Promise<Result> => {
-  const client = await database.connect()
-  try {
-    await client.query("SET statement_timeout = 0; SET work_mem = '64MB'")
+): Promise<Result> =>
+  withConnection(databaseUrl, async (client) => {
+    await client.query("SET statement_timeout = 0; SET work_mem = '64MB'; SET jit = off")
+    // After a failure, closing the connection rolls this back.
     await client.query('BEGIN')
     await client.query('SELECT pg_advisory_xact_lock(hashtext($1))', [`import:${importer.dataset}`])
     const result = await action(client)
@@ -51,11 +52,7 @@ export const withImportTransaction = async <Result>(
     // Index-only scans need a current visibility map.
     await client.query(`VACUUM (ANALYZE) ${importer.tables.join(', ')}`)
     return result
-  } finally {
-    // Closing the connection discards its settings and rolls back an unfinished transaction.
-    client.release(true)
-  }
-}
+  })
 
 /** Must run inside `withImportTransaction`. */
 export const loadCsv = async (
@@ -108,5 +105,5 @@ export const loadCsv = async (
   return { ...report, importedCount: stagedCount - discardedRows.length }
 }
 
-export const importCsv = (database: Pool, importer: CsvImporter, options: ImportOptions): Promise<ImportReport> =>
-  withImportTransaction(database, importer, (transaction) => loadCsv(transaction, importer, options))
+export const importCsv = (databaseUrl: string, importer: CsvImporter, options: ImportOptions): Promise<ImportReport> =>
+  withImportTransaction(databaseUrl, importer, (transaction) => loadCsv(transaction, importer, options))

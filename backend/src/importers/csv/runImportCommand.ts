@@ -1,5 +1,4 @@
 import type { Config } from '@/config/env.config'
-import { createDependencies } from '@/dependencies'
 import { type CsvImporter, importCsv } from '@/importers/csv/importCsv'
 import { formatReport, formatRowLocation } from '@/importers/csv/ImportReport'
 import { checkDatabase } from '@/utils/database'
@@ -12,21 +11,16 @@ export const runImportCommand = async (
   { file, shouldListSkipped }: { file: string; shouldListSkipped: boolean },
 ): Promise<void> => {
   await checkDatabase(config.DATABASE_URL)
-  const { database, getCurrentTime } = createDependencies(config)
-  try {
-    const report = await importCsv(database, importer, {
-      input: openInputFile(file),
-      importedAt: getCurrentTime(),
-      onProgress: console.error,
-      onSkippedRow: shouldListSkipped
-        ? (row) => console.log(`Skipped ${formatRowLocation(row)}: ${row.reason}`)
-        : undefined,
-    })
-    console.log(formatReport(report))
-    if (!shouldListSkipped && report.skipped.some(({ rowCount, examples }) => rowCount > examples.length)) {
-      console.log('Pass --list-skipped to print every skipped row.')
-    }
-  } finally {
-    await database.end()
+  const report = await importCsv(config.DATABASE_URL, importer, {
+    input: openInputFile(file),
+    importedAt: new Date(),
+    onProgress: console.error,
+    onSkippedRow: shouldListSkipped
+      ? (row) => console.log(`Skipped ${formatRowLocation(row)}: ${row.reason}`)
+      : undefined,
+  })
+  console.log(formatReport(report))
+  if (!shouldListSkipped && report.skipped.some(({ rowCount, examples }) => rowCount > examples.length)) {
+    console.log('Pass --list-skipped to print every skipped row.')
   }
 }
