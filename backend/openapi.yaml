@@ -573,7 +573,7 @@ paths:
               schema:
                 $ref: "#/components/schemas/ApiError"
         "503":
-          description: The database is unreachable.
+          description: The database is unavailable.
           content:
             application/json:
               schema:
@@ -716,6 +716,12 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/ApiError"
+        "503":
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
   /listings/summary:
     get:
       operationId: getListingSummary
@@ -833,6 +839,12 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/ApiError"
+        "503":
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
   /valuation:
     get:
       operationId: getValuation
@@ -904,6 +916,12 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/ApiError"
+        "503":
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
   /valuation/batch:
     post:
       operationId: getValuationBatch
@@ -947,6 +965,12 @@ paths:
                 $ref: "#/components/schemas/ApiError"
         "500":
           description: The server failed.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "503":
+          description: The database is unavailable.
           content:
             application/json:
               schema:
@@ -1090,6 +1114,12 @@ paths:
             text/html:
               schema:
                 type: string
+        "503":
+          description: The database is unavailable.
+          content:
+            text/html:
+              schema:
+                type: string
   /qr/{token}/notice:
     post:
       operationId: sendNotice
@@ -1159,6 +1189,12 @@ paths:
                 type: string
         "500":
           description: The server failed.
+          content:
+            text/html:
+              schema:
+                type: string
+        "503":
+          description: The database is unavailable.
           content:
             text/html:
               schema:
@@ -1235,6 +1271,12 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/ApiError"
+        "503":
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
     post:
       operationId: createQrCard
       summary: Creates a card, or returns the one that this install has for the vehicle
@@ -1278,6 +1320,12 @@ paths:
                 $ref: "#/components/schemas/ApiError"
         "500":
           description: The server failed.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "503":
+          description: The database is unavailable.
           content:
             application/json:
               schema:
@@ -1343,6 +1391,12 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/ApiError"
+        "503":
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
     delete:
       operationId: deleteQrCard
       summary: Deletes a card and its notices
@@ -1384,6 +1438,12 @@ paths:
                 $ref: "#/components/schemas/ApiError"
         "500":
           description: The server failed.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "503":
+          description: The database is unavailable.
           content:
             application/json:
               schema:
@@ -1435,6 +1495,12 @@ paths:
                 $ref: "#/components/schemas/ApiError"
         "500":
           description: The server failed.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "503":
+          description: The database is unavailable.
           content:
             application/json:
               schema:
@@ -1506,6 +1572,12 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/ApiError"
+        "503":
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
   /auction/{vin}:
     get:
       operationId: getAuctionRecords
@@ -1548,6 +1620,12 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/ApiError"
+        "503":
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
   /index:
     get:
       operationId: getPriceIndex
@@ -1579,6 +1657,12 @@ paths:
                 $ref: "#/components/schemas/ApiError"
         "500":
           description: The server failed.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "503":
+          description: The database is unavailable.
           content:
             application/json:
               schema:
@@ -1622,6 +1706,12 @@ paths:
                 $ref: "#/components/schemas/ApiError"
         "500":
           description: The server failed.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "503":
+          description: The database is unavailable.
           content:
             application/json:
               schema:
@@ -1679,6 +1769,12 @@ paths:
                 $ref: "#/components/schemas/ApiError"
         "500":
           description: The server failed.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "503":
+          description: The database is unavailable.
           content:
             application/json:
               schema:
