@@ -40,6 +40,7 @@ test('a long press saves home, which opens its route with one tap after a restar
   await app.selectOption('Home')
   await app.pressButton('Save place')
   await app.getButton(/^Route$/).waitFor()
+  await disableMapRendering(app)
   await app.restartApp()
   await app.openTab('Navigator')
   await app.pressButton(/^Home/)

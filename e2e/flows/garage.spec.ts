@@ -61,6 +61,7 @@ test('a swipe and a confirmation delete a vehicle', async ({ app, page }) => {
 
   await page.mouse.down()
   await page.mouse.move(60, cardBox.y + 40, { steps: 10 })
+  await expect(app.getButton('Subaru Forester')).toHaveCSS('pointer-events', 'none')
   await page.mouse.up()
   await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click()
 

@@ -10,8 +10,22 @@ defineScene('paywall-offline', async (app) => {
   await app.openScreen('Paywall', { feature: 'marketSearch' })
 })
 
+defineScene('paywall-pending', async (app, t) => {
+  await app.startApp()
+  await app.setControls('billing', { purchaseResult: 'pending' })
+  await app.openScreen('Paywall', { feature: 'navigator' })
+  await app.pressButton(t('paywall.startTrial'))
+  await app.getText(t('paywall.pending')).waitFor()
+})
+
 defineScene('settings', async (app) => {
   await app.startApp({ subscription: 'active' })
+  await app.openScreen('Settings')
+})
+
+defineScene('settings-expired', async (app) => {
+  await app.startApp({ subscription: 'active' })
+  await app.setControls('billing', { subscription: 'expired' })
   await app.openScreen('Settings')
 })
 

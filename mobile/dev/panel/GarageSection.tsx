@@ -2,6 +2,8 @@ import axios from 'axios'
 import { useEffect, useState, type ReactElement } from 'react'
 import Banner from '@/components/Banner'
 import { useRuntime } from '@/context/RuntimeContext'
+import { useAsyncAction } from '@/hooks/useAsyncAction'
+import { useVehicles } from '@/hooks/useVehicles'
 import { loadDemoDeadlines } from '../demoDeadlines'
 import { loadDemoGarage } from '../demoGarage'
 import PanelSection from './PanelSection'
@@ -22,6 +24,7 @@ const describeListings = ({ listingSource, listingCount }: ServerStatus): string
 const GarageSection = (): ReactElement => {
   const runtime = useRuntime()
   const { baseURL } = runtime.dependencies.httpConfig
+  const vehicleCount = useVehicles().length
   const [listingsNote, setListingsNote] = useState('Asking the server about its listings…')
 
   useEffect(() => {
@@ -31,8 +34,9 @@ const GarageSection = (): ReactElement => {
     )
   }, [baseURL])
 
-  const loadDemoData = async (vehicleCount: number): Promise<void> =>
-    loadDemoDeadlines(runtime, await loadDemoGarage(runtime, vehicleCount))
+  const [loadDemoData, isLoading] = useAsyncAction(async (targetCount: number) =>
+    loadDemoDeadlines(runtime, await loadDemoGarage(runtime, targetCount)),
+  )
 
   return (
     <PanelSection
@@ -41,6 +45,9 @@ const GarageSection = (): ReactElement => {
     >
       <Banner tone="info" message={listingsNote} />
       <Banner tone="info" message={AUCTION_NOTE} />
+      {isLoading && (
+        <Banner tone="neutral" icon="timer-sand" message={`Saving vehicles (${vehicleCount}), then their deadlines…`} />
+      )}
     </PanelSection>
   )
 }

@@ -141,7 +141,7 @@ export const common = defineMessages({
     storageWarning: 'Часть сохранённых данных не удалось прочитать, поэтому она не показана. Ничего не удалено.',
     actionFailed: 'Не получилось. Попробуйте ещё раз.',
     openSettings: 'Настройки телефона',
-    locationDenied: 'Нет доступა к геопозиции',
+    locationDenied: 'Нет доступа к геопозиции',
     discardTitle: 'Отменить изменения?',
     discardMessage: 'Введённые данные не сохранены.',
     discard: 'Не сохранять',

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
 import AppText from '@/components/AppText'
 import SearchField from '@/components/forms/SearchField'
 import IconButton from '@/components/IconButton'
@@ -7,6 +8,7 @@ import ScreenFrame from '@/components/layout/ScreenFrame'
 import ScrollScreen from '@/components/layout/ScrollScreen'
 import EmptyGarageCard from '@/components/states/EmptyGarageCard'
 import SwipeToDelete from '@/components/SwipeToDelete'
+import { SPACING } from '@/config/theme.config'
 import { useStores } from '@/context/RuntimeContext'
 import { searchVehicles } from '@/domain/vehicle/searchVehicles'
 import type { Vehicle } from '@/domain/vehicle/vehicle'
@@ -50,16 +52,17 @@ const GarageScreen = (): ReactElement => {
 
   return (
     <ScreenFrame title={t('garage.title')} actions={actions}>
+      {query !== null && (
+        <View style={styles.search}>
+          <SearchField autoFocus label={t('garage.search')} value={query} onChangeText={setQuery} />
+        </View>
+      )}
+      {/* The key starts each query's results at the top. */}
       <CardList
+        key={query}
         data={matchingVehicles}
         keyExtractor={({ id }) => id}
-        header={
-          query === null ? (
-            <GarageSummary />
-          ) : (
-            <SearchField autoFocus label={t('garage.search')} value={query} onChangeText={setQuery} />
-          )
-        }
+        header={query === null && <GarageSummary />}
         footer={
           matchingVehicles.length === 0 && (
             <AppText color="textSecondary" isCentered>
@@ -78,5 +81,9 @@ const GarageScreen = (): ReactElement => {
     </ScreenFrame>
   )
 }
+
+const styles = StyleSheet.create({
+  search: { padding: SPACING.lg, paddingBottom: SPACING.xs },
+})
 
 export default GarageScreen

@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { navigationRef } from '@/navigation/RootStack'
 import { INSPECTION } from '../support/deadlineSamples'
 import { selectOption, actAndFlush, openScreen, pressButton, renderApp } from '../support/renderApp'
 import { PRIUS } from '../support/samples'
-import { startRuntime } from '../support/startRuntime'
+import { flushPromises, startRuntime } from '../support/startRuntime'
 
 const listRouteNames = () => navigationRef.getRootState().routes.map(({ name }) => name)
 
@@ -129,7 +129,9 @@ describe('a deadline', () => {
 
     await pressButton('Edit')
     await pressButton(/Due date/)
-    await pressButton('Save deadline')
+    // Outside `act`, so that the form renders its saving state, in which leaving asks nothing.
+    fireEvent.press(screen.getByRole('button', { name: 'Save deadline' }))
+    await act(flushPromises)
 
     expect(screen.getByText('Sunday, 31 January 2027')).toBeOnTheScreen()
   })

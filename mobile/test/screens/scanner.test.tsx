@@ -5,6 +5,7 @@ import { selectOption, actAndFlush, openScreen, pressButton, renderApp, typeText
 import { PRIUS } from '../support/samples'
 
 const POLLING_CYCLE_MS = 200
+const ADAPTER_TIMEOUT_MS = 20_000
 
 const openConnectScreen = async (controls = {}) => {
   const context = await renderApp({ isSubscribed: true, vehicles: [PRIUS] })
@@ -76,6 +77,7 @@ describe('Scan result', () => {
 
     await pressButton('Clear codes')
     await pressButton('Clear now')
+    await screen.findByText('OK to drive', {}, { timeout: ADAPTER_TIMEOUT_MS })
 
     expect(
       stores.scans
@@ -159,13 +161,13 @@ describe('Live data', () => {
     const { fakes } = await connectByWifi()
     await pressButton(/Live data/)
     await actAndFlush(() => fakes.scannerControls.setState({ link: 'refused' }))
-    await screen.findByText('Connection lost')
+    await screen.findByText('Connection lost', {}, { timeout: ADAPTER_TIMEOUT_MS })
     fakes.scannerControls.setState({ link: 'available', scenario: 'overheating' })
 
     await pressButton('Try again')
     await pressButton('Connect')
 
-    expect(await screen.findByText('121')).toBeOnTheScreen()
+    expect(await screen.findByText('121', {}, { timeout: ADAPTER_TIMEOUT_MS })).toBeOnTheScreen()
   })
 
   it.each([

@@ -100,7 +100,7 @@ export const result = defineMessages({
       'პასუხების ნაწილი არ მოვიდა, ამიტომ დასკვნა არ არის. ეს არ ნიშნავს, რომ მანქანა გამართულია. ჩართეთ ანთება და ხელახლა დაასკანერეთ.',
     light: 'ნათურა',
     lightOn: 'ანთია',
-    lightOff: 'არ ანთია',
+    lightOff: 'არა',
     battery: 'აკუმულატორი',
     testsReady: 'ტესტები',
     countOfTotal: '%{done} / %{total}',

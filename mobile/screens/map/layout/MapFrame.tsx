@@ -7,8 +7,8 @@ import type { MapOptions } from '@/components/map/MapCanvas'
 import OfflineMap from '@/components/map/OfflineMap'
 import { SPACING } from '@/config/theme.config'
 import { useColors, useIsDarkMode } from '@/hooks/useColors'
+import { useLayoutHeight } from '@/hooks/useLayoutHeight'
 import { PanelSpaceContext } from './MapPanel'
-import { useLayoutHeight } from './useLayoutHeight'
 
 interface MapFrameProps extends Omit<MapOptions, 'padding'> {
   /** Floats below the status bar. */

@@ -6,9 +6,9 @@ import { useBottomInset } from '@/components/layout/useBottomInset'
 import Touchable from '@/components/Touchable'
 import { FLOATING_SHADOW, RADIUS, SPACING } from '@/config/theme.config'
 import { useColors } from '@/hooks/useColors'
+import { useLayoutHeight } from '@/hooks/useLayoutHeight'
 import { useLocale } from '@/hooks/useLocale'
 import DetailsToggle from './DetailsToggle'
-import { useLayoutHeight } from './useLayoutHeight'
 import { usePanelDrag } from './usePanelDrag'
 
 /** The MapFrame around a panel limits its height, and keeps the camera clear of its collapsed height. */
