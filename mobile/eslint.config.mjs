@@ -6,6 +6,17 @@ const USER_INTERFACE = ['screens', 'components', 'navigation', 'context', 'hooks
 
 const STAND_INS = { regex: '(^|/)(dev|test)/', message: 'Production code must not import dev/ or test/.' }
 
+const DATE_FNS_INDEX = {
+  regex: '^date-fns$',
+  message: "Import from 'date-fns/<function>': Metro bundles the whole index.",
+}
+
+/** Hermes lacks these, and the `lib` of tsconfig.json or a library's types may still declare them. */
+const MISSING_GLOBALS = ['Atomics', 'FinalizationRegistry', 'SharedArrayBuffer', 'WebAssembly', 'Buffer']
+const MISSING_INTL_CLASSES = ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter']
+const MISSING_METHODS = ['formatRange', 'formatToParts', 'toSorted']
+const HERMES_MESSAGE = 'Hermes does not provide it on both platforms.'
+
 const forbidLayers = (layers) => ({
   regex: `^(@/|(\\.\\./)+)(${layers.join('|')})(/|$)`,
   message: 'Imports run one way: screens, stores, then services, database and adapters, then domain.',
@@ -15,7 +26,7 @@ const forbidLayers = (layers) => ({
 const restrictImports = (files, ...patterns) => ({
   files,
   ignores: ['dev/**', 'test/**'],
-  rules: { 'no-restricted-imports': ['error', { patterns: [STAND_INS, ...patterns] }] },
+  rules: { 'no-restricted-imports': ['error', { patterns: [STAND_INS, DATE_FNS_INDEX, ...patterns] }] },
 })
 
 export default defineConfig(
@@ -32,6 +43,18 @@ export default defineConfig(
     ignores: ['**/*.js', 'test/**'],
   },
   { files: ['dev/index.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['test/**'],
+    rules: {
+      'no-restricted-globals': ['error', ...MISSING_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE }))],
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_INTL_CLASSES.map((property) => ({ object: 'Intl', property, message: HERMES_MESSAGE })),
+        ...MISSING_METHODS.map((property) => ({ property, message: HERMES_MESSAGE })),
+      ],
+    },
+  },
   restrictImports(['**/*.{ts,tsx}']),
   restrictImports(['{screens,components,hooks,widgets,carScreen}/**'], forbidLayers(['services', 'database'])),
   restrictImports(['stores/**'], forbidLayers(USER_INTERFACE)),

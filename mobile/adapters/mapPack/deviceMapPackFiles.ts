@@ -46,7 +46,7 @@ export const deviceMapPackFiles: MapPackFiles = {
   },
 
   readChunk: async (name, byteOffset, byteLength) => {
-    await new Promise((resolve) => setTimeout(resolve, 0))
+    await new Promise<void>((resolve) => setTimeout(resolve, 0))
     return accessFile(new File(getDirectory(), name), FileMode.ReadOnly, byteOffset, (handle) =>
       handle.readBytes(byteLength),
     )

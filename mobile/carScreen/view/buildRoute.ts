@@ -1,4 +1,4 @@
-import { addSeconds } from 'date-fns'
+import { addSeconds } from 'date-fns/addSeconds'
 import type { Destination } from '@/domain/destinations/destination'
 import { getRemainingDurationS } from '@/domain/guidance/routeLookup'
 import type { DrivingRoute } from '@/domain/routing/DrivingRoute'

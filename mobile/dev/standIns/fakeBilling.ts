@@ -1,4 +1,4 @@
-import { addMonths } from 'date-fns'
+import { addMonths } from 'date-fns/addMonths'
 import type { Billing, PurchaseResult } from '@/adapters/billing/Billing'
 import { showToast } from '@/components/ToastHost'
 import type { Plan, Subscription } from '@/domain/entitlement/entitlement'

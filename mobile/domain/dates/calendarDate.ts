@@ -1,4 +1,7 @@
-import { addDays, addMonths, differenceInCalendarDays, formatISO } from 'date-fns'
+import { addDays } from 'date-fns/addDays'
+import { addMonths } from 'date-fns/addMonths'
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
+import { formatISO } from 'date-fns/formatISO'
 
 /** A day without a time or a time zone, as `2027-01-15`. Comparing two as strings compares them in time. */
 export type CalendarDate = string

@@ -1,4 +1,5 @@
-import { getDaysInMonth, getISODay } from 'date-fns'
+import { getDaysInMonth } from 'date-fns/getDaysInMonth'
+import { getISODay } from 'date-fns/getISODay'
 import { addCalendarDays, toLocalInstant, type CalendarDate } from './calendarDate'
 
 const WEEK_LENGTH = 7

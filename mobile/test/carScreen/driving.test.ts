@@ -1,4 +1,5 @@
-import { addSeconds, format } from 'date-fns'
+import { addSeconds } from 'date-fns/addSeconds'
+import { format } from 'date-fns/format'
 import { createRuntime, registerHeadlessTasks } from '@/runtime/createRuntime'
 import { startTrip } from '@/stores/workflows/trip/startTrip'
 import { TEST_NOW } from '../fakes/core'

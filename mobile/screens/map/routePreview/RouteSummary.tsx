@@ -1,4 +1,4 @@
-import { addSeconds } from 'date-fns'
+import { addSeconds } from 'date-fns/addSeconds'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import AppText from '@/components/AppText'
