@@ -1,5 +1,7 @@
 import { EventEmitter, once } from 'node:events'
 
+import express from 'express'
+
 import { createApp } from '@/app'
 import { startServer } from '@/server'
 
@@ -10,7 +12,8 @@ const { createDependencies } = setUpBackend()
 describe('startServer', () => {
   it('finishes an open request before it stops', async () => {
     const requests = new EventEmitter()
-    const server = await startServer((_request, response) => requests.emit('request', response), createDependencies())
+    const app = express().use((_request, response) => requests.emit('request', response))
+    const server = await startServer(app, createDependencies())
     const pendingResponse = fetch(`http://127.0.0.1:${server.port}`)
     const [serverResponse] = await once(requests, 'request')
 

@@ -95,9 +95,8 @@ const parseListingRow = (
     currency,
   ].join('|')
 
-  return {
+  return Object.assign(vehicle, {
     id,
-    ...vehicle,
     // Sellers who withhold the mileage enter 0 or an impossible figure.
     mileage_km: mileageKm > 0 && mileageKm <= MAX_MILEAGE_KM ? mileageKm : null,
     price_gel: priceGel,
@@ -106,7 +105,7 @@ const parseListingRow = (
     url: row.getWebUrl('url'),
     fingerprint: hash('sha256', repostKey).slice(0, UUID_DIGIT_COUNT),
     posted_at: row.getTimestamp('postedAt'),
-  }
+  })
 }
 
 /** `usdRate` is GEL per USD. Without it, a USD price cancels the import. */

@@ -77,7 +77,7 @@ export const loadCsv = async (
       }
       try {
         row.checkCellCount()
-        yield { line: row.line, ...importer.parseRow(row) }
+        yield Object.assign(importer.parseRow(row), { line: row.line })
         stagedCount += 1
       } catch (error) {
         if (!(error instanceof InvalidRowError)) {
