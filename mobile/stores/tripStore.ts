@@ -10,9 +10,11 @@ import type { DrivingRoute } from '@/domain/routing/DrivingRoute'
 import { getPointAtDistance } from '@/domain/routing/routeGeometry'
 import { createStatusPrompt, type Prompt } from '@/domain/voice/Prompt'
 import type { StoreDependencies } from '@/runtime/dependencies'
-import { runInBackground } from '@/utils/logError'
+import { logError, runInBackground } from '@/utils/logError'
 
 const POSITION_SAVE_INTERVAL_M = 250
+/** Longer than any route in Georgia takes, with stops. */
+const MAX_RESUME_AGE_MS = 24 * 3_600_000
 
 /** `trip` and `guidance` are set while a trip is under way. The workflows in `workflows/trip/` act on the rest. */
 export interface TripState {
@@ -25,10 +27,10 @@ export interface TripState {
   arrival: Arrival | null
   /** True when guidance stops as soon as the screen locks. */
   isForegroundOnly: boolean
-  /** Resumes the trip that was under way when the app was killed. */
+  /** Resumes the trip that was under way when the app was killed, unless it started more than a day ago. */
   loadTrip(): Promise<void>
-  /** Checks nothing. Screens call the `startTrip` workflow. */
-  createTrip(destination: Destination, route: DrivingRoute): Promise<void>
+  /** Checks nothing, and guides even if the trip cannot be stored. Screens call the `startTrip` workflow. */
+  createTrip(destination: Destination, route: DrivingRoute): void
   handleFix(fix: LocationFix): void
   handleClockTick(): void
   /** Answers `rerouteFrom`; null keeps the old route. */
@@ -90,15 +92,16 @@ export const createTripStore = ({ database, tripClock, createId }: StoreDependen
 
       loadTrip: async () => {
         const stored = await TripRepository.findActiveTrip(database)
-        if (stored) {
-          set({ trip: stored.trip, guidance: createGuidance(stored.route, tripClock.getTimeMs(), stored.position) })
+        const timeMs = tripClock.getTimeMs()
+        if (stored && timeMs - Date.parse(stored.trip.startedAt) <= MAX_RESUME_AGE_MS) {
+          set({ trip: stored.trip, guidance: createGuidance(stored.route, timeMs, stored.position) })
         }
       },
 
-      createTrip: async (destination, route) => {
+      createTrip: (destination, route) => {
         const timeMs = tripClock.getTimeMs()
         const trip = { id: createId(), startedAt: new Date(timeMs).toISOString(), destination }
-        await TripRepository.insertActiveTrip(database, trip, route)
+        runInBackground('Saving the trip', TripRepository.insertActiveTrip(database, trip, route))
         set({ ...NO_TRIP, trip, guidance: createGuidance(route, timeMs), prompts: [createStatusPrompt('depart', 0)] })
       },
 
@@ -113,9 +116,10 @@ export const createTripStore = ({ database, tripClock, createId }: StoreDependen
       endTrip: async () => {
         const { trip, guidance } = get()
         if (trip && guidance) {
-          // Before the write, so that tracking stops even if the write fails.
           set(NO_TRIP)
-          await TripRepository.closeTrip(database, trip.id, guidance, false)
+          await TripRepository.closeTrip(database, trip.id, guidance, false).catch((error) =>
+            logError('Saving the trip', error),
+          )
         }
       },
 

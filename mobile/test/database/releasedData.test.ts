@@ -46,6 +46,7 @@ const EXPECTED_STATES = {
     trip: { destination: { label: 'Vake Park', coordinate: { lat: 41.709, lon: 44.8 } } },
     guidance: { distanceM: 250, odometerM: 750, route: { distanceM: 1000, hazards: [{ type: 'speedCamera' }] } },
   },
+  carScreen: { hasSeenSignsNotice: true },
   parking: { spot: { note: 'Level -2', position: { location: { lat: 41.7, lon: 44.8 }, accuracyM: 6.5 } } },
   scans: {
     scans: [

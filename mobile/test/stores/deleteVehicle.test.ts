@@ -21,15 +21,13 @@ describe('deleteVehicle', () => {
   it('cancels its reminders', async () => {
     const { runtime, stores, fakes, vehicleIds } = await startRuntime({ vehicles: [PRIUS] })
     fakes.localNotifications.permission.status = 'granted'
-    await stores.deadlines
-      .getState()
-      .saveDeadline({
-        vehicleId: vehicleIds[0],
-        type: 'inspection',
-        dueDate: '2027-03-01',
-        reminderDays: [7],
-        note: '',
-      })
+    await stores.deadlines.getState().saveDeadline({
+      vehicleId: vehicleIds[0],
+      type: 'inspection',
+      dueDate: '2027-03-01',
+      reminderDays: [7],
+      note: '',
+    })
     await flushPromises()
     const scheduledCountBefore = fakes.localNotifications.scheduled.size
 

@@ -85,6 +85,25 @@ describe('a trip', () => {
     expect(stores.trip.getState().guidance.distanceM).toBe(1005)
   })
 
+  it('is not resumed more than a day after its start', async () => {
+    const { fakes } = await startDriving()
+    fakes.tripClock.advanceTime(25 * 3_600_000)
+
+    const { stores } = await startRuntime({ fakes })
+
+    expect(stores.trip.getState().trip).toBeNull()
+  })
+
+  it('runs to its end although it cannot be stored', async () => {
+    const { fakes } = await startRuntime({ fakes: await createDrivingFakes() })
+    await (await fakes.openSqlConnection()).execAsync('PRAGMA query_only = ON')
+    const { getTripState } = await startDriving({ fakes })
+
+    await driveAlong(fakes, ROUTE, 3400, 3500)
+
+    expect(getTripState().arrival).not.toBeNull()
+  })
+
   it.each([
     ['ended', 0, ({ getTripState }) => getTripState().endTrip()],
     ['completed', 1, ({ fakes }) => driveAlong(fakes, ROUTE, 3400, 3500)],

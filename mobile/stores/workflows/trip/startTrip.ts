@@ -18,7 +18,7 @@ export const startTrip = async (
   if ((await dependencies.locationProvider.permission.getStatus()) !== 'granted') {
     return 'needsLocation'
   }
-  await stores.trip.getState().createTrip(destination, route)
+  stores.trip.getState().createTrip(destination, route)
   return 'started'
 }
 
