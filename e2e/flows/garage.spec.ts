@@ -53,17 +53,25 @@ test('a purchase continues to the feature that was tapped', async ({ app }) => {
   await expect(app.getText('Median 17,500 ₾')).toBeVisible()
 })
 
-test('a swipe and a confirmation delete a vehicle', async ({ app, page }) => {
-  await app.startApp({ subscription: 'active', vehicleCount: 2 })
-  await app.openTab('Garage')
-  await app.getButton('Subaru Forester').hover({ position: { x: 300, y: 40 } })
-  const cardBox = await app.getButton('Subaru Forester').boundingBox()
+// A mouse would also click the card at the end of the swipe.
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true })
 
-  await page.mouse.down()
-  await page.mouse.move(60, cardBox.y + 40, { steps: 10 })
-  await expect(app.getButton('Subaru Forester')).toHaveCSS('pointer-events', 'none')
-  await page.mouse.up()
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click()
+  test('a swipe and a confirmation delete a vehicle', async ({ app, page, context }) => {
+    await app.startApp({ subscription: 'active', vehicleCount: 2 })
+    await app.openTab('Garage')
+    await expect(app.getButton('Subaru Forester')).toContainText('₾')
+    const cardBox = await app.getButton('Subaru Forester').boundingBox()
+    const y = cardBox.y + cardBox.height / 2
+    const session = await context.newCDPSession(page)
 
-  await expect(app.getText(/^1 vehicle/)).toBeVisible()
+    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: 320, y }] })
+    for (const x of [290, 260, 220, 180, 140, 100, 60]) {
+      await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x, y }] })
+    }
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] })
+    await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click()
+
+    await expect(app.getText(/^1 vehicle/)).toBeVisible()
+  })
 })

@@ -33,7 +33,7 @@ const ElevationChart = ({ profile, summary: { lowest, highest } }: ElevationChar
   const getY = ({ elevationM }: ElevationSample): number =>
     CHART_HEIGHT - INSET - ((CHART_HEIGHT - 2 * INSET) * (elevationM - lowest.elevationM)) / rangeM
   const formatElevation = ({ elevationM }: ElevationSample): string =>
-    formatQuantity(Math.max(0, Math.round(elevationM / 10) * 10), t('map.meters'))
+    formatQuantity(Math.max(0, Math.round(elevationM / 10) * 10), t('guidance.meters'))
   const line = `M${profile.map((sample) => `${getX(sample).toFixed(1)} ${getY(sample).toFixed(1)}`).join('L')}`
 
   return (
