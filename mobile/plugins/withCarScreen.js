@@ -33,6 +33,7 @@ const SCENE_OBSERVER = `\
       object: nil
     )`
 
+// `RCTDevMenuConfiguration.default()` returns nil in a release, and Swift would crash when it unwraps that argument.
 const APP_DELEGATE_EXTENSION = `\
 extension AppDelegate {
   /// Expo starts React Native with the phone's scene, which a launch from the car does not connect.
@@ -43,7 +44,7 @@ extension AppDelegate {
     factory.rootViewFactory.initializeReactHost(
       launchOptions: nil,
       bundleConfiguration: factory.bundleConfiguration,
-      devMenuConfiguration: factory.devMenuConfiguration ?? RCTDevMenuConfiguration.default()
+      devMenuConfiguration: factory.devMenuConfiguration ?? RCTDevMenuConfiguration()
     )
   }
 

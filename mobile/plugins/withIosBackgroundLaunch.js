@@ -2,6 +2,7 @@ const { CodeGenerator, withAppDelegate } = require('expo/config-plugins')
 
 // With scenes, every launch begins in the background state, so only a window that is still missing identifies a
 // background launch. In a debug build, expo-dev-client starts React Native.
+// `RCTDevMenuConfiguration.default()` returns nil in a release, and Swift would crash when it unwraps that argument.
 const SWIFT_BACKGROUND_START = `\
 #if !DEBUG
     DispatchQueue.main.asyncAfter(deadline: .now() + 1) {
@@ -9,7 +10,7 @@ const SWIFT_BACKGROUND_START = `\
         factory.rootViewFactory.initializeReactHost(
           launchOptions: nil,
           bundleConfiguration: factory.bundleConfiguration,
-          devMenuConfiguration: factory.devMenuConfiguration ?? RCTDevMenuConfiguration.default()
+          devMenuConfiguration: RCTDevMenuConfiguration()
         )
       }
     }

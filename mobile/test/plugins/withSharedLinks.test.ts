@@ -2,10 +2,11 @@ import { getNativeConfig } from '../support/nativeConfig'
 
 const { infoPlist, entitlements, manifest } = getNativeConfig()
 
+const mainActivity = manifest.application[0].activity.find(({ $ }) => $['android:name'] === '.MainActivity')
+
 const listFilterData = (action) =>
-  manifest.application[0].activity
-    .find(({ $ }) => $['android:name'] === '.MainActivity')
-    ['intent-filter'].filter((filter) => filter.action.some(({ $ }) => $['android:name'] === action))
+  mainActivity['intent-filter']
+    .filter((filter) => filter.action.some(({ $ }) => $['android:name'] === action))
     .flatMap(({ data }) => data.map(({ $ }) => $))
 
 describe('withSharedLinks', () => {
