@@ -52,7 +52,7 @@ describe('starting a trip in the car', () => {
 
     await car.pressButtons('Start')
 
-    expect(car.getView().page.title).toBe('Location is off')
+    expect(car.getView().page.title).toBe('Location is off for this app')
   })
 
   it('warns of a destination near the occupation line', async () => {
