@@ -1,4 +1,5 @@
 import { EventEmitter, once } from 'node:events'
+import { connect } from 'node:net'
 
 import express from 'express'
 
@@ -22,6 +23,17 @@ describe('startServer', () => {
     await pendingStop
 
     expect(await (await pendingResponse).text()).toBe('finished')
+  })
+
+  it('closes a connection that never sent a request', async () => {
+    const server = await startServer(createApp(createDependencies()), createDependencies())
+    const socket = connect(server.port, '127.0.0.1')
+    // The server accepts connections in order, so after this response it has accepted `socket`.
+    await fetch(`http://127.0.0.1:${server.port}/health`)
+
+    await Promise.all([once(socket, 'close'), server.stop()])
+
+    expect(socket.destroyed).toBe(true)
   })
 
   it('refuses connections after it stops', async () => {
