@@ -53,7 +53,6 @@ test('a purchase continues to the feature that was tapped', async ({ app }) => {
   await expect(app.getText('Median 17,500 ₾')).toBeVisible()
 })
 
-// A mouse would also click the card at the end of the swipe.
 test.describe('on a touch screen', () => {
   test.use({ hasTouch: true })
 

@@ -2,6 +2,7 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
 import { RADIUS, SPACING } from '@/config/theme.config'
+import { SwipeContext } from '@/context/SwipeContext'
 import { useColors } from '@/hooks/useColors'
 import { useLocale } from '@/hooks/useLocale'
 import AppText from './AppText'
@@ -45,14 +46,12 @@ const SwipeToDelete = ({ onDelete, children }: SwipeToDeleteProps): ReactElement
       onSwipeableOpen={handleOpen}
       onSwipeableWillClose={() => setIsSwiping(false)}
     >
-      {/* The release that ends a swipe must not press the item. */}
-      <View style={isSwiping && styles.inert}>{children}</View>
+      <SwipeContext value={isSwiping}>{children}</SwipeContext>
     </Swipeable>
   )
 }
 
 const styles = StyleSheet.create({
-  inert: { pointerEvents: 'none' },
   gutter: { width: 104, paddingLeft: SPACING.sm },
   hint: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xs, borderRadius: RADIUS.card },
 })

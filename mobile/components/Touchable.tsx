@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react'
+import { useContext, type ReactElement } from 'react'
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native'
+import { SwipeContext } from '@/context/SwipeContext'
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>
@@ -7,15 +8,18 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 }
 
 /** The base of every control: a Pressable with the button role and with pressed and disabled looks. */
-const Touchable = ({ style, disabled, onPress, ...pressableProps }: TouchableProps): ReactElement => (
-  <Pressable
-    role="button"
-    disabled={disabled}
-    onPress={() => onPress?.()}
-    style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
-    {...pressableProps}
-  />
-)
+const Touchable = ({ style, disabled, onPress, ...pressableProps }: TouchableProps): ReactElement => {
+  const isSwiping = useContext(SwipeContext)
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      onPress={isSwiping ? undefined : () => onPress?.()}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...pressableProps}
+    />
+  )
+}
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.65 },
