@@ -16,7 +16,7 @@ const MIN_REVERSAL_ANGLE_DEG = 135
 const MAX_APPROACH_OFFSET_M = 150
 
 export interface Deviation {
-  /** Consecutive fixes that disagree with the route. */
+  /** Fixes that have disagreed with the route since the car was last near it. */
   fixCount: number
   /** The nearest that the car has been to this route, other than against its direction. Offsets count from here. */
   closestOffsetM: number
@@ -46,7 +46,9 @@ export const updateDeviation = (previous: Deviation, fix: LocationFix, match: Ro
   const corridorM = Math.max(CORRIDOR_OFFSET_M, 3 * fix.accuracyM)
   // The direction away from the route is undefined for a car that is exactly on it.
   const isLeaving = excessOffsetM > 1 && isHeadingAway(fix, match)
-  const fixCount = isReversed || isLeaving || excessOffsetM > corridorM ? previous.fixCount + 1 : 0
+  // A slip road heads away and then runs parallel, so the count is kept until the car is back near the route.
+  const retainedFixCount = excessOffsetM > DEPARTURE_OFFSET_M / 2 ? previous.fixCount : 0
+  const fixCount = isReversed || isLeaving || excessOffsetM > corridorM ? previous.fixCount + 1 : retainedFixCount
   const hasLeft = isReversed || excessOffsetM > Math.max(DEPARTURE_OFFSET_M, 2 * fix.accuracyM)
   const isConfirmed = hasLeft && fixCount >= CONFIRMING_FIX_COUNT
   const isNearRoute = !isConfirmed && match.offsetM <= corridorM + MAP_ERROR_M
