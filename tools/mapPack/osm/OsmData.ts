@@ -1,7 +1,14 @@
 import { COORDINATE_SCALE, type LatLon } from '../../../mobile/domain/geo/LatLon'
 import { GrowableArray } from '../GrowableArray'
 import { ElementTable } from './ElementTable'
-import type { OsmElement, OsmMember, OsmNodeElement, OsmTags, OsmWayElement } from './OsmElement'
+import {
+  ELEMENT_TYPES,
+  type OsmElement,
+  type OsmMember,
+  type OsmNodeElement,
+  type OsmTags,
+  type OsmWayElement,
+} from './OsmElement'
 
 export interface OsmNode extends LatLon {
   id: number
@@ -22,8 +29,6 @@ export interface OsmRelation {
   members: OsmMember[]
   tags: OsmTags
 }
-
-const ELEMENT_ORDER = ['node', 'way', 'relation']
 
 /**
  * An extract in typed arrays: 20 bytes a node, 4 a way's node and 8 a tag.
@@ -47,7 +52,7 @@ export class OsmData {
     const osm = new OsmData()
     elements
       .toSorted(
-        (left, right) => ELEMENT_ORDER.indexOf(left.type) - ELEMENT_ORDER.indexOf(right.type) || left.id - right.id,
+        (left, right) => ELEMENT_TYPES.indexOf(left.type) - ELEMENT_TYPES.indexOf(right.type) || left.id - right.id,
       )
       .forEach((element) => osm.addElement(element))
     return osm
@@ -133,7 +138,10 @@ export class OsmData {
       const nodeIndex = this.nodes.findIndex(ref)
       if (nodeIndex === null) {
         currentRun = []
-      } else if (currentRun.push(nodeIndex) > longestRun.length) {
+      } else {
+        currentRun.push(nodeIndex)
+      }
+      if (currentRun.length > longestRun.length) {
         longestRun = currentRun
       }
     }

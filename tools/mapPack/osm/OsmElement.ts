@@ -1,7 +1,10 @@
 export type OsmTags = Record<string, string | undefined>
 
+/** In the order of an extract. */
+export const ELEMENT_TYPES = ['node', 'way', 'relation'] as const
+
 export interface OsmMember {
-  type: 'node' | 'way' | 'relation'
+  type: (typeof ELEMENT_TYPES)[number]
   ref: number
   role: string
 }

@@ -36,27 +36,36 @@ class PbfParser extends OSMTransform {
   }
 }
 
-export const readOsmPbf = async (extractPath: string): Promise<OsmExtract> => {
-  const osm = new OsmData()
-  let replicationTimeMs = 0
+/** Passes each element to `onElement` in the file's order. Returns the replication time, or null if the file has none. */
+export const parseOsmPbf = async (
+  extractPath: string,
+  onElement: (element: OsmElement) => void,
+): Promise<Date | null> => {
+  let replicationTime: Date | null = null
 
-  const addBatches = async (batches: AsyncIterable<(OsmElement | PbfHeader)[]>): Promise<void> => {
+  const readBatches = async (batches: AsyncIterable<(OsmElement | PbfHeader)[]>): Promise<void> => {
     for await (const batch of batches) {
       for (const item of batch) {
         if ('type' in item) {
-          osm.addElement(item)
-        } else {
-          replicationTimeMs = item.osmosis_replication_timestamp * 1000
+          onElement(item)
+        } else if (item.osmosis_replication_timestamp > 0) {
+          replicationTime = new Date(item.osmosis_replication_timestamp * 1000)
         }
       }
     }
   }
 
   try {
-    await pipeline(createReadStream(extractPath), new PbfParser(), addBatches)
+    await pipeline(createReadStream(extractPath), new PbfParser(), readBatches)
   } catch (error) {
     throw new Error(`Cannot read ${extractPath} as an OpenStreetMap PBF extract: ${(error as Error).message}`)
   }
-  const dataTimeMs = replicationTimeMs || (await stat(extractPath)).mtimeMs
-  return { osm, dataDate: new Date(dataTimeMs).toISOString().slice(0, 10) }
+  return replicationTime
+}
+
+export const readOsmPbf = async (extractPath: string): Promise<OsmExtract> => {
+  const osm = new OsmData()
+  const replicationTime = await parseOsmPbf(extractPath, (element) => osm.addElement(element))
+  const dataTime = replicationTime ?? (await stat(extractPath)).mtime
+  return { osm, dataDate: dataTime.toISOString().slice(0, 10) }
 }
