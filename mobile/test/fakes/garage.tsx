@@ -3,6 +3,6 @@ import { loadVinTables } from '@/adapters/vinTables/loadVinTables'
 import { createFakePermission } from './core'
 
 export const createGarageFakes = () => ({
-  loadVinTables: jest.fn(loadVinTables),
+  loadVinTables,
   barcodeScanner: { permission: createFakePermission(), BarcodeView: (props) => <View testID="camera" {...props} /> },
 })

@@ -1,8 +1,8 @@
 import { listFrameNumberModels } from '../frameNumbers'
 import type { VinTables } from '../identifier/vinTables'
+import { loadAdditionalModels } from '../loadTables'
 import { listTypeCodeModels } from '../typeCodes'
 import { BODY_TYPES, type BodyType } from '../vehicle'
-import { ADDITIONAL_MODELS } from './additionalModels'
 import { COMMON_MAKES, OTHER_VPIC_MAKES } from './makes'
 
 export interface CatalogModel {
@@ -27,7 +27,7 @@ const listVpicModels = (tables: VinTables): CatalogEntry[] => {
 }
 
 const listAdditionalModels = (): CatalogEntry[] =>
-  Object.entries(ADDITIONAL_MODELS).flatMap(([make, modelLists]) =>
+  Object.entries(loadAdditionalModels()).flatMap(([make, modelLists]) =>
     BODY_TYPES.flatMap(
       (bodyType) => modelLists[bodyType]?.split(', ').map((model) => ({ make, model, bodyType })) ?? [],
     ),

@@ -1,33 +1,7 @@
 import type { DecodedVehicle } from '../decodedVehicle'
+import { loadFrameTables } from '../loadTables'
 import type { BodyType } from '../vehicle'
-import { CHEVROLET } from './chevrolet'
-import { DAIHATSU } from './daihatsu'
 import type { FrameRow } from './frameTable'
-import { HONDA } from './honda'
-import { ISUZU } from './isuzu'
-import { LEXUS } from './lexus'
-import { MAZDA } from './mazda'
-import { MITSUBISHI } from './mitsubishi'
-import { NISSAN } from './nissan'
-import { SUBARU } from './subaru'
-import { SUZUKI } from './suzuki'
-import { TOYOTA_CARS } from './toyotaCars'
-import { TOYOTA_UTILITY_VEHICLES } from './toyotaUtilityVehicles'
-
-export const FRAME_TABLES = [
-  TOYOTA_CARS,
-  TOYOTA_UTILITY_VEHICLES,
-  LEXUS,
-  HONDA,
-  NISSAN,
-  MAZDA,
-  MITSUBISHI,
-  SUBARU,
-  SUZUKI,
-  DAIHATSU,
-  ISUZU,
-  CHEVROLET,
-]
 
 interface FramePrefix {
   make: string
@@ -42,7 +16,7 @@ let prefixIndex: Map<string, FramePrefix[]> | undefined
 
 const buildPrefixIndex = (): Map<string, FramePrefix[]> => {
   const index = new Map<string, FramePrefix[]>()
-  for (const { make, serialLength, rows } of FRAME_TABLES) {
+  for (const { make, serialLength, rows } of loadFrameTables()) {
     for (const row of rows) {
       const [, , , , prefixes] = row
       for (const prefix of prefixes.split(' ')) {
@@ -75,6 +49,6 @@ export const decodeFrameNumber = (frameNo: string): DecodedVehicle => {
 }
 
 export const listFrameNumberModels = (): { make: string; model: string; bodyType: BodyType }[] =>
-  FRAME_TABLES.flatMap(({ make, rows }) =>
+  loadFrameTables().flatMap(({ make, rows }) =>
     rows.flatMap(([models, bodyType]) => [models].flat().map((model) => ({ make, model, bodyType }))),
   )

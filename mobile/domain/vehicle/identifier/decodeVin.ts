@@ -1,10 +1,10 @@
 import type { DecodedVehicle } from '../decodedVehicle'
 import { decodeTypeCode } from '../typeCodes'
+import { findWmiMake } from './findWmiMake'
 import { listModelYearCandidates, matchUsSchemas } from './matchUsSchemas'
 import type { VinIdentifier } from './parseIdentifier'
 import { readSchemaMatch } from './readSchemaMatch'
 import type { VinTables } from './vinTables'
-import { findWmiMake } from './wmiMakes'
 
 interface UsDecoding {
   vehicle: DecodedVehicle

@@ -1,8 +1,5 @@
-import { findManufacturer } from './matchUsSchemas'
-import type { VinTables } from './vinTables'
-
 /** WMIs outside North America, by make. These take precedence over vPIC, which lacks most of them. */
-const WMIS_BY_MAKE: Record<string, string> = {
+export const WMIS_BY_MAKE: Record<string, string> = {
   'Alfa Romeo': 'ZAR ZAS',
   Audi: 'TRU WA1 WAU WUA',
   BAIC: 'LNB',
@@ -62,17 +59,4 @@ const WMIS_BY_MAKE: Record<string, string> = {
   Volvo: 'LVY LYV XLB YV1 YV4',
   XPeng: 'L1N',
   ZAZ: 'XTE Y6D',
-}
-
-/** WMIs of several makes, of which vPIC lists only the one sold in the US. */
-const SHARED_WMIS = ['6G1', 'L6T', 'LSG', 'LVP']
-
-export const findWmiMake = (vin: string, tables: VinTables): string | undefined => {
-  const wmi = vin.slice(0, 3)
-  if (SHARED_WMIS.includes(wmi)) {
-    return undefined
-  }
-  return (
-    Object.keys(WMIS_BY_MAKE).find((make) => WMIS_BY_MAKE[make].includes(wmi)) ?? findManufacturer(vin, tables)?.make
-  )
 }

@@ -1,6 +1,6 @@
 import type { DecodedVehicle } from '../decodedVehicle'
+import { loadVinFormats } from '../loadTables'
 import type { BodyType } from '../vehicle'
-import { VIN_FORMATS } from './makes'
 import { decodeVinFormat } from './vinFormat'
 
 export interface TypeCodeModel {
@@ -12,14 +12,14 @@ export interface TypeCodeModel {
 
 /** `vin` is 17 upper-case characters. Returns null when it is in none of the known formats. */
 export const decodeTypeCode = (vin: string, currentYear: number): DecodedVehicle | null => {
-  const format = VIN_FORMATS.find(({ pattern }) => pattern.test(vin))
+  const format = loadVinFormats().find(({ pattern }) => pattern.test(vin))
   return format ? decodeVinFormat(format, vin, currentYear) : null
 }
 
 /** Lists each model that `decodeTypeCode` can return, once. */
 export const listTypeCodeModels = (): TypeCodeModel[] => {
   const modelsByName = new Map<string, TypeCodeModel>()
-  for (const { make, tables } of VIN_FORMATS) {
+  for (const { make, tables } of loadVinFormats()) {
     for (const { fields } of tables.flat()) {
       const { model, bodyType } = fields
       if (model !== undefined) {

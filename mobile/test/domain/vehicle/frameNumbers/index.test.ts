@@ -1,4 +1,5 @@
-import { decodeFrameNumber, FRAME_TABLES } from '@/domain/vehicle/frameNumbers'
+import { decodeFrameNumber } from '@/domain/vehicle/frameNumbers'
+import { FRAME_TABLES } from '@/domain/vehicle/frameNumbers/makes'
 
 describe('decodeFrameNumber', () => {
   it.each([

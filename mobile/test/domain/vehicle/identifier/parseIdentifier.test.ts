@@ -1,5 +1,5 @@
 import fc from 'fast-check'
-import { FRAME_TABLES } from '@/domain/vehicle/frameNumbers'
+import { FRAME_TABLES } from '@/domain/vehicle/frameNumbers/makes'
 import { parseIdentifier } from '@/domain/vehicle/identifier/parseIdentifier'
 
 const vinArbitrary = fc.stringMatching(/^[A-HJ-NPR-Z0-9]{17}$/)

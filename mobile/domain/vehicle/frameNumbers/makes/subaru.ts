@@ -1,4 +1,4 @@
-import type { FrameTable } from './frameTable'
+import type { FrameTable } from '../frameTable'
 
 export const SUBARU: FrameTable = {
   make: 'Subaru',

@@ -1,4 +1,4 @@
-import type { FrameTable } from './frameTable'
+import type { FrameTable } from '../frameTable'
 
 export const SUZUKI: FrameTable = {
   make: 'Suzuki',

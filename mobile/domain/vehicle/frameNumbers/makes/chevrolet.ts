@@ -1,4 +1,4 @@
-import type { FrameTable } from './frameTable'
+import type { FrameTable } from '../frameTable'
 
 /** Models that Suzuki built and sold in Japan under this badge. */
 export const CHEVROLET: FrameTable = {
