@@ -2,14 +2,10 @@ import { join } from 'node:path'
 import AxeBuilder from '@axe-core/playwright'
 import { expect, test, type Page } from '@playwright/test'
 import { createCardUrl, sendNotices, SERVER_URL } from '../support/qrCards'
+import { listTextFaults } from '../support/textFaults'
+import { VARIANTS } from '../support/variants'
 
 const OUTPUT_DIRECTORY = join(__dirname, '../output/screenshots')
-
-const VARIANTS = [
-  { locale: 'en', colorScheme: 'light', viewport: { width: 390, height: 844 } },
-  { locale: 'ka', colorScheme: 'dark', viewport: { width: 320, height: 693 } },
-  { locale: 'ru', colorScheme: 'light', viewport: { width: 320, height: 693 } },
-] as const
 
 const submitForm = async (page: Page, cardUrl: string, submissionId?: string) => {
   await page.goto(cardUrl)
@@ -36,17 +32,16 @@ const STATES: Record<string, (page: Page, cardUrl: string) => Promise<unknown>> 
   },
 }
 
-for (const variant of VARIANTS) {
-  const variantName = `${variant.locale}-${variant.colorScheme}-${variant.viewport.width}`
-
+for (const { name: variantName, language, colorScheme, viewport } of VARIANTS) {
   test.describe(variantName, () => {
-    test.use(variant)
+    test.use({ locale: language, colorScheme, viewport })
 
     for (const [stateName, openState] of Object.entries(STATES)) {
       test(`qr-page-${stateName}`, async ({ page }) => {
         await openState(page, await createCardUrl(page.request))
         await page.screenshot({ path: join(OUTPUT_DIRECTORY, `qr-page-${stateName}.${variantName}.png`) })
 
+        expect(await listTextFaults(page, language)).toEqual([])
         expect((await new AxeBuilder({ page }).setLegacyMode().analyze()).violations).toEqual([])
       })
     }

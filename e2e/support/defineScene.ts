@@ -6,20 +6,17 @@ import { LOCALES } from '../../mobile/lang/locale'
 import type { AppDriver } from './AppDriver'
 import { expect, test } from './fixtures'
 import { getMap, waitForMap } from './mapPack'
+import { listTextFaults } from './textFaults'
+import { VARIANTS, type Variant } from './variants'
 
 const OUTPUT_DIRECTORY = join(__dirname, '../output/screenshots')
 const ANIMATION_TIMEOUT_MS = 500
-const ASPECT_RATIO = 844 / 390
 const HIDE_PANEL_HANDLE = 'button[aria-label="Developer panel"] { display: none }'
 
-/** Each is `<language>-<theme>-<width>`. The default four cover every language, both themes and both widths. */
-const VARIANTS = (process.env.SCREENSHOT_VARIANTS ?? 'en-light-390,ka-dark-390,ka-light-320,ru-dark-320').split(',')
-
-const applyVariant = async (page: Page, variant: string) => {
-  const [language, theme, width] = variant.split('-')
+const applyVariant = async (page: Page, { language, colorScheme, viewport }: Variant) => {
   await page.evaluate((changes) => testHandle.runtime.stores.settings.setState(changes), { language })
-  await page.emulateMedia({ colorScheme: theme === 'dark' ? 'dark' : 'light' })
-  await page.setViewportSize({ width: Number(width), height: Math.round(Number(width) * ASPECT_RATIO) })
+  await page.emulateMedia({ colorScheme })
+  await page.setViewportSize(viewport)
   await page.waitForTimeout(ANIMATION_TIMEOUT_MS)
 }
 
@@ -37,7 +34,8 @@ const listSeriousViolations = async (page: Page) => {
 }
 
 /**
- * Saves one state of the app as `<name>.<variant>.png` for each variant, and scans it for accessibility in each theme.
+ * Saves one state of the app as `<name>.<variant>.png` for each variant. It checks the text in each variant, and
+ * accessibility in each theme.
  * `arrangeScene` starts the app, in English, and waits until the state is on screen.
  */
 export const defineScene = (name: string, arrangeScene: (app: AppDriver, t: Translate) => Promise<unknown>) => {
@@ -49,10 +47,10 @@ export const defineScene = (name: string, arrangeScene: (app: AppDriver, t: Tran
       if (await getMap(app).isVisible()) {
         await waitForMap(app)
       }
-      await page.screenshot({ path: join(OUTPUT_DIRECTORY, `${name}.${variant}.png`), style: HIDE_PANEL_HANDLE })
-      const [, theme] = variant.split('-')
-      if (!scannedThemes.has(theme)) {
-        scannedThemes.add(theme)
+      await page.screenshot({ path: join(OUTPUT_DIRECTORY, `${name}.${variant.name}.png`), style: HIDE_PANEL_HANDLE })
+      expect.soft(await listTextFaults(page, variant.language), variant.name).toEqual([])
+      if (!scannedThemes.has(variant.colorScheme)) {
+        scannedThemes.add(variant.colorScheme)
         expect.soft(await listSeriousViolations(page)).toEqual([])
       }
     }
