@@ -1,3 +1,4 @@
+import { listCodedYears } from '../yearCodes'
 import { findMatchingRules, hasModelRules, RULE_FIELDS, type SchemaRule, splitPattern } from './schemaRules'
 import type { VinManufacturer, VinTables } from './vinTables'
 
@@ -9,8 +10,7 @@ export interface SchemaMatch {
   explainedPositionCount: number
 }
 
-export const YEAR_CODES = 'ABCDEFGHJKLMNPRSTVWXY123456789'
-export const FIRST_CODED_YEAR = 1980
+/** Positions 4 to 8, as offsets into a rule's pattern. */
 const DESCRIPTOR_OFFSETS = [0, 1, 2, 3, 4]
 
 export const findManufacturer = (vin: string, tables: VinTables): VinManufacturer | undefined =>
@@ -18,17 +18,11 @@ export const findManufacturer = (vin: string, tables: VinTables): VinManufacture
 
 /**
  * Lists the years that position 10 can mean, the likelier first. A letter in position 7 marks the cycle that began
- * in 2010, but vehicles over 10,000 lb are exempt from that rule.
+ * in 2010. A digit marks the cycle before it, except on vehicles over 10,000 lb.
  */
 export const listModelYearCandidates = (vin: string, currentYear: number): number[] => {
-  const codeIndex = YEAR_CODES.indexOf(vin[9])
-  if (codeIndex === -1) {
-    return []
-  }
-  const earlierYear = FIRST_CODED_YEAR + codeIndex
-  const laterYear = earlierYear + YEAR_CODES.length
-  const years = /\d/.test(vin[6]) ? [earlierYear, laterYear] : [laterYear, earlierYear]
-  return years.filter((year) => year <= currentYear + 1)
+  const years = listCodedYears(vin[9], currentYear + 1)
+  return /\d/.test(vin[6]) ? years : years.slice(-1)
 }
 
 const countExplainedPositions = (rules: SchemaRule[]): number => {

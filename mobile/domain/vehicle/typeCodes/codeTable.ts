@@ -1,6 +1,6 @@
 import type { DecodedVehicle } from '../decodedVehicle'
 import type { BodyType, Fuel } from '../vehicle'
-import { YEAR_CYCLE_LENGTH } from './yearCodes'
+import { YEAR_CYCLE_LENGTH } from '../yearCodes'
 
 /** Alternatives separated by spaces. In each, `.` matches any character and `[A-D]` one character of a set. */
 type Codes = string

@@ -1,6 +1,6 @@
 import type { DecodedVehicle } from '../decodedVehicle'
+import { listCodedYears } from '../yearCodes'
 import type { CodeRule, CodeTable } from './codeTable'
-import { listCodedYears } from './yearCodes'
 
 /** One manufacturer's layout of the 17 characters. */
 export interface VinFormat {

@@ -10,7 +10,7 @@ const matchRules = (schemas) => serializeRules(matchUsSchemas('JTDKN3DU6A0123456
 
 describe('listModelYearCandidates', () => {
   it.each([
-    ['a letter in position 7', 'JTDKN3DU6A0123456', [2010, 1980]],
+    ['a letter in position 7', 'JTDKN3DU6A0123456', [2010]],
     ['a digit in position 7', 'JTDKN30U6A0123456', [1980, 2010]],
     ['a later cycle that has not begun', 'JTDKN3DU650123456', [2005]],
     ['no year code', 'JTDKN3DU600123456', []],
@@ -36,8 +36,14 @@ describe('matchUsSchemas', () => {
     expect(matchUsSchemas('JTDKN3DU6D0123456', createTables(['K m0']), 2027)).toBeNull()
   })
 
-  it('tries the other 30-year cycle when the likelier one has no schema', () => {
+  it('tries the later 30-year cycle when the earlier one has no schema', () => {
     expect(matchUsSchemas('JTDKN30U6A0123456', createTables(['K m0']), 2027).year).toBe(2010)
+  })
+
+  it('does not read a car that is newer than the table as one from 30 years earlier', () => {
+    const tables = { manufacturers: { JTD: { schemas: [[1996, 1998, 0]] } }, schemas: ['K m0'] }
+
+    expect(matchUsSchemas('JTDKN3DU6V0123456', tables, 2027)).toBeNull()
   })
 
   it('identifies a low-volume manufacturer by positions 12 to 14', () => {
