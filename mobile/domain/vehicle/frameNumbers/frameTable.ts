@@ -1,10 +1,8 @@
+import type { ModelNames } from '../decodedVehicle'
 import type { BodyType, Fuel } from '../vehicle'
 
-/**
- * One model with one engine. `model` lists several names when badge twins share the prefixes and none predominates.
- * `prefixes` are separated by spaces.
- */
-export type FrameRow = [model: string | string[], bodyType: BodyType, engineCc: number, fuel: Fuel, prefixes: string]
+/** One model with one engine. Where badge twins share `prefixes`, it names them all unless one predominates. */
+export type FrameRow = [modelNames: ModelNames, bodyType: BodyType, engineCc: number, fuel: Fuel, prefixes: string]
 
 export interface FrameTable {
   make: string
@@ -12,3 +10,5 @@ export interface FrameTable {
   serialLength: number
   rows: FrameRow[]
 }
+
+export const listRowPrefixes = ([, , , , prefixes]: FrameRow): string[] => prefixes.split(' ')

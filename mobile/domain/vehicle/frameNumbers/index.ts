@@ -1,7 +1,7 @@
-import type { DecodedVehicle } from '../decodedVehicle'
+import { toModelFields, type DecodedVehicle } from '../decodedVehicle'
 import { loadFrameTables } from '../loadTables'
 import type { BodyType } from '../vehicle'
-import type { FrameRow } from './frameTable'
+import { listRowPrefixes, type FrameRow } from './frameTable'
 
 interface FramePrefix {
   make: string
@@ -18,8 +18,7 @@ const buildPrefixIndex = (): Map<string, FramePrefix[]> => {
   const index = new Map<string, FramePrefix[]>()
   for (const { make, serialLength, rows } of loadFrameTables()) {
     for (const row of rows) {
-      const [, , , , prefixes] = row
-      for (const prefix of prefixes.split(' ')) {
+      for (const prefix of listRowPrefixes(row)) {
         index.set(prefix, [...(index.get(prefix) ?? []), { make, serialLength, row }])
       }
     }
@@ -43,12 +42,11 @@ export const decodeFrameNumber = (frameNo: string): DecodedVehicle => {
   if (!framePrefix) {
     return {}
   }
-  const [models, bodyType, engineCc, fuel] = framePrefix.row
-  const model = Array.isArray(models) ? undefined : models
-  return { make: framePrefix.make, model, engineCc, fuel, bodyType, steeringSide: 'right' }
+  const [modelNames, bodyType, engineCc, fuel] = framePrefix.row
+  return { make: framePrefix.make, ...toModelFields(modelNames), engineCc, fuel, bodyType, steeringSide: 'right' }
 }
 
 export const listFrameNumberModels = (): { make: string; model: string; bodyType: BodyType }[] =>
   loadFrameTables().flatMap(({ make, rows }) =>
-    rows.flatMap(([models, bodyType]) => [models].flat().map((model) => ({ make, model, bodyType }))),
+    rows.flatMap(([modelNames, bodyType]) => [modelNames].flat().map((model) => ({ make, model, bodyType }))),
   )

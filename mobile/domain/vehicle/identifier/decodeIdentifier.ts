@@ -4,7 +4,7 @@ import { decodeVin } from './decodeVin'
 import type { Identifier } from './parseIdentifier'
 import type { VinTables } from './vinTables'
 
-/** The result has no key for an undetermined field, so it can be spread over a form's values. */
+/** The result has no key for an undetermined field. */
 export const decodeIdentifier = (identifier: Identifier, tables: VinTables, currentYear: number): DecodedVehicle => {
   const vehicle =
     identifier.kind === 'vin' ? decodeVin(identifier, tables, currentYear) : decodeFrameNumber(identifier.frameNo)

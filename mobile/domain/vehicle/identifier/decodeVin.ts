@@ -59,7 +59,7 @@ export const decodeVin = (identifier: VinIdentifier, tables: VinTables, currentY
     return usDecoding.vehicle
   }
   const typeCodeVehicle = decodeTypeCode(identifier.vin, currentYear)
-  if (typeCodeVehicle?.model) {
+  if (typeCodeVehicle?.model || typeCodeVehicle?.modelCandidates) {
     return typeCodeVehicle
   }
   return usDecoding?.vehicle ?? typeCodeVehicle ?? decodeWmi(identifier, tables, currentYear)

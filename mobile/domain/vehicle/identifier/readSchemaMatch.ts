@@ -25,7 +25,7 @@ const getUnanimousValue = <Value>(values: Value[]): Value | undefined =>
 
 /** Of "Civic" and "Civic Si", returns the name that is true of both. */
 const getCommonModel = (models: string[]): string | undefined =>
-  models.find((candidate) => models.every((model) => model.startsWith(candidate)))
+  models.find((candidate) => models.every((model) => model === candidate || model.startsWith(`${candidate} `)))
 
 const readEngineCc = (rules: SchemaRule[]): number | undefined => {
   const values = listValues(rules, RULE_FIELDS.engineCc)

@@ -1,4 +1,4 @@
-import type { DecodedVehicle } from '../decodedVehicle'
+import { toModelFields, type DecodedVehicle, type ModelNames } from '../decodedVehicle'
 import type { BodyType, Fuel } from '../vehicle'
 import { YEAR_CYCLE_LENGTH } from '../yearCodes'
 
@@ -8,9 +8,9 @@ type Codes = string
 /** The inclusive years in which the codes had this meaning. `lastYear` defaults to the end of one year-code cycle. */
 type Years = [firstYear?: number, lastYear?: number]
 
-/** In a row, null stands for a value that the codes do not determine. */
 type FieldRow = [codes: Codes, fields: DecodedVehicle, ...years: Years]
-type ModelRow = [codes: Codes, model: string | null, bodyType: BodyType | null, ...years: Years]
+/** `bodyType` is null when the codes do not determine it. */
+type ModelRow = [codes: Codes, modelNames: ModelNames, bodyType: BodyType | null, ...years: Years]
 type EngineRow = [codes: Codes, engineCc: number, fuel: Fuel, ...years: Years]
 
 export interface CodeRule {
@@ -29,15 +29,15 @@ export const createFieldTable = (position: number, rows: FieldRow[]): CodeTable 
     pattern: new RegExp(`^.{${position - 1}}(?:${codes.split(' ').join('|')})`),
     fields,
     firstYear: firstYear ?? 0,
-    lastYear: lastYear ?? (firstYear ?? Infinity) + YEAR_CYCLE_LENGTH - 1,
+    lastYear: lastYear ?? (firstYear === undefined ? Infinity : firstYear + YEAR_CYCLE_LENGTH - 1),
   }))
 
 export const createModelTable = (position: number, rows: ModelRow[]): CodeTable =>
   createFieldTable(
     position,
-    rows.map(([codes, model, bodyType, ...years]) => [
+    rows.map(([codes, modelNames, bodyType, ...years]) => [
       codes,
-      { ...(model !== null && { model }), ...(bodyType !== null && { bodyType }) },
+      { ...toModelFields(modelNames), ...(bodyType !== null && { bodyType }) },
       ...years,
     ]),
   )

@@ -1,4 +1,4 @@
-import type { DecodedVehicle } from '../decodedVehicle'
+import { listPossibleModels, type DecodedVehicle } from '../decodedVehicle'
 import { loadVinFormats } from '../loadTables'
 import type { BodyType } from '../vehicle'
 import { decodeVinFormat } from './vinFormat'
@@ -21,8 +21,8 @@ export const listTypeCodeModels = (): TypeCodeModel[] => {
   const modelsByName = new Map<string, TypeCodeModel>()
   for (const { make, tables } of loadVinFormats()) {
     for (const { fields } of tables.flat()) {
-      const { model, bodyType } = fields
-      if (model !== undefined) {
+      const { bodyType } = fields
+      for (const model of listPossibleModels(fields)) {
         const name = `${make} ${model}`
         const hasSeveralBodies = modelsByName.has(name) && modelsByName.get(name)?.bodyType !== bodyType
         modelsByName.set(name, { make, model, bodyType: hasSeveralBodies ? undefined : bodyType })

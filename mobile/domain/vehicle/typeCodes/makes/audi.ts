@@ -13,8 +13,7 @@ const MODELS = createModelTable(7, [
   ['8K F4', 'A4', null, 2007],
   ['8F 8T F5 FU', 'A5', null, 2007],
   ['4A 4B 4F', 'A6', null, 1995],
-  // The A6 and A7 share these types.
-  ['4G F2', null, null, 2010],
+  ['4G F2', ['A6', 'A7'], null, 2010],
   ['4D 4E', 'A8', 'sedan', 1994],
   ['4H F8', 'A8', 'sedan', 2009],
   ['GA', 'Q2', 'suv', 2016],
@@ -33,6 +32,7 @@ const SPORT_MODELS = createModelTable(7, [
   ['8D 8E 8K F4', 'RS4', null, 2000],
   ['8F 8T F5', 'RS5', null, 2010],
   ['4B 4F', 'RS6', null, 2002],
+  ['4G F2', ['RS6', 'RS7'], null, 2013],
   ['8U F3', 'RS Q3', 'suv', 2013],
   ['F1', 'RS Q8', 'suv', 2019],
   ['42 FX', 'R8', null, 2006],

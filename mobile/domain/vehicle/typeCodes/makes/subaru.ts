@@ -8,8 +8,8 @@ const MODELS = createModelTable(4, [
   ['G[CDEFGHR]', 'Impreza', null, 1992],
   ['B[DELMN]', 'Legacy', 'sedan', 1994],
   ['B[ST]', 'Outback', 'suv', 2014],
-  // The Legacy estate shares these codes with the Outback, and the Impreza with the XV.
-  ['B[HPR] G[PT]', null, null, 1998],
+  ['B[HPR]', ['Legacy', 'Outback'], null, 1998],
+  ['G[PT]', ['Impreza', 'XV'], null, 2011],
 ])
 
 const ENGINES = createEngineTable(4, [

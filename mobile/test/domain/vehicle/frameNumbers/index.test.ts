@@ -1,4 +1,5 @@
 import { decodeFrameNumber } from '@/domain/vehicle/frameNumbers'
+import { listRowPrefixes } from '@/domain/vehicle/frameNumbers/frameTable'
 import { FRAME_TABLES } from '@/domain/vehicle/frameNumbers/makes'
 
 describe('decodeFrameNumber', () => {
@@ -38,7 +39,7 @@ describe('decodeFrameNumber', () => {
 
 describe('FRAME_TABLES', () => {
   const keys = FRAME_TABLES.flatMap(({ serialLength, rows }) =>
-    rows.flatMap((row) => row[4].split(' ').map((prefix) => `${prefix} ${serialLength}`)),
+    rows.flatMap((row) => listRowPrefixes(row).map((prefix) => `${prefix} ${serialLength}`)),
   )
 
   it('has at least 1,700 prefixes', () => {

@@ -118,7 +118,14 @@ describe('decodeIdentifier with a frame number', () => {
     })
   })
 
-  it('omits the model that badge twins leave open', () => {
-    expect(decodeText('ZRR70-0123456')).not.toHaveProperty('model')
+  it('names both badge twins, and chooses neither', () => {
+    expect(decodeText('ZRR70-0123456')).toStrictEqual({
+      make: 'Toyota',
+      modelCandidates: ['Noah', 'Voxy'],
+      engineCc: 1986,
+      fuel: 'petrol',
+      bodyType: 'van',
+      steeringSide: 'right',
+    })
   })
 })

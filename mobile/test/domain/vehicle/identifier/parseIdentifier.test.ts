@@ -1,4 +1,5 @@
 import fc from 'fast-check'
+import { listRowPrefixes } from '@/domain/vehicle/frameNumbers/frameTable'
 import { FRAME_TABLES } from '@/domain/vehicle/frameNumbers/makes'
 import { parseIdentifier } from '@/domain/vehicle/identifier/parseIdentifier'
 
@@ -101,7 +102,7 @@ describe('parseIdentifier with a frame number', () => {
 
   it('splits every known prefix from its serial number without a separator', () => {
     const frameNumbers = FRAME_TABLES.flatMap(({ serialLength, rows }) =>
-      rows.flatMap((row) => row[4].split(' ').map((prefix) => `${prefix}-${'3123456'.slice(0, serialLength)}`)),
+      rows.flatMap((row) => listRowPrefixes(row).map((prefix) => `${prefix}-${'3123456'.slice(0, serialLength)}`)),
     )
 
     expect(frameNumbers.filter((frameNo) => parseIdentifier(frameNo.replace('-', '')).frameNo !== frameNo)).toEqual([])

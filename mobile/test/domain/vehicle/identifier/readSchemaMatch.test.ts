@@ -7,6 +7,8 @@ const models = [
   ['Honda', 'Civic'],
   ['Honda', 'Civic Si'],
   ['Honda', 'Accord'],
+  ['Mazda', 'CX-3'],
+  ['Mazda', 'CX-30'],
 ]
 
 const readRules = (schema) => readSchemaMatch({ year: 2010, rules: parseRules(schema) }, { models })
@@ -22,6 +24,10 @@ describe('readSchemaMatch', () => {
 
   it('returns the base model when it conflicts with its own trim', () => {
     expect(readRules('F m1 m0').model).toBe('Civic')
+  })
+
+  it('does not take CX-30 for a trim of CX-3', () => {
+    expect(readRules('F m3 m4').model).toBeUndefined()
   })
 
   it('accepts two roundings of one displacement', () => {

@@ -68,6 +68,7 @@ describe('models', () => {
   it.each([
     ['WAUZZZ4AZNN', '100'],
     ['WAUZZZ4AZTN', 'A6'],
+    ['WP0ZZZ98Z1U', 'Boxster'],
     ['WF0FXXGBBFH', 'Sierra'],
     ['WF0GXXGBBGB', 'Mondeo'],
   ])('selects by year the model of the reused code in %s', (prefix, model) => {
@@ -85,8 +86,16 @@ describe('models', () => {
     expect(decodePrefix(prefix).model).toBe(model)
   })
 
-  it('returns no model for the code that the Audi A6 and A7 share', () => {
-    expect(decodePrefix('WAUZZZ4G1GN')).toStrictEqual({ make: 'Audi', year: 2016 })
+  it('names both models, and chooses neither, for the code that the Audi A6 and A7 share', () => {
+    expect(decodePrefix('WAUZZZ4G1GN')).toStrictEqual({ make: 'Audi', modelCandidates: ['A6', 'A7'], year: 2016 })
+  })
+
+  it.each([
+    ['WUAZZZF20MN', ['RS6', 'RS7']],
+    ['WP0ZZZ98Z7U', ['Boxster', 'Cayman']],
+    ['JF1GP7LC5DG', ['Impreza', 'XV']],
+  ])('decodes %s as one of %j', (prefix, expected) => {
+    expect(decodePrefix(prefix).modelCandidates).toEqual(expected)
   })
 
   it('returns only the make for an unknown code in a known format', () => {

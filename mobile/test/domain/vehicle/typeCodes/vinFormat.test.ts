@@ -20,10 +20,10 @@ describe('decodeVinFormat', () => {
     expect(decodeWithTables('AAA0B000000123456', models)).toStrictEqual({ make: 'Make' })
   })
 
-  it('has no key for a null value', () => {
-    const models = createModelTable(4, [['B', null, null]])
+  it('has no key for a null body type', () => {
+    const models = createModelTable(4, [['B', 'Model', null]])
 
-    expect(decodeWithTables('AAAB0000000123456', models)).toStrictEqual({ make: 'Make' })
+    expect(decodeWithTables('AAAB0000000123456', models)).toStrictEqual({ make: 'Make', model: 'Model' })
   })
 
   it('combines the fields of several tables', () => {
