@@ -33,3 +33,5 @@ export interface Vehicle extends VehicleDetails {
 }
 
 export const getVehicleName = ({ make, model }: Pick<Vehicle, 'make' | 'model'>): string => `${make} ${model}`
+
+export const getIdentifier = ({ vin, frameNo }: Pick<Vehicle, 'vin' | 'frameNo'>): string | null => vin ?? frameNo

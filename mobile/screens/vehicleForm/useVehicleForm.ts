@@ -7,13 +7,8 @@ import type { DecodedVehicle } from '@/domain/vehicle/decodedVehicle'
 import { decodeIdentifier } from '@/domain/vehicle/identifier/decodeIdentifier'
 import { parseIdentifier, type Identifier } from '@/domain/vehicle/identifier/parseIdentifier'
 import type { Vehicle, VehicleDetails } from '@/domain/vehicle/vehicle'
-import {
-  applyDecodedVehicle,
-  createEmptyFormValues,
-  createVehicleFormSchema,
-  toFormValues,
-  type VehicleFormValues,
-} from '@/domain/vehicle/vehicleForm'
+import { createVehicleFormSchema, type VehicleFormValues } from '@/domain/vehicle/vehicleFormSchema'
+import { applyDecodedVehicle, createEmptyFormValues, toFormValues } from '@/domain/vehicle/vehicleFormValues'
 import { useAsyncAction } from '@/hooks/useAsyncAction'
 import { useNow } from '@/hooks/useNow'
 import { useVehicles } from '@/hooks/useVehicles'

@@ -1,10 +1,9 @@
 import { z } from 'zod'
 import { parseWholeNumber } from '../numbers/parseNumber'
-import type { DecodedVehicle } from './decodedVehicle'
 import { parseEngineCc } from './engineSize'
 import { parseIdentifier } from './identifier/parseIdentifier'
 import { MAX_MILEAGE } from './mileage'
-import { BODY_TYPES, FUELS, MILEAGE_UNITS, STEERING_SIDES, type MileageUnit, type VehicleDetails } from './vehicle'
+import { BODY_TYPES, FUELS, getIdentifier, MILEAGE_UNITS, STEERING_SIDES, type VehicleDetails } from './vehicle'
 
 const MAX_NAME_LENGTH = 60
 
@@ -17,9 +16,6 @@ const toIdentifierFields = (text: string): Pick<VehicleDetails, 'vin' | 'frameNo
     frameNo: identifier.kind === 'frameNumber' ? identifier.frameNo : null,
   }
 }
-
-export const getIdentifier = ({ vin, frameNo }: Pick<VehicleDetails, 'vin' | 'frameNo'>): string | null =>
-  vin ?? frameNo
 
 const nameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH)
 
@@ -60,59 +56,4 @@ export const createVehicleFormSchema = (
       engineCc: fields.fuel === 'electric' ? 0 : (parseEngineCc(engine) ?? 0),
       mileage: parseWholeNumber(mileage),
     }))
-}
-
-const toDecodedValues = (
-  decoded: DecodedVehicle,
-): Omit<VehicleFormValues, 'identifier' | 'mileage' | 'mileageUnit'> => ({
-  make: decoded.make ?? '',
-  model: decoded.model ?? '',
-  year: decoded.year ?? null,
-  engine: decoded.engineCc ? String(decoded.engineCc) : '',
-  fuel: decoded.fuel ?? null,
-  steeringSide: decoded.steeringSide ?? 'left',
-  bodyType: decoded.bodyType ?? 'sedan',
-})
-
-export const createEmptyFormValues = (mileageUnit: MileageUnit): VehicleFormValues => ({
-  ...toDecodedValues({}),
-  identifier: '',
-  mileage: '',
-  mileageUnit,
-})
-
-export const toFormValues = (vehicle: VehicleDetails): VehicleFormValues => ({
-  ...toDecodedValues(vehicle),
-  identifier: getIdentifier(vehicle) ?? '',
-  mileage: vehicle.mileage === null ? '' : String(vehicle.mileage),
-  mileageUnit: vehicle.mileageUnit,
-})
-
-/**
- * Fills the form from `decoded`. A field that `decoded` leaves open keeps what the user entered, but is cleared if it
- * still holds the value from `previousDecoded`, which described another car.
- */
-export const applyDecodedVehicle = (
-  values: VehicleFormValues,
-  decoded: DecodedVehicle,
-  previousDecoded: DecodedVehicle,
-): VehicleFormValues => {
-  const nextValues = toDecodedValues(decoded)
-  const previousValues = toDecodedValues(previousDecoded)
-  const chooseValue = <Name extends keyof typeof nextValues>(
-    name: Name,
-    decodedValue: unknown,
-  ): (typeof nextValues)[Name] =>
-    decodedValue !== undefined || values[name] === previousValues[name] ? nextValues[name] : values[name]
-
-  return {
-    ...values,
-    make: chooseValue('make', decoded.make),
-    model: chooseValue('model', decoded.model),
-    year: chooseValue('year', decoded.year),
-    engine: chooseValue('engine', decoded.engineCc),
-    fuel: chooseValue('fuel', decoded.fuel),
-    steeringSide: chooseValue('steeringSide', decoded.steeringSide),
-    bodyType: chooseValue('bodyType', decoded.bodyType),
-  }
 }

@@ -1,9 +1,5 @@
-import {
-  applyDecodedVehicle,
-  createEmptyFormValues,
-  createVehicleFormSchema,
-  toFormValues,
-} from '@/domain/vehicle/vehicleForm'
+import { createVehicleFormSchema } from '@/domain/vehicle/vehicleFormSchema'
+import { createEmptyFormValues, toFormValues } from '@/domain/vehicle/vehicleFormValues'
 import { PRIUS } from '../../support/samples'
 
 const parseForm = (changes, otherVehicles = []) =>
@@ -39,15 +35,5 @@ describe('createVehicleFormSchema', () => {
 
   it('rejects the VIN of another vehicle in the garage', () => {
     expect(listInvalidFields(parseForm({}, [PRIUS]))).toEqual(['identifier'])
-  })
-})
-
-describe('applyDecodedVehicle', () => {
-  it('keeps an entered field that the identifier leaves open', () => {
-    expect(applyDecodedVehicle(toFormValues(PRIUS), { make: 'Honda' }, {}).year).toBe(2014)
-  })
-
-  it('clears a field that came from the previous identifier', () => {
-    expect(applyDecodedVehicle(toFormValues(PRIUS), { make: 'Honda' }, { year: 2014 }).year).toBeNull()
   })
 })
