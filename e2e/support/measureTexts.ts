@@ -2,8 +2,8 @@ export interface MeasuredText {
   text: string
   /** Words that wrap in the middle because they are wider than their line. */
   brokenWords: string[]
-  /** Part of the text is outside the screen, or outside a view that hides its overflow. */
-  isClipped: boolean
+  /** Part of the text is outside a view that contains it. A phone would clip it, or break a word. */
+  isOverflowing: boolean
   /** `numberOfLines` has cut the text. */
   isTruncated: boolean
 }
@@ -25,18 +25,23 @@ export const measureTexts = (): MeasuredText[] => {
       rects: getLineRects(node, index, index + word.length),
     }))
 
-  /** Content of a horizontal scroll view is not clipped: the user can scroll to it. */
-  const isClipped = (rect: DOMRect, element: Element | null): boolean => {
-    if (!element) {
-      return rect.left < -TOLERANCE_PX || rect.right > innerWidth + TOLERANCE_PX
-    }
-    const { overflowX } = getComputedStyle(element)
+  const isOutside = (rect: DOMRect, element: Element): boolean => {
+    const { left, right } = element.getBoundingClientRect()
+    return rect.left < left - TOLERANCE_PX || rect.right > right + TOLERANCE_PX
+  }
+
+  /** The content of a horizontal scroll view, and an absolutely positioned view, extend past their parent by design. */
+  const isOverflowing = (rect: DOMRect, element: Element): boolean => {
+    const { display, overflowX, position } = getComputedStyle(element)
     if (overflowX === 'auto' || overflowX === 'scroll') {
       return false
     }
-    const { left, right } = element.getBoundingClientRect()
-    const isOutside = rect.left < left - TOLERANCE_PX || rect.right > right + TOLERANCE_PX
-    return (overflowX === 'hidden' && isOutside) || isClipped(rect, element.parentElement)
+    if (display !== 'contents' && isOutside(rect, element)) {
+      return true
+    }
+    return position === 'absolute' || !element.parentElement
+      ? isOutside(rect, document.documentElement)
+      : isOverflowing(rect, element.parentElement)
   }
 
   const isTruncated = (element: Element): boolean =>
@@ -57,7 +62,8 @@ export const measureTexts = (): MeasuredText[] => {
       measuredTexts.push({
         text: node.data,
         brokenWords: words.filter(({ rects }) => new Set(rects.map(({ top }) => top)).size > 1).map(({ word }) => word),
-        isClipped: !isTruncated(element) && words.some(({ rects }) => rects.some((rect) => isClipped(rect, element))),
+        isOverflowing:
+          !isTruncated(element) && words.flatMap(({ rects }) => rects).some((rect) => isOverflowing(rect, element)),
         isTruncated: isTruncated(element),
       })
     }

@@ -40,7 +40,7 @@ const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactElement 
               color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.15}
+              maxFontSizeMultiplier={1}
               style={styles.label}
             >
               {t(labelKey)}
