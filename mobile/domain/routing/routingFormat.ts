@@ -34,7 +34,7 @@ export const PROFILE_LAYOUT = {
 export const HIERARCHY_LAYOUT = {
   /** List 2 * vertex holds its arcs to vertices of higher rank, and list 2 * vertex + 1 its arcs from them. */
   arcListOffsets: Uint32Array,
-  /** Two words an arc; see arcEncoding.ts. */
+  /** See arcEncoding.ts. */
   arcWords: Int32Array,
   /** The last vertices are copies of these edges, which a car is on while it is inside a via-way restriction. */
   copiedEdges: Uint32Array,

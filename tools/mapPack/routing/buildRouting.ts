@@ -14,6 +14,7 @@ import type { BuildContext, BuildStep } from '../BuildStep'
 import { encodeSectionFile } from '../encodeSectionFile'
 import { encodeAnnotations } from './annotations/encodeAnnotations'
 import { contractGraph } from './contraction/contractGraph'
+import { encodeHierarchy } from './encodeHierarchy'
 import { encodeProfiles } from './encodeProfiles'
 import { encodeRoadGeometry } from './encodeRoadGeometry'
 import { encodeRoadNames } from './encodeRoadNames'
@@ -25,23 +26,23 @@ export const encodeRoutingFiles = (context: Omit<BuildContext, 'outputDirectory'
 
   reportProgress('Routing: building the road graph')
   const graph = buildTurnGraph(osm, territory)
-  const { roads, edgeCount } = graph.network
+  const { roads } = graph.network
 
   reportProgress(`Routing: matching hazards to ${roads.length} roads`)
   const geometrySections = encodeRoadGeometry(osm, roads)
+  // Hazards are matched on the encoded geometry, so that their offsets agree with those that the phone measures.
   const geometryReader = createMemoryReader(encodeSectionFile(buildId, ROAD_GEOMETRY_LAYOUT, geometrySections))
   const geometry = new RoadGeometry(openSectionFile(geometryReader, ROAD_GEOMETRY_LAYOUT))
   const annotationSections = encodeAnnotations(osm, graph, geometry, getElevationM)
 
   reportProgress(`Routing: contracting ${graph.arcs.sources.length} turns`)
-  const hierarchy = contractGraph(graph.arcs, (percent) => reportProgress(`Routing: ${percent}% contracted`))
+  const contractedGraph = contractGraph(graph.arcs, (percent) => reportProgress(`Routing: ${percent}% contracted`))
 
   return {
     base: encodeSectionFile(buildId, ROUTING_LAYOUT, {
       ...geometrySections,
       ...encodeProfiles(graph),
-      ...hierarchy,
-      copiedEdges: graph.vertexEdges.subarray(edgeCount),
+      ...encodeHierarchy(graph, contractedGraph),
       ...annotationSections,
       ...encodeRoadNames(roads.map(({ way }) => way.roadNumber)),
       countrySegments: territory.country.segments,

@@ -19,14 +19,18 @@ const getScaledPoints = (osm: OsmData, { nodeIndexes }: Road): LatLon[] =>
     lon: Math.round(lon * ROAD_COORDINATE_SCALE),
   }))
 
+/** Divides `delta` into `stepCount` integers that add up to it. */
+const getStepDelta = (delta: number, step: number, stepCount: number): number =>
+  Math.round((delta * (step + 1)) / stepCount) - Math.round((delta * step) / stepCount)
+
 /** A segment that exceeds 16 bits becomes several steps, and one of zero length becomes none. */
 const appendSegment = (deltas: GrowableArray<Int16Array>, start: LatLon, end: LatLon): void => {
-  const segmentDeltas = [end.lat - start.lat, end.lon - start.lon]
-  const stepCount = Math.ceil(Math.max(...segmentDeltas.map(Math.abs)) / MAX_DELTA)
+  const latDelta = end.lat - start.lat
+  const lonDelta = end.lon - start.lon
+  const stepCount = Math.ceil(Math.max(Math.abs(latDelta), Math.abs(lonDelta)) / MAX_DELTA)
   for (let step = 0; step < stepCount; step++) {
-    for (const delta of segmentDeltas) {
-      deltas.push(Math.round((delta * (step + 1)) / stepCount) - Math.round((delta * step) / stepCount))
-    }
+    deltas.push(getStepDelta(latDelta, step, stepCount))
+    deltas.push(getStepDelta(lonDelta, step, stepCount))
   }
 }
 

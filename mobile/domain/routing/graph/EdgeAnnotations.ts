@@ -2,7 +2,7 @@ import { readSections, type SectionFile } from '../../mapPack/openSectionFile'
 import type { Sections } from '../../mapPack/sectionFormat'
 import { type Hazard, HAZARD_TYPES } from '../DrivingRoute'
 import { ANNOTATION_LAYOUT } from '../routingFormat'
-import { groupRecordsByEdge } from './edges'
+import { groupRecordsByEdge } from './groupRecordsByEdge'
 import { decodeLane, type MappedLane } from './laneMasks'
 
 export interface EdgeHazard extends Pick<Hazard, 'type' | 'limitKmh' | 'elevationM'> {

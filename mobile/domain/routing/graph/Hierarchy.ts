@@ -2,13 +2,15 @@
 // shortcuts. An arc costs the whole of its source edge plus the turn, and is stored at its end of lower rank.
 import type { SectionFile } from '../../mapPack/openSectionFile'
 import type { HIERARCHY_LAYOUT } from '../routingFormat'
-import { COST_MASK, decodePayload, VERTEX_MASK, WORDS_PER_ARC } from './arcEncoding'
-import { groupRecordsByEdge } from './edges'
+import { type ArcEncoding, getArcEncoding } from './arcEncoding'
+import { groupRecordsByEdge } from './groupRecordsByEdge'
 import { NO_INSTRUCTION_CODE, TURN_CODE_COUNT } from './turnCodes'
 
-/** Added to 2 * vertex to select one of its two arc lists. */
-export const OUTGOING_LIST = 0
-export const INCOMING_LIST = 1
+export const OUTGOING = 0
+export const INCOMING = 1
+
+/** Added to 2 * vertex, it gives the index of one of the vertex's two arc lists. */
+export type ArcDirection = typeof OUTGOING | typeof INCOMING
 
 const NO_ARC = -1
 
@@ -22,6 +24,7 @@ export class Hierarchy {
   readonly vertexCount: number
   readonly listOffsets: Uint32Array
   readonly arcWords: Int32Array
+  readonly encoding: ArcEncoding
   private readonly edgeCount: number
   private readonly copiedEdges: Uint32Array
   private readonly copiesByEdge: Map<number, number[]>
@@ -33,6 +36,7 @@ export class Hierarchy {
     this.copiesByEdge = groupRecordsByEdge(this.copiedEdges)
     this.vertexCount = (this.listOffsets.length - 1) / 2
     this.edgeCount = this.vertexCount - this.copiedEdges.length
+    this.encoding = getArcEncoding(this.vertexCount)
   }
 
   /** The edge's own vertex and its copies. */
@@ -42,44 +46,46 @@ export class Hierarchy {
   }
 
   findArcCost(source: number, target: number): number | null {
-    const offset = this.findArc(source, target)
-    return offset === NO_ARC ? null : this.arcWords[offset + 1] & COST_MASK
+    const offset = this.findArcOffset(source, target)
+    return offset === NO_ARC ? null : this.arcWords[offset + 1] & this.encoding.costMask
   }
 
   /** Expands the shortcuts between consecutive `vertices`, the first of which is no copy. */
   unpackPath(vertices: number[]): EdgeSequence {
-    const { arcWords, edgeCount, copiedEdges } = this
-    const edges = [vertices[0]]
-    const turnCodes = [NO_INSTRUCTION_CODE]
-
-    const unpackArc = (source: number, target: number, offset: number): void => {
-      const payload = decodePayload(arcWords[offset], arcWords[offset + 1])
-      if (payload < TURN_CODE_COUNT) {
-        edges.push(target < edgeCount ? target : copiedEdges[target - edgeCount])
-        turnCodes.push(payload)
-      } else {
-        const middle = payload - TURN_CODE_COUNT
-        unpackArc(source, middle, this.findInList(2 * middle + INCOMING_LIST, source))
-        unpackArc(middle, target, this.findInList(2 * middle + OUTGOING_LIST, target))
-      }
-    }
-
+    const sequence = { edges: [vertices[0]], turnCodes: [NO_INSTRUCTION_CODE] }
     for (let index = 1; index < vertices.length; index++) {
-      unpackArc(vertices[index - 1], vertices[index], this.findArc(vertices[index - 1], vertices[index]))
+      const source = vertices[index - 1]
+      const target = vertices[index]
+      this.unpackArc(sequence, source, target, this.findArcOffset(source, target))
     }
-    return { edges, turnCodes }
+    return sequence
   }
 
-  private findArc(source: number, target: number): number {
-    const offset = this.findInList(2 * source + OUTGOING_LIST, target)
-    return offset === NO_ARC ? this.findInList(2 * target + INCOMING_LIST, source) : offset
+  /** Appends the turns of the arc at `offset` to `sequence`. Both halves of a shortcut are stored at its middle. */
+  private unpackArc(sequence: EdgeSequence, source: number, target: number, offset: number): void {
+    const payload = this.encoding.readPayload(this.arcWords, offset)
+    if (payload < TURN_CODE_COUNT) {
+      sequence.edges.push(target < this.edgeCount ? target : this.copiedEdges[target - this.edgeCount])
+      sequence.turnCodes.push(payload)
+    } else {
+      const middle = payload - TURN_CODE_COUNT
+      this.unpackArc(sequence, source, middle, this.findOffsetInList(middle, INCOMING, source))
+      this.unpackArc(sequence, middle, target, this.findOffsetInList(middle, OUTGOING, target))
+    }
   }
 
-  private findInList(list: number, vertex: number): number {
+  private findArcOffset(source: number, target: number): number {
+    const offset = this.findOffsetInList(source, OUTGOING, target)
+    return offset === NO_ARC ? this.findOffsetInList(target, INCOMING, source) : offset
+  }
+
+  private findOffsetInList(vertex: number, direction: ArcDirection, neighbor: number): number {
     const { arcWords, listOffsets } = this
-    const endOffset = listOffsets[list + 1]
-    for (let offset = listOffsets[list]; offset < endOffset; offset += WORDS_PER_ARC) {
-      if ((arcWords[offset] & VERTEX_MASK) === vertex) {
+    const { wordsPerArc, vertexMask } = this.encoding
+    const listIndex = 2 * vertex + direction
+    const endOffset = listOffsets[listIndex + 1]
+    for (let offset = listOffsets[listIndex]; offset < endOffset; offset += wordsPerArc) {
+      if ((arcWords[offset] & vertexMask) === neighbor) {
         return offset
       }
     }

@@ -1,10 +1,11 @@
 import { getPoint } from '../routeGeometry'
 import type { EdgeProfiles } from './EdgeProfiles'
-import { getForwardEdge, getOppositeEdge } from './edges'
+import { getRoadEdges } from './edges'
 import type { EdgePosition } from './findEdgePositions'
-import { type EdgeSequence, type Hierarchy, INCOMING_LIST, OUTGOING_LIST } from './Hierarchy'
+import { type EdgeSequence, type Hierarchy, INCOMING, OUTGOING } from './Hierarchy'
+import { findCheapestItem, findPairsOnOneEdge, getOffsetCost } from './pathCosts'
 import type { RoadGeometry } from './RoadGeometry'
-import { type SearchSeed, UNREACHED, UpwardSearch } from './UpwardSearch'
+import { UNREACHED, UpwardSearch, type VertexCost } from './UpwardSearch'
 
 const JUNCTION_RADIUS_M = 1
 
@@ -16,20 +17,10 @@ export interface Path extends EdgeSequence {
   cost: number
 }
 
-interface PositionSeed extends SearchSeed {
+/** A vertex at which a search starts, and the endpoint that it stands for. */
+interface Seed extends VertexCost {
   position: EdgePosition
 }
-
-export const findCheapest = <Item extends { cost: number }>(items: Item[]): Item | null =>
-  items.reduce<Item | null>((cheapest, item) => (cheapest && cheapest.cost <= item.cost ? cheapest : item), null)
-
-/** The pairs whose destination lies ahead of the origin on the same edge. */
-export const findPairsOnOneEdge = (origins: EdgePosition[], destinations: EdgePosition[]): EdgePosition[][] =>
-  origins.flatMap((origin) =>
-    destinations
-      .filter(({ edge, offsetM }) => edge === origin.edge && offsetM >= origin.offsetM)
-      .map((destination) => [origin, destination]),
-  )
 
 /** Finds the cheapest path between positions in the middle of edges. */
 export class PathFinder {
@@ -41,20 +32,19 @@ export class PathFinder {
     private readonly geometry: RoadGeometry,
     private readonly profiles: EdgeProfiles,
   ) {
-    this.forwardSearch = new UpwardSearch(hierarchy, OUTGOING_LIST)
-    this.backwardSearch = new UpwardSearch(hierarchy, INCOMING_LIST)
+    this.forwardSearch = new UpwardSearch(hierarchy, OUTGOING)
+    this.backwardSearch = new UpwardSearch(hierarchy, INCOMING)
   }
 
   findPath(origins: EdgePosition[], destinations: EdgePosition[]): Path | null {
-    const singleEdgePaths = findPairsOnOneEdge(origins, destinations).map(([origin, destination]) =>
-      this.createPath(origin, [], destination, this.getOffsetCost(destination) - this.getOffsetCost(origin)),
+    const singleEdgePaths = findPairsOnOneEdge(origins, destinations).map(({ origin, destination }) =>
+      this.createPath(origin, [], destination, this.getPositionCost(destination) - this.getPositionCost(origin)),
     )
-    return findCheapest(singleEdgePaths.concat(this.searchHierarchy(origins, destinations) ?? []))
+    return findCheapestItem(singleEdgePaths.concat(this.searchHierarchy(origins, destinations) ?? []))
   }
 
-  /** The cost from the start of the position's edge to the position. */
-  private getOffsetCost({ edge, offsetM }: EdgePosition): number {
-    return Math.floor(offsetM * this.profiles.getProfile(edge).costPerM)
+  private getPositionCost(position: EdgePosition): number {
+    return getOffsetCost(position, this.profiles.getProfile(position.edge).costPerM)
   }
 
   /** Returns the cheapest path that leaves its first edge. */
@@ -62,8 +52,8 @@ export class PathFinder {
     const { forwardSearch, backwardSearch } = this
     const sources = origins.flatMap((origin) => this.getSourceSeeds(origin))
     const targets = destinations.flatMap((destination) => this.getTargetSeeds(destination))
-    forwardSearch.restart(sources)
-    backwardSearch.restart(targets)
+    forwardSearch.restartSearch(sources)
+    backwardSearch.restartSearch(targets)
     const meeting = this.findMeetingVertex()
     if (meeting.cost === UNREACHED) {
       return null
@@ -73,62 +63,59 @@ export class PathFinder {
       ...forwardSearch.traceToSeed(meeting.vertex).reverse(),
       ...backwardSearch.traceToSeed(meeting.vertex).slice(1),
     ]
-    const source = findCheapest(sources.filter(({ vertex }) => vertex === vertices[0]))
-    const target = findCheapest(targets.filter(({ vertex }) => vertex === vertices[vertices.length - 1]))
+    const source = findCheapestItem(sources.filter(({ vertex }) => vertex === vertices[0]))
+    const target = findCheapestItem(targets.filter(({ vertex }) => vertex === vertices[vertices.length - 1]))
     return source && target && this.createPath(source.position, vertices, target.position, meeting.cost)
   }
 
   /** Alternates the two searches until neither can improve on the cheapest vertex that both have reached. */
-  private findMeetingVertex(): SearchSeed {
-    const { forwardSearch, backwardSearch } = this
+  private findMeetingVertex(): VertexCost {
     const meeting = { vertex: 0, cost: UNREACHED }
-    const advanceSearch = (search: UpwardSearch): boolean => {
-      const vertex = search.settleNextVertex(meeting.cost)
-      if (vertex === null) {
-        return false
-      }
-      const cost = forwardSearch.costs[vertex] + backwardSearch.costs[vertex]
-      if (cost < meeting.cost) {
-        meeting.vertex = vertex
-        meeting.cost = cost
-      }
-      return true
-    }
-
     let isSearching = true
     while (isSearching) {
-      const hasForwardAdvanced = advanceSearch(forwardSearch)
-      isSearching = advanceSearch(backwardSearch) || hasForwardAdvanced
+      const hasForwardAdvanced = this.advanceSearch(this.forwardSearch, meeting)
+      const hasBackwardAdvanced = this.advanceSearch(this.backwardSearch, meeting)
+      isSearching = hasForwardAdvanced || hasBackwardAdvanced
     }
     return meeting
+  }
+
+  /** Settles one vertex, and moves `meeting` there when that is cheaper. Returns false when `search` has ended. */
+  private advanceSearch(search: UpwardSearch, meeting: VertexCost): boolean {
+    const vertex = search.settleNextVertex(meeting.cost)
+    if (vertex === null) {
+      return false
+    }
+    const cost = this.forwardSearch.costs[vertex] + this.backwardSearch.costs[vertex]
+    if (cost < meeting.cost) {
+      meeting.vertex = vertex
+      meeting.cost = cost
+    }
+    return true
   }
 
   /**
    * The search starts on the edges that follow the origin's, so that it can loop back to a point behind the origin.
    * A turn onto an edge of lower rank is stored at that edge, so the candidates come from the spatial index.
    */
-  private getSourceSeeds(position: EdgePosition): PositionSeed[] {
+  private getSourceSeeds(position: EdgePosition): Seed[] {
     const { geometry, hierarchy } = this
     const line = geometry.traceEdges([position.edge])
-    const offsetCost = this.getOffsetCost(position)
-    const seeds: PositionSeed[] = []
-    const addSeed = (vertex: number): void => {
-      const arcCost = hierarchy.findArcCost(position.edge, vertex)
-      if (arcCost !== null) {
-        seeds.push({ vertex, cost: arcCost - offsetCost, position })
+    const candidateRoads = geometry.findCandidateRoads(getPoint(line, line.lats.length - 1), JUNCTION_RADIUS_M)
+    const seeds: Seed[] = []
+    for (const edge of candidateRoads.flatMap(getRoadEdges)) {
+      for (const vertex of hierarchy.getVertices(edge)) {
+        const arcCost = hierarchy.findArcCost(position.edge, vertex)
+        if (arcCost !== null) {
+          seeds.push({ vertex, cost: arcCost - this.getPositionCost(position), position })
+        }
       }
-    }
-
-    for (const road of geometry.findCandidateRoads(getPoint(line, line.lats.length - 1), JUNCTION_RADIUS_M)) {
-      const edge = getForwardEdge(road)
-      hierarchy.getVertices(edge).forEach(addSeed)
-      hierarchy.getVertices(getOppositeEdge(edge)).forEach(addSeed)
     }
     return seeds
   }
 
-  private getTargetSeeds(position: EdgePosition): PositionSeed[] {
-    const cost = this.getOffsetCost(position)
+  private getTargetSeeds(position: EdgePosition): Seed[] {
+    const cost = this.getPositionCost(position)
     return this.hierarchy.getVertices(position.edge).map((vertex) => ({ vertex, cost, position }))
   }
 

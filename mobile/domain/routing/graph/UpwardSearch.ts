@@ -1,15 +1,14 @@
 // One half of a bidirectional search of the hierarchy: Dijkstra's algorithm over the arcs that lead to a higher rank,
 // with stall-on-demand. Labels are arrays by vertex, which are reused by resetting only the reached entries.
 import FlatQueue from 'flatqueue'
-import { COST_MASK, VERTEX_MASK, WORDS_PER_ARC } from './arcEncoding'
-import type { Hierarchy } from './Hierarchy'
+import { type ArcDirection, type Hierarchy, INCOMING, OUTGOING } from './Hierarchy'
 
 /** Above any cost, and small enough that the sum of two stays a 32-bit integer. */
 export const UNREACHED = 0x3fffffff
 
 const NO_PARENT = -1
 
-export interface SearchSeed {
+export interface VertexCost {
   vertex: number
   cost: number
 }
@@ -18,28 +17,30 @@ export class UpwardSearch {
   readonly costs: Int32Array
   private readonly parents: Int32Array
   private readonly queue = new FlatQueue<number>()
-  private reachedVertices: number[] = []
+  private readonly reachedVertices: number[] = []
+  private readonly oppositeDirection: ArcDirection
 
-  /** `list` is `OUTGOING_LIST` for the search from the origin, and `INCOMING_LIST` for that from the destination. */
+  /** `direction` is `OUTGOING` for the search from the origin, and `INCOMING` for that from the destination. */
   constructor(
     private readonly hierarchy: Hierarchy,
-    private readonly list: number,
+    private readonly direction: ArcDirection,
   ) {
     this.costs = new Int32Array(hierarchy.vertexCount).fill(UNREACHED)
     this.parents = new Int32Array(hierarchy.vertexCount)
+    this.oppositeDirection = direction === OUTGOING ? INCOMING : OUTGOING
   }
 
-  restart(seeds: SearchSeed[]): void {
-    const { costs, parents, queue, reachedVertices } = this
+  restartSearch(seeds: VertexCost[]): void {
+    const { costs, reachedVertices } = this
     for (let index = 0; index < reachedVertices.length; index++) {
       costs[reachedVertices[index]] = UNREACHED
     }
-    queue.clear()
-    this.reachedVertices = seeds.map(({ vertex }) => vertex)
+    reachedVertices.length = 0
+    this.queue.clear()
     for (const { vertex, cost } of seeds) {
-      costs[vertex] = Math.min(costs[vertex], cost)
-      parents[vertex] = NO_PARENT
-      queue.push(vertex, cost)
+      if (cost < costs[vertex]) {
+        this.reachVertex(vertex, cost, NO_PARENT)
+      }
     }
   }
 
@@ -68,12 +69,13 @@ export class UpwardSearch {
   /** A vertex that is reached more cheaply from above lies on no shortest upward path. */
   private isStalled(vertex: number, cost: number): boolean {
     const { costs } = this
-    const { arcWords, listOffsets } = this.hierarchy
-    const list = 2 * vertex + (1 - this.list)
-    const endOffset = listOffsets[list + 1]
-    for (let offset = listOffsets[list]; offset < endOffset; offset += WORDS_PER_ARC) {
-      const neighborCost = costs[arcWords[offset] & VERTEX_MASK]
-      if (neighborCost < cost && neighborCost + (arcWords[offset + 1] & COST_MASK) < cost) {
+    const { arcWords, listOffsets, encoding } = this.hierarchy
+    const { wordsPerArc, vertexMask, costMask } = encoding
+    const listIndex = 2 * vertex + this.oppositeDirection
+    const endOffset = listOffsets[listIndex + 1]
+    for (let offset = listOffsets[listIndex]; offset < endOffset; offset += wordsPerArc) {
+      const neighborCost = costs[arcWords[offset] & vertexMask]
+      if (neighborCost < cost && neighborCost + (arcWords[offset + 1] & costMask) < cost) {
         return true
       }
     }
@@ -81,19 +83,24 @@ export class UpwardSearch {
   }
 
   private relaxArcs(vertex: number, cost: number): void {
-    const { costs, parents, queue, reachedVertices } = this
-    const { arcWords, listOffsets } = this.hierarchy
-    const list = 2 * vertex + this.list
-    const endOffset = listOffsets[list + 1]
-    for (let offset = listOffsets[list]; offset < endOffset; offset += WORDS_PER_ARC) {
-      const neighbor = arcWords[offset] & VERTEX_MASK
-      const neighborCost = cost + (arcWords[offset + 1] & COST_MASK)
+    const { costs } = this
+    const { arcWords, listOffsets, encoding } = this.hierarchy
+    const { wordsPerArc, vertexMask, costMask } = encoding
+    const listIndex = 2 * vertex + this.direction
+    const endOffset = listOffsets[listIndex + 1]
+    for (let offset = listOffsets[listIndex]; offset < endOffset; offset += wordsPerArc) {
+      const neighbor = arcWords[offset] & vertexMask
+      const neighborCost = cost + (arcWords[offset + 1] & costMask)
       if (neighborCost < costs[neighbor]) {
-        costs[neighbor] = neighborCost
-        parents[neighbor] = vertex
-        reachedVertices.push(neighbor)
-        queue.push(neighbor, neighborCost)
+        this.reachVertex(neighbor, neighborCost, vertex)
       }
     }
+  }
+
+  private reachVertex(vertex: number, cost: number, parent: number): void {
+    this.costs[vertex] = cost
+    this.parents[vertex] = parent
+    this.reachedVertices.push(vertex)
+    this.queue.push(vertex, cost)
   }
 }

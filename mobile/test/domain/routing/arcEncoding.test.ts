@@ -1,18 +1,34 @@
 import fc from 'fast-check'
-import { COST_MASK, decodePayload, encodeArc, VERTEX_MASK } from '@/domain/routing/graph/arcEncoding'
+import { encodeArc, getArcEncoding } from '@/domain/routing/graph/arcEncoding'
+import { TURN_CODE_COUNT } from '@/domain/routing/graph/turnCodes'
+
+const MAX_COMPACT_VERTEX_COUNT = 4_194_048
+
+describe('getArcEncoding', () => {
+  it.each([
+    [MAX_COMPACT_VERTEX_COUNT, 2],
+    [MAX_COMPACT_VERTEX_COUNT + 1, 3],
+  ])('gives a graph of %i vertices %i words an arc', (vertexCount, expected) => {
+    expect(getArcEncoding(vertexCount).wordsPerArc).toBe(expected)
+  })
+})
 
 describe('encodeArc', () => {
-  it('preserves any vertex, cost and payload within the limits', () => {
-    fc.assert(
-      fc.property(fc.nat(VERTEX_MASK), fc.nat(COST_MASK), fc.nat(VERTEX_MASK), (...fields) => {
-        const words = encodeArc(...fields)
+  it.each([MAX_COMPACT_VERTEX_COUNT, 8_000_000])('preserves any arc of a graph of %i vertices', (vertexCount) => {
+    const encoding = getArcEncoding(vertexCount)
+    const { vertexMask, costMask, readPayload } = encoding
+    const fields = fc.tuple(fc.nat(vertexCount - 1), fc.nat(costMask), fc.nat(vertexCount - 1 + TURN_CODE_COUNT))
 
-        expect([words[0] & VERTEX_MASK, words[1] & COST_MASK, decodePayload(...words)]).toEqual(fields)
+    fc.assert(
+      fc.property(fields, (expected) => {
+        const words = Int32Array.from(encodeArc(encoding, ...expected))
+
+        expect([words[0] & vertexMask, words[1] & costMask, readPayload(words, 0)]).toEqual(expected)
       }),
     )
   })
 
   it('rejects a cost that does not fit', () => {
-    expect(() => encodeArc(1, COST_MASK + 1, 1)).toThrow('cost 1048576')
+    expect(() => encodeArc(getArcEncoding(10), 1, 1_048_576, 1)).toThrow('cost 1048576')
   })
 })

@@ -1,81 +1,108 @@
-/** The fields of an arc, as offsets from its start in `ArcLists.values`. */
-export const NEIGHBOR = 0
-export const COST = 1
-export const PAYLOAD = 2
-/** The number of turns that the arc stands for. */
-export const HOP_COUNT = 3
-export const ARC_SIZE = 4
+const INITIAL_LIST_CAPACITY = 3
+const GROWTH_FACTOR = 1.5
 
-const INITIAL_LIST_SIZE = 3 * ARC_SIZE
+export interface ArcValues {
+  cost: number
+  /** See arcEncoding.ts. */
+  payload: number
+  /** The number of turns that the arc stands for. */
+  turnCount: number
+}
 
-/** One mutable list of arcs for each vertex, all in one typed array. A full list moves to the array's end. */
+const growArray = (values: Int32Array, length: number): Int32Array => {
+  const grownValues = new Int32Array(length)
+  grownValues.set(values)
+  return grownValues
+}
+
+/** One mutable list of arcs for each vertex, all in the same parallel arrays. A full list moves to the arrays' end. */
 export class ArcLists {
-  values: Int32Array
-  /** The arcs of a vertex occupy `values` from its start up to its end. */
+  /** By vertex. Its arcs are those from its start up to its end. */
   readonly starts: Int32Array
   readonly ends: Int32Array
-  private readonly limits: Int32Array
-  private usedLength: number
+  private readonly capacities: Int32Array
+  /** By arc. */
+  neighbors: Int32Array
+  costs: Int32Array
+  payloads: Int32Array
+  turnCounts: Int32Array
+  private allocatedCount: number
 
   constructor(vertexCount: number) {
-    this.usedLength = vertexCount * INITIAL_LIST_SIZE
-    this.values = new Int32Array(this.usedLength * 2)
-    this.starts = new Int32Array(vertexCount).map((_, vertex) => vertex * INITIAL_LIST_SIZE)
+    this.starts = new Int32Array(vertexCount).map((_, vertex) => vertex * INITIAL_LIST_CAPACITY)
     this.ends = this.starts.slice()
-    this.limits = this.starts.map((start) => start + INITIAL_LIST_SIZE)
+    this.capacities = new Int32Array(vertexCount).fill(INITIAL_LIST_CAPACITY)
+    this.allocatedCount = vertexCount * INITIAL_LIST_CAPACITY
+    this.neighbors = new Int32Array(this.allocatedCount)
+    this.costs = new Int32Array(this.allocatedCount)
+    this.payloads = new Int32Array(this.allocatedCount)
+    this.turnCounts = new Int32Array(this.allocatedCount)
   }
 
   /** Of two arcs between the same vertices, keeps the cheaper. */
-  addArc(vertex: number, neighbor: number, cost: number, payload: number, hopCount: number): void {
-    let offset = this.findArc(vertex, neighbor)
-    if (offset === null) {
-      offset = this.appendArc(vertex)
-    } else if (this.values[offset + COST] <= cost) {
+  addArc(vertex: number, neighbor: number, { cost, payload, turnCount }: ArcValues): void {
+    const existingArc = this.findArc(vertex, neighbor)
+    if (existingArc !== null && this.costs[existingArc] <= cost) {
       return
     }
-    this.values[offset + NEIGHBOR] = neighbor
-    this.values[offset + COST] = cost
-    this.values[offset + PAYLOAD] = payload
-    this.values[offset + HOP_COUNT] = hopCount
+    const arc = existingArc ?? this.appendArc(vertex)
+    this.neighbors[arc] = neighbor
+    this.costs[arc] = cost
+    this.payloads[arc] = payload
+    this.turnCounts[arc] = turnCount
   }
 
+  /** The list's last arc fills the gap. */
   removeArc(vertex: number, neighbor: number): void {
-    const offset = this.findArc(vertex, neighbor)
-    if (offset !== null) {
-      this.values.copyWithin(offset, this.ends[vertex] - ARC_SIZE, this.ends[vertex])
-      this.ends[vertex] -= ARC_SIZE
+    const arc = this.findArc(vertex, neighbor)
+    if (arc !== null) {
+      this.copyArcs(arc, this.ends[vertex] - 1, this.ends[vertex])
+      this.ends[vertex]--
     }
   }
 
   private findArc(vertex: number, neighbor: number): number | null {
-    for (let offset = this.starts[vertex]; offset < this.ends[vertex]; offset += ARC_SIZE) {
-      if (this.values[offset + NEIGHBOR] === neighbor) {
-        return offset
+    for (let arc = this.starts[vertex]; arc < this.ends[vertex]; arc++) {
+      if (this.neighbors[arc] === neighbor) {
+        return arc
       }
     }
     return null
   }
 
   private appendArc(vertex: number): number {
-    if (this.ends[vertex] === this.limits[vertex]) {
+    if (this.ends[vertex] - this.starts[vertex] === this.capacities[vertex]) {
       this.growList(vertex)
     }
-    this.ends[vertex] += ARC_SIZE
-    return this.ends[vertex] - ARC_SIZE
+    return this.ends[vertex]++
   }
 
   private growList(vertex: number): void {
-    const listSize = this.ends[vertex] - this.starts[vertex]
-    const start = this.usedLength
-    this.usedLength += listSize * 2
-    if (this.usedLength > this.values.length) {
-      const grownValues = new Int32Array(Math.ceil(this.usedLength * 1.5))
-      grownValues.set(this.values)
-      this.values = grownValues
-    }
-    this.values.copyWithin(start, this.starts[vertex], this.ends[vertex])
+    const arcCount = this.capacities[vertex]
+    const start = this.allocateArcs(arcCount * 2)
+    this.copyArcs(start, this.starts[vertex], this.ends[vertex])
     this.starts[vertex] = start
-    this.ends[vertex] = start + listSize
-    this.limits[vertex] = this.usedLength
+    this.ends[vertex] = start + arcCount
+    this.capacities[vertex] = arcCount * 2
+  }
+
+  /** Returns the first of `arcCount` unused arcs. */
+  private allocateArcs(arcCount: number): number {
+    const start = this.allocatedCount
+    this.allocatedCount += arcCount
+    if (this.allocatedCount > this.neighbors.length) {
+      const length = Math.ceil(this.allocatedCount * GROWTH_FACTOR)
+      this.neighbors = growArray(this.neighbors, length)
+      this.costs = growArray(this.costs, length)
+      this.payloads = growArray(this.payloads, length)
+      this.turnCounts = growArray(this.turnCounts, length)
+    }
+    return start
+  }
+
+  private copyArcs(targetStart: number, start: number, end: number): void {
+    for (const values of [this.neighbors, this.costs, this.payloads, this.turnCounts]) {
+      values.copyWithin(targetStart, start, end)
+    }
   }
 }

@@ -1,5 +1,5 @@
 import FlatQueue from 'flatqueue'
-import { ARC_SIZE, type ArcLists, COST, HOP_COUNT, NEIGHBOR } from './ArcLists'
+import type { ArcLists } from './ArcLists'
 
 /** Ending a witness search early can only add a redundant shortcut; it never changes the cost of a route. */
 const MAX_SETTLED_COUNT = 500
@@ -9,7 +9,7 @@ export interface Shortcut {
   source: number
   target: number
   cost: number
-  hopCount: number
+  turnCount: number
 }
 
 /** Finds the shortcuts that removing a vertex requires: the paths through it that have no equally cheap witness. */
@@ -17,6 +17,7 @@ export class ShortcutFinder {
   private readonly costs: Int32Array
   private readonly reachedVertices: Int32Array
   private reachedCount = 0
+  private settledCount = 0
   private readonly queue = new FlatQueue<number>()
 
   constructor(
@@ -30,45 +31,69 @@ export class ShortcutFinder {
   findShortcuts(vertex: number): Shortcut[] {
     const { outgoing, incoming } = this
     const shortcuts: Shortcut[] = []
-    for (let inOffset = incoming.starts[vertex]; inOffset < incoming.ends[vertex]; inOffset += ARC_SIZE) {
-      const source = incoming.values[inOffset + NEIGHBOR]
+    for (let inArc = incoming.starts[vertex]; inArc < incoming.ends[vertex]; inArc++) {
+      const source = incoming.neighbors[inArc]
       this.restartSearch(source)
-      let remainingCount = MAX_SETTLED_COUNT
-
-      for (let outOffset = outgoing.starts[vertex]; outOffset < outgoing.ends[vertex]; outOffset += ARC_SIZE) {
-        const target = outgoing.values[outOffset + NEIGHBOR]
-        const cost = incoming.values[inOffset + COST] + outgoing.values[outOffset + COST]
-        const maxSettledCost = cost - this.getMinLastArcCost(target, vertex)
-        while (remainingCount > 0 && this.costs[target] > cost && this.settleNextVertex(maxSettledCost, vertex)) {
-          remainingCount--
-        }
-        if (this.costs[target] > cost) {
-          const hopCount = incoming.values[inOffset + HOP_COUNT] + outgoing.values[outOffset + HOP_COUNT]
-          shortcuts.push({ source, target, cost, hopCount })
+      for (let outArc = outgoing.starts[vertex]; outArc < outgoing.ends[vertex]; outArc++) {
+        const target = outgoing.neighbors[outArc]
+        const cost = incoming.costs[inArc] + outgoing.costs[outArc]
+        if (!this.hasWitness(target, cost, vertex)) {
+          shortcuts.push({ source, target, cost, turnCount: incoming.turnCounts[inArc] + outgoing.turnCounts[outArc] })
         }
       }
     }
     return shortcuts
   }
 
+  /** Resumes Dijkstra's algorithm to look for a path to `target` of at most `maxCost` around `avoidedVertex`. */
+  private hasWitness(target: number, maxCost: number, avoidedVertex: number): boolean {
+    const { costs, queue } = this
+    const maxSettledCost = maxCost - this.getMinLastArcCost(target, avoidedVertex)
+    while (costs[target] > maxCost && this.settledCount < MAX_SETTLED_COUNT) {
+      const cost = queue.peekValue()
+      if (cost === undefined || cost > maxSettledCost) {
+        break
+      }
+      const vertex = queue.pop() as number
+      if (cost === costs[vertex]) {
+        this.relaxArcs(vertex, avoidedVertex)
+        this.settledCount++
+      }
+    }
+    return costs[target] <= maxCost
+  }
+
   /** A witness ends with an arc into `target` that does not come from `avoidedVertex`. */
   private getMinLastArcCost(target: number, avoidedVertex: number): number {
-    const { values, starts, ends } = this.incoming
+    const { starts, ends, neighbors, costs } = this.incoming
     let minCost = UNREACHED
-    for (let offset = starts[target]; offset < ends[target]; offset += ARC_SIZE) {
-      if (values[offset + NEIGHBOR] !== avoidedVertex) {
-        minCost = Math.min(minCost, values[offset + COST])
+    for (let arc = starts[target]; arc < ends[target]; arc++) {
+      if (neighbors[arc] !== avoidedVertex) {
+        minCost = Math.min(minCost, costs[arc])
       }
     }
     return minCost
   }
 
   private restartSearch(source: number): void {
-    while (this.reachedCount > 0) {
-      this.costs[this.reachedVertices[--this.reachedCount]] = UNREACHED
+    for (let index = 0; index < this.reachedCount; index++) {
+      this.costs[this.reachedVertices[index]] = UNREACHED
     }
+    this.reachedCount = 0
+    this.settledCount = 0
     this.queue.clear()
     this.reachVertex(source, 0)
+  }
+
+  private relaxArcs(vertex: number, avoidedVertex: number): void {
+    const { costs, outgoing } = this
+    for (let arc = outgoing.starts[vertex]; arc < outgoing.ends[vertex]; arc++) {
+      const neighbor = outgoing.neighbors[arc]
+      const neighborCost = costs[vertex] + outgoing.costs[arc]
+      if (neighborCost < costs[neighbor] && neighbor !== avoidedVertex) {
+        this.reachVertex(neighbor, neighborCost)
+      }
+    }
   }
 
   private reachVertex(vertex: number, cost: number): void {
@@ -77,26 +102,5 @@ export class ShortcutFinder {
     }
     this.costs[vertex] = cost
     this.queue.push(vertex, cost)
-  }
-
-  /** One step of Dijkstra's algorithm. Returns false when no queued vertex costs `maxCost` or less. */
-  private settleNextVertex(maxCost: number, avoidedVertex: number): boolean {
-    const { costs, queue } = this
-    const cost = queue.peekValue()
-    if (cost === undefined || cost > maxCost) {
-      return false
-    }
-    const vertex = queue.pop() as number
-    if (cost === costs[vertex]) {
-      const { values, starts, ends } = this.outgoing
-      for (let offset = starts[vertex]; offset < ends[vertex]; offset += ARC_SIZE) {
-        const neighbor = values[offset + NEIGHBOR]
-        const neighborCost = cost + values[offset + COST]
-        if (neighborCost < costs[neighbor] && neighbor !== avoidedVertex) {
-          this.reachVertex(neighbor, neighborCost)
-        }
-      }
-    }
-    return true
   }
 }

@@ -1,6 +1,6 @@
 import FlatQueue from 'flatqueue'
 import type { EdgePosition } from '../../../../mobile/domain/routing/graph/findEdgePositions'
-import { findCheapest, findPairsOnOneEdge } from '../../../../mobile/domain/routing/graph/PathFinder'
+import { findCheapestItem, findPairsOnOneEdge, getOffsetCost } from '../../../../mobile/domain/routing/graph/pathCosts'
 import { type Groups, groupIndexes } from '../groupIndexes'
 import { getCostPerM } from '../profiles/costs'
 import type { TurnGraph } from './buildTurnGraph'
@@ -17,42 +17,47 @@ export class DijkstraSearch {
   private readonly arcsBySource: Groups
   /** From the origin to the start of each vertex's edge. */
   private readonly costs: Float64Array
-  /** The previous vertex or, after the first turn, -1 minus the index of the origin. */
-  private readonly parents: Int32Array
+  private readonly parents: Uint32Array
+  /** The origin of each vertex whose cheapest path so far is one turn. */
+  private readonly originsByFirstVertex = new Map<number, EdgePosition>()
   private readonly queue = new FlatQueue<number>()
 
   constructor(private readonly graph: TurnGraph) {
     const { sources, vertexCount } = graph.arcs
     this.arcsBySource = groupIndexes(sources, vertexCount)
     this.costs = new Float64Array(vertexCount)
-    this.parents = new Int32Array(vertexCount)
+    this.parents = new Uint32Array(vertexCount)
   }
 
   findPath(origins: EdgePosition[], destinations: EdgePosition[]): DijkstraPath | null {
     const { costs, queue } = this
     costs.fill(Infinity)
     queue.clear()
-    origins.forEach((origin, index) => this.relaxArcs(origin.edge, -this.getOffsetCost(origin), -1 - index))
+    this.originsByFirstVertex.clear()
+    origins.forEach((origin) => this.relaxArcs(origin.edge, -this.getPositionCost(origin), origin))
 
-    const destinationEdges = destinations.map(({ edge }) => edge)
-    let bestPath = findCheapest(this.listSingleEdgePaths(origins, destinations))
-    for (
-      let cost = queue.peekValue();
-      cost !== undefined && cost < (bestPath?.cost ?? Infinity);
-      cost = queue.peekValue()
-    ) {
-      const vertex = queue.pop() as number
-      if (cost === costs[vertex]) {
-        if (destinationEdges.includes(this.graph.vertexEdges[vertex])) {
-          bestPath = findCheapest(this.tracePaths(vertex, origins, destinations).concat(bestPath ?? []))
-        }
-        this.relaxArcs(vertex, cost, vertex)
+    let bestPath = findCheapestItem(this.listSingleEdgePaths(origins, destinations))
+    for (let cost = queue.peekValue(); cost !== undefined; cost = queue.peekValue()) {
+      if (bestPath && bestPath.cost <= cost) {
+        break
       }
+      const vertex = queue.pop() as number
+      if (cost > costs[vertex]) {
+        continue
+      }
+      for (const destination of destinations) {
+        if (destination.edge === this.graph.vertexEdges[vertex]) {
+          const path = this.tracePath(vertex, destination)
+          bestPath = bestPath && bestPath.cost <= path.cost ? bestPath : path
+        }
+      }
+      this.relaxArcs(vertex, cost, null)
     }
     return bestPath
   }
 
-  private relaxArcs(vertex: number, vertexCost: number, parent: number): void {
+  /** `origin` is null unless the arcs are the first turns of their paths. */
+  private relaxArcs(vertex: number, vertexCost: number, origin: EdgePosition | null): void {
     const { arcs } = this.graph
     const { offsets, indexes } = this.arcsBySource
     for (let offset = offsets[vertex]; offset < offsets[vertex + 1]; offset++) {
@@ -60,39 +65,37 @@ export class DijkstraSearch {
       const cost = vertexCost + arcs.costs[indexes[offset]]
       if (cost < this.costs[target]) {
         this.costs[target] = cost
-        this.parents[target] = parent
+        this.parents[target] = vertex
         this.queue.push(target, cost)
+        if (origin) {
+          this.originsByFirstVertex.set(target, origin)
+        } else {
+          this.originsByFirstVertex.delete(target)
+        }
       }
     }
   }
 
-  private getOffsetCost({ edge, offsetM }: EdgePosition): number {
-    return Math.floor(offsetM * getCostPerM(this.graph.edgeTraits[edge]))
+  private getPositionCost(position: EdgePosition): number {
+    return getOffsetCost(position, getCostPerM(this.graph.edgeTraits[position.edge]))
   }
 
   private listSingleEdgePaths(origins: EdgePosition[], destinations: EdgePosition[]): DijkstraPath[] {
-    return findPairsOnOneEdge(origins, destinations).map(([origin, destination]) => {
-      const cost = this.getOffsetCost(destination) - this.getOffsetCost(origin)
+    return findPairsOnOneEdge(origins, destinations).map(({ origin, destination }) => {
+      const cost = this.getPositionCost(destination) - this.getPositionCost(origin)
       return { origin, destination, edges: [origin.edge], cost }
     })
   }
 
-  /** The path to each of `destinations` that lies on the edge of `lastVertex`. */
-  private tracePaths(lastVertex: number, origins: EdgePosition[], destinations: EdgePosition[]): DijkstraPath[] {
+  private tracePath(lastVertex: number, destination: EdgePosition): DijkstraPath {
+    const { vertexEdges } = this.graph
     const reversedEdges: number[] = []
-    let vertex = lastVertex
-    for (; vertex >= 0; vertex = this.parents[vertex]) {
-      reversedEdges.push(this.graph.vertexEdges[vertex])
+    let origin: EdgePosition | undefined
+    for (let vertex = lastVertex; !origin; vertex = this.parents[vertex]) {
+      reversedEdges.push(vertexEdges[vertex])
+      origin = this.originsByFirstVertex.get(vertex)
     }
-    const origin = origins[-1 - vertex]
-    const edges = [origin.edge, ...reversedEdges.toReversed()]
-    return destinations
-      .filter(({ edge }) => edge === reversedEdges[0])
-      .map((destination) => ({
-        origin,
-        destination,
-        edges,
-        cost: this.costs[lastVertex] + this.getOffsetCost(destination),
-      }))
+    const cost = this.costs[lastVertex] + this.getPositionCost(destination)
+    return { origin, destination, edges: [origin.edge, ...reversedEdges.toReversed()], cost }
   }
 }
