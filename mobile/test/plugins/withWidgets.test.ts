@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process'
 import { mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
+import { IOSConfig } from 'expo/config-plugins'
 import { createAppConfig } from '@/config/createAppConfig'
 import { WIDGET_NAMES } from '@/widgets/widgetContent'
 import { getNativeConfig, listAndroidPermissions } from '../support/nativeConfig'
@@ -52,6 +53,32 @@ describe('the files that prebuild writes', () => {
 
   it.each(WIDGET_NAMES)('include %s in the iOS widget bundle', (name) => {
     expect(readProjectFile('ios/ExpoWidgetsTarget/index.swift')).toContain(`${name}()`)
+  })
+
+  it.each(WIDGET_NAMES)('translate the name and description of %s in the iOS gallery', (name) => {
+    const source = readProjectFile(`ios/ExpoWidgetsTarget/${name}.swift`)
+    const [, ...keys] = /\.configurationDisplayName\("(.+)"\)\s+\.description\("(.+)"\)/.exec(source)
+
+    const { strings } = JSON.parse(readProjectFile('ios/ExpoWidgetsTarget/Localizable.xcstrings'))
+
+    for (const key of keys) {
+      expect(strings[key].localizations.ka.stringUnit.value).toMatch(/\p{Script=Georgian}/u)
+      expect(strings[key].localizations.ru.stringUnit.value).toMatch(/\p{Script=Cyrillic}/u)
+    }
+  })
+
+  it('bundle the string catalog with the iOS widget extension', () => {
+    const project = IOSConfig.XcodeUtils.getPbxproj(projectDirectory)
+
+    const { files } = project.pbxResourcesBuildPhaseObj(project.findTargetKey('ExpoWidgetsTarget'))
+
+    expect(files.map(({ comment }) => comment)).toEqual([expect.stringContaining('Localizable.xcstrings')])
+  })
+
+  it('leave the Android descriptions translatable', () => {
+    expect(readProjectFile('android/app/src/main/res/values/strings.xml')).toContain(
+      '<string name="widget_garagewidget_description">Your cars and their total value.</string>',
+    )
   })
 
   it.each(WIDGET_NAMES)('include the Android label of %s', (name) => {
