@@ -20,9 +20,11 @@ export interface JanuaryStep {
  */
 export const getJanuaryStep = (estimate: CustomsEstimate, today: CalendarDate): JanuaryStep | null => {
   const importYear = getCalendarYear(estimate.importDate)
-  const next = estimateCustoms({ ...estimate, importDate: `${importYear + 1}-01-01` })
-  const changeTetri = next.totalTetri - estimate.totalTetri
-  const isRateIncrease = next.exciseTetri > estimate.exciseTetri
+  // Not `estimate` itself: another rate table can take effect between the import date and the end of its year.
+  const before = estimateCustoms({ ...estimate, importDate: `${importYear}-12-31` })
+  const after = estimateCustoms({ ...estimate, importDate: `${importYear + 1}-01-01` })
+  const changeTetri = after.totalTetri - before.totalTetri
+  const isRateIncrease = after.exciseTetri > before.exciseTetri
   const isDecember = [today, estimate.importDate].some(
     (date) => getCalendarYear(date) === importYear && getCalendarMonth(date) === 12,
   )
@@ -30,7 +32,7 @@ export const getJanuaryStep = (estimate: CustomsEstimate, today: CalendarDate): 
   if (changeTetri === 0 || !(isRateIncrease || isDecember)) {
     return null
   }
-  return { date: next.importDate, age: getCustomsAge(next), changeTetri, isRateIncrease }
+  return { date: after.importDate, age: getCustomsAge(after), changeTetri, isRateIncrease }
 }
 
 /** The law counts the production year, which can be one before the model year in `estimate`. */

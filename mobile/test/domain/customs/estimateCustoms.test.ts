@@ -88,6 +88,10 @@ describe('getJanuaryStep', () => {
     })
   })
 
+  it("does not count a change of the law in April as January's step", () => {
+    expect(getJanuaryStep(estimateCar({ year: 2018, importDate: '2026-03-01' }), '2026-03-01')).toBeNull()
+  })
+
   it('reports nothing for an electric car', () => {
     expect(getJanuaryStep(estimateCar({ fuel: 'electric', importDate: '2026-12-20' }), '2026-12-20')).toBeNull()
   })
