@@ -10,7 +10,7 @@ describe('parseWholeNumber', () => {
     )
   })
 
-  it.each(['', 'abc', '-5', '162,5', '1,62,000', '0,500', '1e6'])('rejects "%s"', (text) => {
+  it.each(['', 'abc', '-5', '162,5', '1,62,000', '0,500', '1e6', '1,234.500', '1 234,500'])('rejects "%s"', (text) => {
     expect(parseWholeNumber(text)).toBeNull()
   })
 })
