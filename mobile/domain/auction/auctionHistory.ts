@@ -22,7 +22,7 @@ export interface AuctionHistory {
 export type TitleKind = 'destroyed' | 'rebuilt' | 'salvage' | 'clean'
 
 const TITLE_PATTERNS: [TitleKind, RegExp][] = [
-  ['destroyed', /destruction|junk|parts only|non.?re(pair|build)able/i],
+  ['destroyed', /destruction|junk|parts only|\b(non|not|un).?re(pair|build)able|irreparable/i],
   ['rebuilt', /rebuilt|reconstructed/i],
   ['salvage', /salv|slvg/i],
   ['clean', /^([a-z]{2}[ -]+)?(clean|clear)( title)?$/i],

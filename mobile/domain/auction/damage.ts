@@ -5,16 +5,16 @@ export type BodyArea = (typeof BODY_AREAS)[number]
 
 /** The first match wins. A report of "side" does not say which, so it marks both. */
 const DAMAGE_RULES = [
-  { kind: 'fire', pattern: /burn|fire/i, areas: [] },
+  { kind: 'fire', pattern: /burn|\bfire\b/i, areas: [] },
   { kind: 'water', pattern: /water|flood/i, areas: [] },
-  { kind: 'frontAndRear', pattern: /front.*rear/i, areas: ['front', 'rear'] },
+  { kind: 'frontAndRear', pattern: /front.*rear|rear.*front/i, areas: ['front', 'rear'] },
   { kind: 'leftFront', pattern: /left.*front|front.*left/i, areas: ['front', 'left'] },
   { kind: 'rightFront', pattern: /right.*front|front.*right/i, areas: ['front', 'right'] },
   { kind: 'leftRear', pattern: /left.*rear|rear.*left/i, areas: ['rear', 'left'] },
   { kind: 'rightRear', pattern: /right.*rear|rear.*right/i, areas: ['rear', 'right'] },
   { kind: 'front', pattern: /front/i, areas: ['front'] },
   { kind: 'rear', pattern: /rear/i, areas: ['rear'] },
-  { kind: 'side', pattern: /left.*right|^(both )?sides?$/i, areas: ['left', 'right'] },
+  { kind: 'side', pattern: /left.*right|right.*left|^(both )?sides?$/i, areas: ['left', 'right'] },
   { kind: 'leftSide', pattern: /left/i, areas: ['left'] },
   { kind: 'rightSide', pattern: /right/i, areas: ['right'] },
   { kind: 'rollover', pattern: /roll.?over/i, areas: ['roof', 'left', 'right'] },

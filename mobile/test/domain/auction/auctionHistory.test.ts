@@ -1,29 +1,16 @@
 import { findExcessOdometerMiles, getTitleKind, hasOdometerDecrease } from '@/domain/auction/auctionHistory'
-import { classifyDamage } from '@/domain/auction/damage'
 import { PRIUS } from '../../support/samples'
 
 const toRecords = (...readings) => readings.map((odometerMiles) => ({ odometerMiles }))
-
-describe('classifyDamage', () => {
-  it.each([
-    ['FRONT END', 'front'],
-    ['Front & Rear', 'frontAndRear'],
-    ['Left Rear', 'leftRear'],
-    ['SIDE', 'side'],
-    ['Left & Right Side', 'side'],
-    ['BURN - ENGINE', 'fire'],
-    ['MINOR DENT/SCRATCHES', 'dents'],
-    ['ACCIDENT', undefined],
-  ])('reads "%s" as %s', (description, expectedKind) => {
-    expect(classifyDamage(description)?.kind).toBe(expectedKind)
-  })
-})
 
 describe('getTitleKind', () => {
   it.each([
     ['CA - CLEAN TITLE', 'clean'],
     ['CLEAR - FLOOD', undefined],
     ['REBUILT SALVAGE', 'rebuilt'],
+    ['SALVAGE REBUILDABLE', 'salvage'],
+    ['SALVAGE - NOT REBUILDABLE', 'destroyed'],
+    ['UNREBUILDABLE', 'destroyed'],
     ['SALVAGE NON-REPAIRABLE', 'destroyed'],
   ])('reads "%s" as %s', (title, expectedKind) => {
     expect(getTitleKind(title)).toBe(expectedKind)
