@@ -5,6 +5,8 @@ describe('matchesQuery', () => {
     ['Toyota Camry', 'тойота камри'],
     ['Mercedes-Benz', 'мерседес'],
     ['BMW X5', 'бмв x5'],
+    ['Citroen', 'Citroën'],
+    ['Škoda', 'skoda'],
     ['Lexus', 'ლექსუს'],
     ['Honda Fit', 'ჰონდა ფიტ'],
   ])('finds %s by %s', (text, query) => {
