@@ -1,3 +1,4 @@
+import type { DeadlineType } from '../deadlines/deadline'
 import type { Vehicle } from '../vehicle/vehicle'
 
 /** What the subscription unlocks. Each value has its own Paywall heading. */
@@ -44,13 +45,13 @@ export const getAddVehicleAccess = (context: AccessContext, vehicleCount: number
 export const getVehicleAccess = (context: AccessContext, vehicle: Pick<Vehicle, 'isPrimary'>): Access =>
   vehicle.isPrimary ? 'full' : getPaidFeatureAccess(context, true)
 
-const FREE_DEADLINE_TYPES = ['inspection', 'gas_cylinder']
+const FREE_DEADLINE_TYPES: DeadlineType[] = ['inspection', 'gas_cylinder']
 
 /** Access to adding or changing a deadline. Stored deadlines can always be read and deleted, and keep their reminders. */
 export const getDeadlineAccess = (
   context: AccessContext,
   vehicle: Pick<Vehicle, 'isPrimary'>,
-  deadlineType: string,
+  deadlineType: DeadlineType,
 ): Access =>
   FREE_DEADLINE_TYPES.includes(deadlineType) ? getVehicleAccess(context, vehicle) : getPaidFeatureAccess(context)
 

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants'
 import { z } from 'zod'
 
 export const PLANS = ['yearly', 'monthly'] as const
@@ -30,9 +31,8 @@ export const FREE_ENTITLEMENT: Entitlement = {
   usedFreeDrive: false,
 }
 
-const DAY_MS = 86_400_000
-const RENEWAL_GRACE_MS = 5 * DAY_MS
-const PLAN_PERIOD_MS: Record<Plan, number> = { monthly: 31 * DAY_MS, yearly: 366 * DAY_MS }
+const RENEWAL_GRACE_MS = 5 * millisecondsInDay
+const PLAN_PERIOD_MS: Record<Plan, number> = { monthly: 31 * millisecondsInDay, yearly: 366 * millisecondsInDay }
 
 /** Records the app store's answer. A null `subscription` means that the store reports none active. */
 export const applySubscription = (

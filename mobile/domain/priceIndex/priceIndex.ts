@@ -17,6 +17,8 @@ export interface IndexSummary {
 
 const RANGE_MONTH_COUNTS: Record<IndexRange, number> = { oneYear: 12, fiveYears: 60, all: Infinity }
 const TICK_STEPS = [1, 2, 5, 10, 20, 50]
+/** A step above those is a multiple of this. */
+const LARGE_TICK_STEP = 100
 const MAX_TICK_INTERVAL_COUNT = 3
 
 /** Includes the month that the range is compared with, so one year has 13 points. */
@@ -38,9 +40,9 @@ export const summarizeIndex = (points: IndexPoint[]): IndexSummary => {
 
 /** Returns at least two round values, ascending, that enclose `minValue` and `maxValue`. */
 export const listAxisTicks = (minValue: number, maxValue: number): number[] => {
-  const span = maxValue - minValue
+  const minStep = (maxValue - minValue) / MAX_TICK_INTERVAL_COUNT
   const step =
-    TICK_STEPS.find((candidate) => span / candidate <= MAX_TICK_INTERVAL_COUNT) ?? Math.ceil(span / 300) * 100
+    TICK_STEPS.find((candidate) => candidate >= minStep) ?? Math.ceil(minStep / LARGE_TICK_STEP) * LARGE_TICK_STEP
   const firstTick = Math.floor(minValue / step) * step
   const tickCount = Math.max(1, Math.ceil((maxValue - firstTick) / step)) + 1
   return Array.from({ length: tickCount }, (_, index) => firstTick + index * step)

@@ -1,5 +1,7 @@
+import { clampNumber } from '../numbers/clampNumber'
+
 /** Prices further than this many interquartile ranges from the quartiles are drawn at the axis ends. */
-const OUTLIER_FENCE = 2
+const OUTLIER_FENCE_RATIO = 2
 
 /** Returns a function from a price to its position on an axis, from 0 to 1, which one outlier cannot compress. */
 export const getPriceAxis = (
@@ -7,8 +9,10 @@ export const getPriceAxis = (
   lowerQuartileGel: number,
   upperQuartileGel: number,
 ): ((priceGel: number) => number) => {
-  const fenceGel = OUTLIER_FENCE * (upperQuartileGel - lowerQuartileGel) || Infinity
-  const minGel = Math.max(Math.min(...pricesGel, lowerQuartileGel), lowerQuartileGel - fenceGel)
-  const maxGel = Math.min(Math.max(...pricesGel, upperQuartileGel), upperQuartileGel + fenceGel)
-  return (priceGel) => (minGel === maxGel ? 0.5 : Math.min(Math.max((priceGel - minGel) / (maxGel - minGel), 0), 1))
+  const interquartileRangeGel = upperQuartileGel - lowerQuartileGel
+  // With equal quartiles, a fence would draw every price at one position.
+  const fenceGel = interquartileRangeGel === 0 ? Infinity : OUTLIER_FENCE_RATIO * interquartileRangeGel
+  const minGel = clampNumber(Math.min(...pricesGel), lowerQuartileGel - fenceGel, lowerQuartileGel)
+  const maxGel = clampNumber(Math.max(...pricesGel), upperQuartileGel, upperQuartileGel + fenceGel)
+  return (priceGel) => (minGel === maxGel ? 0.5 : clampNumber((priceGel - minGel) / (maxGel - minGel), 0, 1))
 }

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants'
 import type { Vehicle, VehicleDetails } from '../vehicle/vehicle'
 
 export interface Valuation {
@@ -26,7 +27,7 @@ export interface ValueChange {
   since: string
 }
 
-const CHANGE_PERIOD_MS = 30 * 86_400_000
+const CHANGE_PERIOD_MS = 30 * millisecondsInDay
 
 /** Identifies what a valuation was computed for, so that editing make, model, year or engine invalidates it. */
 export const getValuationSubject = ({ make, model, year, engineCc }: VehicleDetails): string =>
@@ -51,7 +52,7 @@ export const getValueChange = (history: ValuePoint[]): ValueChange | null => {
   }
   const latest = history[history.length - 1]
   const cutoffMs = Date.parse(latest.computedAt) - CHANGE_PERIOD_MS
-  const baseline = history.filter(({ computedAt }) => Date.parse(computedAt) <= cutoffMs).pop() ?? history[0]
+  const baseline = history.findLast(({ computedAt }) => Date.parse(computedAt) <= cutoffMs) ?? history[0]
   const changeGel = Math.round(latest.medianGel - baseline.medianGel)
   return changeGel === 0 ? null : { changeGel, since: baseline.computedAt }
 }

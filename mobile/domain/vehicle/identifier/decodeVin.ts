@@ -12,8 +12,14 @@ interface UsDecoding {
   isConclusive: boolean
 }
 
-/** Filler characters, a Mercedes-Benz type number, or an overseas WMI with a letter as its check digit. */
-const NON_US_LAYOUT = /^(...ZZZ|WF0.XX|(WD[BCDF]|W1[KNV]|WME)\d{6}|[^1-57].{7}[^\dX])/
+const NON_US_LAYOUTS = [
+  // Filler characters.
+  /^(...ZZZ|WF0.XX)/,
+  // A Mercedes-Benz type number.
+  /^(WD[BCDF]|W1[KNV]|WME)\d{6}/,
+  // A WMI outside North America, with a letter in place of the check digit.
+  /^[^1-57].{7}[^\dX]/,
+]
 const NORTH_AMERICAN_WMI = /^([1-5]|7[F-Z])/
 const MIN_EXPLAINED_POSITION_COUNT = 3
 
@@ -22,7 +28,7 @@ const decodeUsVin = (
   tables: VinTables,
   currentYear: number,
 ): UsDecoding | null => {
-  const match = NON_US_LAYOUT.test(vin) ? null : matchUsSchemas(vin, tables, currentYear)
+  const match = NON_US_LAYOUTS.some((layout) => layout.test(vin)) ? null : matchUsSchemas(vin, tables, currentYear)
   if (!match) {
     return null
   }

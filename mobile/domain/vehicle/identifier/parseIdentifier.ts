@@ -2,7 +2,7 @@ import { hasValidCheckDigit } from './checkDigit'
 import { parseFrameNumber } from './parseFrameNumber'
 import { tokenizeIdentifier } from './tokenizeIdentifier'
 
-export const VIN_LENGTH = 17
+const VIN_LENGTH = 17
 
 export interface VinIdentifier {
   kind: 'vin'

@@ -7,11 +7,14 @@ import type { VinTables } from './vinTables'
 /** One engine is often listed both in exact cc and in rounded litres. */
 const ENGINE_TOLERANCE_CC = 100
 
+const LITERAL_WEIGHT = 10
+const SET_WEIGHT = 9
+
 /** A literal character counts for more than a set, and a wildcard for nothing. */
 const getSpecificity = ({ pattern }: SchemaRule): number =>
   splitPattern(pattern)
     .filter((token) => token !== '*')
-    .reduce((sum, token) => sum + (token.length === 1 ? 10 : 9), 0)
+    .reduce((sum, token) => sum + (token.length === 1 ? LITERAL_WEIGHT : SET_WEIGHT), 0)
 
 /** Returns the distinct values of the most specific rules for `field`. More than one means that they conflict. */
 const listValues = (rules: SchemaRule[], field: RuleField): number[] => {

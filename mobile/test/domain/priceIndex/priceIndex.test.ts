@@ -12,6 +12,12 @@ describe('price index', () => {
     expect(selectIndexRange(POINTS, 'all')).toEqual(POINTS)
   })
 
+  it('finds the months of the lowest and highest value', () => {
+    const points = [90, 103, 75, 95].map((value, index) => ({ month: `2011-0${index + 1}`, value }))
+
+    expect(summarizeIndex(points)).toMatchObject({ lowest: { month: '2011-03' }, highest: { month: '2011-02' } })
+  })
+
   it('encloses any values between its axis ticks', () => {
     fc.assert(
       fc.property(fc.integer({ min: 1, max: 500 }), fc.nat(500), (minValue, span) => {

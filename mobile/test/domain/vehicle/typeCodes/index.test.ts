@@ -3,7 +3,7 @@ import fc from 'fast-check'
 import { decodeTypeCode, listTypeCodeModels } from '@/domain/vehicle/typeCodes'
 
 const CURRENT_YEAR = 2027
-const PROPERTY_OPTIONS = { seed: 1, numRuns: 2000 }
+const PROPERTY_OPTIONS = { numRuns: 2000 }
 const FORMAT_PREFIXES = ['WDB211056', 'WVWZZZ', 'WAUZZZ', 'W0L', 'WF0AXXGB', 'KMH', 'KNA', 'TMB', 'VF1', 'XTA21', 'JMB']
 
 const vinArbitrary = fc
