@@ -1,8 +1,8 @@
 import { mkdir, writeFile } from 'node:fs/promises'
 import path from 'node:path'
-import { Resvg } from '@resvg/resvg-js'
 import { ROOT_DIRECTORY } from '../utils/paths'
 import { loadAppSource } from './loadAppSource'
+import { writePng } from './writePng'
 
 const INDEX_DIRECTORY = path.join(ROOT_DIRECTORY, 'mobile/carScreen/autoPlay/generated')
 const SCALES_BY_SUFFIX = { '': 1, '@3x': 3 }
@@ -46,8 +46,7 @@ export const buildCarArrows = async (outputDirectory: string): Promise<void> => 
 
   for (const [name, svg] of Object.entries(svgsByName)) {
     for (const [suffix, scale] of Object.entries(SCALES_BY_SUFFIX)) {
-      const image = new Resvg(svg, { fitTo: { mode: 'zoom', value: scale }, font: { loadSystemFonts: false } }).render()
-      await writeFile(path.join(outputDirectory, `${name}${suffix}.png`), image.asPng())
+      await writePng(path.join(outputDirectory, `${name}${suffix}.png`), svg, { mode: 'zoom', value: scale })
     }
   }
 

@@ -1,7 +1,7 @@
-import { mkdir, writeFile } from 'node:fs/promises'
+import { mkdir } from 'node:fs/promises'
 import path from 'node:path'
-import { Resvg } from '@resvg/resvg-js'
 import { CAR_SYMBOL, composeSvg, ICON_BACKGROUND, LOGO } from './logo'
+import { writePng } from './writePng'
 
 /** Fits the logo in the safe zone of an Android adaptive icon: a circle of 66 dp on a layer of 108 dp. */
 const ADAPTIVE_ICON_SCALE = 0.66
@@ -18,7 +18,6 @@ const IMAGES = [
 export const buildImages = async (outputDirectory: string): Promise<void> => {
   await mkdir(outputDirectory, { recursive: true })
   for (const { fileName, sizePx, svg } of IMAGES) {
-    const image = new Resvg(svg, { fitTo: { mode: 'width', value: sizePx }, font: { loadSystemFonts: false } }).render()
-    await writeFile(path.join(outputDirectory, fileName), image.asPng())
+    await writePng(path.join(outputDirectory, fileName), svg, { mode: 'width', value: sizePx })
   }
 }

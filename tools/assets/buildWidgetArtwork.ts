@@ -1,8 +1,8 @@
-import { mkdir, writeFile } from 'node:fs/promises'
+import { mkdir } from 'node:fs/promises'
 import path from 'node:path'
-import { Resvg } from '@resvg/resvg-js'
 import { BODY_TYPES, type BodyType } from '../../mobile/domain/vehicle/vehicle'
 import { loadAppSource } from './loadAppSource'
+import { writePng } from './writePng'
 
 const WIDTH_PX = 480
 
@@ -15,12 +15,15 @@ const RENDERER_SOURCE = `
     renderToStaticMarkup(createElement(VehicleArtwork, { bodyType, paint: 'white', width: ${WIDTH_PX} }))
 `
 
+/** Turns the inline SVG of `html` into a document of its own. */
+const extractSvg = (html: string): string =>
+  html.replace(/^.*<svg(.*<\/svg>).*$/s, '<svg xmlns="http://www.w3.org/2000/svg"$1')
+
+/** Renders the app's car drawings as the image files that widgets need. */
 export const buildWidgetArtwork = async (outputDirectory: string): Promise<void> => {
   await mkdir(outputDirectory, { recursive: true })
   const renderArtwork = await loadAppSource<(bodyType: BodyType) => string>('renderArtwork', RENDERER_SOURCE)
   for (const bodyType of BODY_TYPES) {
-    const svg = renderArtwork(bodyType).replace(/^.*<svg(.*<\/svg>).*$/s, '<svg xmlns="http://www.w3.org/2000/svg"$1')
-    const image = new Resvg(svg, { font: { loadSystemFonts: false } }).render()
-    await writeFile(path.join(outputDirectory, `${bodyType}.png`), image.asPng())
+    await writePng(path.join(outputDirectory, `${bodyType}.png`), extractSvg(renderArtwork(bodyType)))
   }
 }

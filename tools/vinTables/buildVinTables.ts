@@ -4,7 +4,14 @@ import type { VinManufacturer, VinModel, VinTables } from '../../mobile/domain/v
 import { convertPattern } from './convertPattern'
 import { getDisplayNames } from './displayNames'
 import { findModelBodyTypes } from './modelBodyTypes'
-import { selectModels, selectPatterns, selectSchemaUsages, selectSourceDate, type VpicPattern } from './vpicQueries'
+import {
+  selectModels,
+  selectPatterns,
+  selectSchemaUsages,
+  selectSourceDate,
+  type SchemaUsage,
+  type VpicPattern,
+} from './vpicQueries'
 
 /** Stands for a schema that its manufacturer has not closed. */
 const OPEN_YEAR_TO = 9999
@@ -27,11 +34,12 @@ const groupRulesBySchema = (vpicPatterns: VpicPattern[]): Map<number, SchemaRule
   return rulesBySchemaId
 }
 
-const listModelIds = (rules: SchemaRule[]): number[] =>
+/** The values are vPIC's model ids before `indexModelRules`, and indexes into the models after it. */
+const listModelValues = (rules: SchemaRule[]): number[] =>
   rules.filter(({ field }) => field === RULE_FIELDS.model).map(({ value }) => value)
 
 const buildModels = (database: Database, schemas: SchemaRule[][]): Map<number, VinModel> => {
-  const usedModelIds = new Set(schemas.flatMap(listModelIds))
+  const usedModelIds = new Set(schemas.flatMap(listModelValues))
   const bodyTypes = findModelBodyTypes(schemas)
   const modelsById = new Map<number, VinModel>()
   for (const vpicModel of selectModels(database).filter(({ modelId }) => usedModelIds.has(modelId))) {
@@ -42,24 +50,26 @@ const buildModels = (database: Database, schemas: SchemaRule[][]): Map<number, V
   return modelsById
 }
 
+/** Replaces each model id with its index in `modelIds`, and drops the rules of a model that has no make. */
+const indexModelRules = (rules: SchemaRule[], modelIds: number[]): SchemaRule[] =>
+  rules
+    .map((rule) => (rule.field === RULE_FIELDS.model ? { ...rule, value: modelIds.indexOf(rule.value) } : rule))
+    .filter(({ value }) => value >= 0)
+
+const findSoleMake = (rules: SchemaRule[], models: VinModel[]): string | undefined => {
+  const makes = [...new Set(listModelValues(rules).map((modelIndex) => models[modelIndex][0]))]
+  return makes.length === 1 ? makes[0] : undefined
+}
+
 export const buildVinTables = (database: Database): VinTables => {
   const usages = selectSchemaUsages(database)
-  const rulesBySchemaId = groupRulesBySchema(
-    selectPatterns(
-      database,
-      usages.map(({ schemaId }) => schemaId),
-    ),
-  )
+  const usedSchemaIds = usages.map(({ schemaId }) => schemaId)
+  const rulesBySchemaId = groupRulesBySchema(selectPatterns(database, usedSchemaIds))
   const schemaIds = [...rulesBySchemaId.keys()]
   const modelsById = buildModels(database, [...rulesBySchemaId.values()])
   const modelIds = [...modelsById.keys()]
   const models = [...modelsById.values()]
-
-  const schemas = [...rulesBySchemaId.values()].map((rules) =>
-    rules
-      .map((rule) => (rule.field === RULE_FIELDS.model ? { ...rule, value: modelIds.indexOf(rule.value) } : rule))
-      .filter(({ value }) => value >= 0),
-  )
+  const schemas = [...rulesBySchemaId.values()].map((rules) => indexModelRules(rules, modelIds))
 
   const manufacturers: Record<string, VinManufacturer> = {}
   for (const { wmi, schemaId, yearFrom, yearTo } of usages.filter((usage) => rulesBySchemaId.has(usage.schemaId))) {
@@ -67,9 +77,8 @@ export const buildVinTables = (database: Database): VinTables => {
     manufacturers[wmi].schemas.push([yearFrom, yearTo ?? OPEN_YEAR_TO, schemaIds.indexOf(schemaId)])
   }
   for (const manufacturer of Object.values(manufacturers)) {
-    const modelIndexes = manufacturer.schemas.flatMap(([, , schemaIndex]) => listModelIds(schemas[schemaIndex]))
-    const makes = [...new Set(modelIndexes.map((modelIndex) => models[modelIndex][0]))]
-    manufacturer.make = makes.length === 1 ? makes[0] : undefined
+    const rules = manufacturer.schemas.flatMap(([, , schemaIndex]) => schemas[schemaIndex])
+    manufacturer.make = findSoleMake(rules, models)
   }
 
   return { sourceDate: selectSourceDate(database), manufacturers, schemas: schemas.map(serializeRules), models }

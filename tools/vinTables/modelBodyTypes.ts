@@ -1,8 +1,11 @@
 import { RULE_FIELDS, type SchemaRule, splitPattern } from '../../mobile/domain/vehicle/identifier/schemaRules'
 import { BODY_TYPES, type BodyType } from '../../mobile/domain/vehicle/vehicle'
+import { VIN_CHARACTERS } from './convertPattern'
 
 const canMatchSameCharacter = (leftToken: string, rightToken = '*'): boolean =>
-  leftToken === '*' || rightToken === '*' || new RegExp(leftToken).test(rightToken)
+  leftToken === '*' ||
+  rightToken === '*' ||
+  VIN_CHARACTERS.some((character) => leftToken.includes(character) && rightToken.includes(character))
 
 const canMatchSameVin = (left: SchemaRule, right: SchemaRule): boolean => {
   const rightTokens = splitPattern(right.pattern)

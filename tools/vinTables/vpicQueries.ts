@@ -62,18 +62,18 @@ export const selectSchemaUsages = (database: Database): SchemaUsage[] =>
      FROM TypedWmi
      JOIN Wmi_VinSchema ON Wmi_VinSchema.WmiId = TypedWmi.Id
      WHERE VehicleType IN (${PASSENGER_VEHICLE_TYPES})
-        OR VehicleType IN (${COMMERCIAL_VEHICLE_TYPES})
-       AND MakeId IN (SELECT MakeId FROM TypedWmi WHERE VehicleType IN (${PASSENGER_VEHICLE_TYPES}))
+        OR (VehicleType IN (${COMMERCIAL_VEHICLE_TYPES})
+            AND MakeId IN (SELECT MakeId FROM TypedWmi WHERE VehicleType IN (${PASSENGER_VEHICLE_TYPES})))
      ORDER BY wmi, yearFrom DESC, schemaId DESC`,
   )
 
 export const selectPatterns = (database: Database, schemaIds: number[]): VpicPattern[] =>
   selectRows(
     database,
-    `WITH SchemaPattern AS (SELECT * FROM Pattern WHERE VinSchemaId IN (${schemaIds}))
+    `WITH SchemaPattern AS (SELECT * FROM Pattern WHERE VinSchemaId IN (${schemaIds.join()}))
      SELECT VinSchemaId AS schemaId, Keys AS keys, ElementId AS elementId, AttributeId AS attribute, 0 AS isInherited
      FROM SchemaPattern
-     WHERE ElementId IN (${Object.values(ELEMENTS)})
+     WHERE ElementId IN (${Object.values(ELEMENTS).join()})
      UNION
      SELECT VinSchemaId, Keys, EngineModelPattern.ElementId, EngineModelPattern.AttributeId, 1
      FROM SchemaPattern
