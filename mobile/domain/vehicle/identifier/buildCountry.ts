@@ -1,7 +1,7 @@
 import type { Identifier } from './parseIdentifier'
 
 // prettier-ignore
-export const BUILD_COUNTRIES = [
+const BUILD_COUNTRIES = [
   'JP', 'KR', 'CN', 'US', 'CA', 'MX', 'DE', 'GB', 'FR', 'IT', 'ES',
   'SE', 'CZ', 'SK', 'HU', 'RO', 'TR', 'RU', 'IN', 'TH', 'ZA', 'BR',
 ] as const

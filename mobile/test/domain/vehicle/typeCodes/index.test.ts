@@ -4,7 +4,19 @@ import { decodeTypeCode, listTypeCodeModels } from '@/domain/vehicle/typeCodes'
 
 const CURRENT_YEAR = 2027
 const PROPERTY_OPTIONS = { numRuns: 2000 }
-const FORMAT_PREFIXES = ['WDB211056', 'WVWZZZ', 'WAUZZZ', 'W0L', 'WF0AXXGB', 'KMH', 'KNA', 'TMB', 'VF1', 'XTA21', 'JMB']
+const FORMAT_PREFIXES = [
+  'WDB211056',
+  'WVWZZZ',
+  'WAUZZZ',
+  'W0L0T',
+  'WF0AXXGB',
+  'KMH',
+  'KNA',
+  'TMB',
+  'VF1',
+  'XTA21',
+  'JMB',
+]
 
 const vinArbitrary = fc
   .tuple(fc.constantFrom(...FORMAT_PREFIXES), fc.stringMatching(/^[A-HJ-NPR-Z0-9]{17}$/))
