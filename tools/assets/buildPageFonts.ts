@@ -2,6 +2,7 @@ import { copyFile, mkdir, readFile, writeFile } from 'node:fs/promises'
 import path from 'node:path'
 import { Font, parse } from 'opentype.js'
 import { compress } from 'wawoff2'
+import { clearFontTimestamps } from './clearFontTimestamps'
 
 const STYLE_NAMES = ['Regular', 'SemiBold']
 
@@ -33,7 +34,7 @@ export const buildPageFonts = async (inputDirectory: string, outputDirectory: st
     const font = parse(new Uint8Array(await readFile(path.join(inputDirectory, `FiraGO-${styleName}.ttf`))).buffer)
     for (const [language, alphabet] of Object.entries(ALPHABETS)) {
       const subset = createSubset(font, styleName, SHARED_CHARACTERS + alphabet)
-      const woff2 = await compress(new Uint8Array(subset.toArrayBuffer()))
+      const woff2 = await compress(clearFontTimestamps(Buffer.from(subset.toArrayBuffer())))
       await writeFile(path.join(outputDirectory, `FiraGO-${styleName}-${language}.woff2`), woff2)
     }
   }
