@@ -92,6 +92,9 @@ describe('describeCode', () => {
     ['P0016', 'high', 'engine'],
     ['P0700', 'medium', 'transmission'],
     ['P0A80', 'high', 'hybrid'],
+    ['P0620', 'high', 'electrical'],
+    ['P0A76', 'high', 'hybrid'],
+    ['P0D7B', 'medium', 'hybrid'],
     ['P0650', 'low', 'electrical'],
     ['U0101', 'high', 'electrical'],
     ['U0151', 'medium', 'airbags'],
@@ -115,6 +118,8 @@ describe('describeCode', () => {
     ['P0171', 'Air leak at an intake hose or gasket'],
     ['P0172', 'Leaking injector'],
     ['P0182', 'Wire shorted to the body'],
+    ['P0E5F', 'Dirty, wet or burnt charge port'],
+    ['U352E', 'Service plug or a high-voltage cover is not fully seated'],
     ['B0228', 'Failed bulb or indicator'],
   ])('lists the likeliest cause of %s first', (code, expected) => {
     expect(describeCode(code).causes[0].en).toBe(expected)
