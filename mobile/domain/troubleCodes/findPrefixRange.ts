@@ -1,15 +1,15 @@
 const findLowerBound = (sortedValues: string[], target: string): number => {
-  let low = 0
-  let high = sortedValues.length
-  while (low < high) {
-    const middle = (low + high) >>> 1
-    if (sortedValues[middle] < target) {
-      low = middle + 1
+  let lowIndex = 0
+  let highIndex = sortedValues.length
+  while (lowIndex < highIndex) {
+    const middleIndex = (lowIndex + highIndex) >>> 1
+    if (sortedValues[middleIndex] < target) {
+      lowIndex = middleIndex + 1
     } else {
-      high = middle
+      highIndex = middleIndex
     }
   }
-  return low
+  return lowIndex
 }
 
 /** Returns the indexes of the values that start with `prefix`. `end` is exclusive. */

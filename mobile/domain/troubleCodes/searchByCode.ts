@@ -1,6 +1,6 @@
 import { CODE_LENGTH, SYSTEM_LETTERS } from './codeFormat'
 import { findPrefixRange } from './findPrefixRange'
-import { splitWords } from './wordStems'
+import { listQueryWords } from './wordStems'
 
 /** Cyrillic and Georgian letters that look or sound like those of a code, and the letter O in place of zero. */
 const SUBSTITUTES: Record<string, string> = {
@@ -52,7 +52,7 @@ const completeCode = (sortedCodes: string[], word: string): string[] => {
 
 /** Returns the codes that `query` names or starts. A whole code is returned even when it is not in `sortedCodes`. */
 export const searchByCode = (sortedCodes: string[], query: string): string[] => {
-  const words = splitWords(query)
+  const words = listQueryWords(query)
   const joinedWords = words.join('')
   const wholeCodes = [joinedWords, ...words].flatMap(parseWholeCode)
   return wholeCodes.length > 0 ? [...new Set(wholeCodes)] : completeCode(sortedCodes, joinedWords)

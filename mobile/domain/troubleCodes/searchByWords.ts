@@ -6,7 +6,7 @@ import { findPrefixRange } from './findPrefixRange'
 import { getStem, listQueryStems } from './wordStems'
 
 /** The matches of a query's stems, up to and including `stem`. */
-interface Tally {
+interface QueryMatches {
   stem: string
   matchCounts: Uint8Array
   scores: Uint8Array
@@ -34,7 +34,11 @@ const scoreTexts = ({ words, textIndexes }: WordIndex, stem: string): Map<TextIn
   return scores
 }
 
-const addStem = ({ nativeWords, romanizedWords, ranksByText }: SearchIndex, previous: Tally, stem: string): Tally => {
+const addStem = (
+  { nativeWords, romanizedWords, ranksByText }: SearchIndex,
+  previous: QueryMatches,
+  stem: string,
+): QueryMatches => {
   const nativeScores = scoreTexts(nativeWords, stem)
   const textScores = nativeScores.size > 0 ? nativeScores : scoreTexts(romanizedWords, stem)
   const matchCounts = previous.matchCounts.slice()
@@ -59,7 +63,7 @@ const addStem = ({ nativeWords, romanizedWords, ranksByText }: SearchIndex, prev
   return { stem, matchCounts, scores, maxMatchCount }
 }
 
-const listBestCodes = ({ matchCounts, scores, maxMatchCount }: Tally, rankedCodes: string[]): string[] => {
+const listBestCodes = ({ matchCounts, scores, maxMatchCount }: QueryMatches, rankedCodes: string[]): string[] => {
   if (maxMatchCount === 0) {
     return []
   }
@@ -73,21 +77,22 @@ const listBestCodes = ({ matchCounts, scores, maxMatchCount }: Tally, rankedCode
 
 /**
  * Returns a search for the codes that match the most words of a query. Codes with more whole-word matches come first,
- * and the likelier code among equals. It keeps the last query's tallies, so a keystroke scores only the changed word.
+ * and the likelier code among equals. It keeps the last query's matches, so a keystroke scores only the changed word.
  */
 export const createWordSearch = (index: SearchIndex, codes: string[]): ((query: string) => string[]) => {
   const rankedCodes: string[] = JSON.parse(index.rankedCodeIndexes).map((codeIndex: number) => codes[codeIndex])
   const zeros = new Uint8Array(codes.length)
-  const tallies: Tally[] = [{ stem: '', matchCounts: zeros, scores: zeros, maxMatchCount: 0 }]
+  const noMatches: QueryMatches = { stem: '', matchCounts: zeros, scores: zeros, maxMatchCount: 0 }
+  let cachedMatches: QueryMatches[] = []
 
   return (query) => {
-    const stems = listQueryStems(query).slice(0, MAX_STEM_COUNT)
-    stems.forEach((stem, stemIndex) => {
-      if (tallies[stemIndex + 1]?.stem !== stem) {
-        tallies.length = stemIndex + 1
-        tallies.push(addStem(index, tallies[stemIndex], stem))
+    let matches = noMatches
+    for (const [stemIndex, stem] of listQueryStems(query).slice(0, MAX_STEM_COUNT).entries()) {
+      if (cachedMatches[stemIndex]?.stem !== stem) {
+        cachedMatches = [...cachedMatches.slice(0, stemIndex), addStem(index, matches, stem)]
       }
-    })
-    return listBestCodes(tallies[stems.length], rankedCodes)
+      matches = cachedMatches[stemIndex]
+    }
+    return listBestCodes(matches, rankedCodes)
   }
 }

@@ -20,9 +20,11 @@ export const getStem = (word: string): string => {
   return stem.length < MIN_STEM_LENGTH ? word : stem
 }
 
-/** Returns the distinct stems of `query`. Filler words count only when it has no others. */
-export const listQueryStems = (query: string): string[] => {
+/** Filler words count only when `query` has no others. */
+export const listQueryWords = (query: string): string[] => {
   const words = splitWords(query)
   const significantWords = words.filter((word) => !FILLER_WORD_PATTERN.test(word))
-  return [...new Set((significantWords.length > 0 ? significantWords : words).map(getStem))]
+  return significantWords.length > 0 ? significantWords : words
 }
+
+export const listQueryStems = (query: string): string[] => [...new Set(listQueryWords(query).map(getStem))]

@@ -14,7 +14,7 @@ describe('searchCodes with a code', () => {
     },
   )
 
-  it.each(['0420', '420', 'O420'])('lists the powertrain code first for "%s"', (query) => {
+  it.each(['0420', '420', 'O420', 'ошибка 0420', 'კოდი 420'])('lists the powertrain code first for "%s"', (query) => {
     expect(searchCodes(query)).toEqual(['P0420', 'C0420', 'B0420', 'U0420'])
   })
 
