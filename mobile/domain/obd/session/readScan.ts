@@ -3,7 +3,7 @@ import { COUNTER_NAMES, type ScanReading } from '../scan'
 import type { Reply, StatusReply } from '../values/reply'
 import { REQUESTS } from '../values/requests'
 import { readPid, type ObdSession } from './openSession'
-import { isUnsupported } from './retries'
+import { isTransient, isUnsupported } from './retries'
 
 /** Outside this range an ECU could not answer on a 12 V system, so the adapter's voltmeter is at fault. */
 const MIN_BATTERY_V = 6
@@ -44,6 +44,7 @@ const readFaults = async (session: ObdSession): Promise<Faults> => {
   }
   const isComplete =
     session.supportedPids.size > 0 &&
+    ![stored, pending, permanent, status].some(isTransient) &&
     [pending, permanent].every((reply) => reply.kind === 'codes' || isUnsupported(reply)) &&
     hasAllStoredCodes(status, stored)
   return {

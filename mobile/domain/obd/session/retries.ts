@@ -1,15 +1,16 @@
 import { waitForDelay } from '../transport/waitForDelay'
-import { NRC_RESPONSE_PENDING, type Reply, type ReplyError } from '../values/reply'
+import { isBusyNrc, type Reply, type ReplyError } from '../values/reply'
 
 const MAX_ATTEMPT_COUNT = 3
 /** The channel discards what arrives meanwhile, which realigns commands and replies after a stale one. */
 const RETRY_DELAY_MS = 200
-const NRC_BUSY = '21'
 const TRANSIENT_ERRORS: ReplyError[] = ['STOPPED', 'UNKNOWN_COMMAND', 'ADAPTER_ERROR', 'INCOMPLETE', 'MALFORMED']
 
-const isTransient = (reply: Reply): boolean =>
+/** The reply is damaged or lacks a busy ECU's answer, so another attempt may give more. */
+export const isTransient = (reply: Reply): boolean =>
   (reply.kind === 'error' && TRANSIENT_ERRORS.includes(reply.error)) ||
-  (reply.kind === 'negative' && [NRC_RESPONSE_PENDING, NRC_BUSY].includes(reply.nrc))
+  (reply.kind === 'negative' && isBusyNrc(reply.nrc)) ||
+  'hasBusyEcu' in reply
 
 /** The car ignored or refused the request, as opposed to an answer that was lost or damaged. */
 export const isUnsupported = (reply: Reply): boolean =>

@@ -7,7 +7,7 @@ import { decodeCodes } from './decodeCodes'
 import { decodePid } from './decodePid'
 import { decodeStatus } from './decodeStatus'
 import { decodeVin } from './decodeVin'
-import { createErrorReply, NRC_RESPONSE_PENDING, type Reply } from './reply'
+import { createErrorReply, isBusyNrc, NRC_RESPONSE_PENDING, type Reply } from './reply'
 import { CURRENT_DATA_SERVICE, REQUESTS } from './requests'
 
 const POSITIVE_RESPONSE_OFFSET = 0x40
@@ -21,12 +21,21 @@ const selectAnswers = (messages: EcuMessage[], service: number, pid: number | un
     .filter(({ bytes }) => bytes[0] === service + POSITIVE_RESPONSE_OFFSET && (pid === undefined || bytes[1] === pid))
     .map(({ ecuAddress, bytes }) => ({ ecuAddress, bytes: bytes.slice(pid === undefined ? 1 : 2) }))
 
+/** Returns null unless the message is a negative response to `service`. */
+const getNrc = ({ bytes }: EcuMessage, service: number): string | null =>
+  bytes[0] === NEGATIVE_RESPONSE && bytes[1] === service && bytes.length > 2 ? formatHex(bytes[2]) : null
+
 const findNegativeReply = (messages: EcuMessage[], service: number): Reply | null => {
-  const responseCodes = messages
-    .filter(({ bytes }) => bytes[0] === NEGATIVE_RESPONSE && bytes[1] === service && bytes.length > 2)
-    .map(({ bytes }) => formatHex(bytes[2]))
+  const responseCodes = messages.flatMap((message) => getNrc(message, service) ?? [])
   const nrc = responseCodes.find((code) => code !== NRC_RESPONSE_PENDING) ?? responseCodes[0]
   return nrc ? { kind: 'negative', service: formatHex(service), nrc } : null
+}
+
+/** Sets `hasBusyEcu` on a merged reply when the last message of an ECU says that it is busy. */
+const markBusyEcu = (reply: Reply, messages: EcuMessage[], service: number): Reply => {
+  const lastMessages = new Map(messages.map((message) => [message.ecuAddress, message]))
+  const hasBusyEcu = [...lastMessages.values()].flatMap((message) => getNrc(message, service) ?? []).some(isBusyNrc)
+  return hasBusyEcu && (reply.kind === 'codes' || reply.kind === 'status') ? { ...reply, hasBusyEcu } : reply
 }
 
 const decodeMessages = (request: string, { bus, messages, frameError }: ParsedReply): Reply => {
@@ -43,9 +52,9 @@ const decodeMessages = (request: string, { bus, messages, frameError }: ParsedRe
     case REQUESTS.storedCodes:
     case REQUESTS.pendingCodes:
     case REQUESTS.permanentCodes:
-      return frameErrorReply ?? decodeCodes(payloads, bus)
+      return frameErrorReply ?? markBusyEcu(decodeCodes(payloads, bus), messages, service)
     case REQUESTS.status:
-      return frameErrorReply ?? decodeStatus(payloads)
+      return frameErrorReply ?? markBusyEcu(decodeStatus(payloads), messages, service)
     case REQUESTS.clearCodes:
       return { kind: 'ok' }
     case REQUESTS.vin:

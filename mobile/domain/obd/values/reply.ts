@@ -5,7 +5,18 @@ import type { Unit } from './pids'
 
 export type ReplyError = AdapterError | FrameError
 
-export interface StatusReply extends Readiness {
+/** A reply that combines the answers of every ECU. */
+interface MergedReply {
+  /** Set when an ECU said that it was busy and gave no answer, so its faults are missing. */
+  hasBusyEcu?: true
+}
+
+interface CodesReply extends MergedReply {
+  kind: 'codes'
+  codes: string[]
+}
+
+export interface StatusReply extends MergedReply, Readiness {
   kind: 'status'
   milOn: boolean
   /** The number of stored codes, summed over the ECUs. */
@@ -16,7 +27,7 @@ export interface StatusReply extends Readiness {
 /** The meaning of an adapter's answer to one command. Services, PIDs and response codes are two hex digits. */
 export type Reply =
   | StatusReply
-  | { kind: 'codes'; codes: string[] }
+  | CodesReply
   | { kind: 'value'; value: number; unit: Unit; saturated: boolean }
   | { kind: 'supported'; pids: string[] }
   | { kind: 'vin'; vin: string; wellFormed: boolean }
@@ -28,5 +39,8 @@ export type Reply =
 
 /** The negative response code of an ECU that is still preparing its answer. */
 export const NRC_RESPONSE_PENDING = '78'
+const NRC_BUSY_REPEAT_REQUEST = '21'
+
+export const isBusyNrc = (nrc: string): boolean => nrc === NRC_RESPONSE_PENDING || nrc === NRC_BUSY_REPEAT_REQUEST
 
 export const createErrorReply = (error: ReplyError): Reply => ({ kind: 'error', error })

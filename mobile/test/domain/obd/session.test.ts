@@ -62,6 +62,7 @@ describe('readScan', () => {
     ['a clone that reports protocol 0', 'kLine', { ATDPN: 'A0' }],
     ['a clone that reports the wrong protocol', 'kLine', { ATDPN: 'A6' }],
     ['an adapter that damages the first reply', 'catalyst', { '03': ['7E8 06 43 02'] }],
+    ['a busy ECU beside one that has no code', 'catalyst', { '03': ['7E9 02 43 00\r7E8 03 7F 03 78'] }],
     ['a busy ECU', 'catalyst', { '03': ['7E8 03 7F 03 78', '7E8 03 7F 03 21'] }],
   ])('reads the codes through %s', async (_title, scenarioName, overrides) => {
     expect(await scanSimulatedCar(scenarioName, overrides)).toMatchObject({
@@ -90,6 +91,8 @@ describe('readScan', () => {
   it.each([
     ['the car offers no PID', 'noPids', {}],
     ['the status is missing', 'healthy', { '0101': 'NO DATA' }],
+    ['one ECU stays too busy for the status', 'healthy', { '0101': '7E8 03 7F 01 21\r7E9 06 41 01 00 04 00 00' }],
+    ['one ECU stays too busy for pending codes', 'healthy', { '07': '7E8 03 7F 07 78\r7E9 02 47 00' }],
     ['the stored codes stay truncated', 'truncatedCodes', {}],
     ['the stored codes are refused', 'healthy', { '03': '7E8 03 7F 03 22' }],
     ['the pending codes end in a bus error', 'healthy', { '07': 'CAN ERROR' }],
