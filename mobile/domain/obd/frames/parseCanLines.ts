@@ -11,6 +11,12 @@ const CONSECUTIVE_FRAME = 2
 const FLOW_CONTROL_FRAME = 3
 const MAX_SINGLE_FRAME_LENGTH = 7
 
+/** An adapter that is set to show the data length code (ATD1) prints that one digit before the frame. */
+const parseFrame = (text: string): number[] | null => {
+  const hasLengthDigit = text.length === 1 + 2 * Number(text[0])
+  return parseHexBytes(hasLengthDigit ? text.slice(1) : text)
+}
+
 export const hasCanHeader = (line: string): boolean => CAN_LINE.test(line)
 
 /** Parses ISO 15765-2 frames with headers. The frames of several ECUs may interleave. */
@@ -46,7 +52,7 @@ export const parseCanLines = (lines: string[]): ParsedMessage[] => {
 
   for (const line of lines) {
     const match = CAN_LINE.exec(line)
-    const frame = match && parseHexBytes(match[3])
+    const frame = match && parseFrame(match[3])
     if (frame) {
       addFrame(parseInt(match[1] ?? match[2], 16), frame)
     } else {

@@ -14,6 +14,8 @@ const ADAPTER_ERRORS: [RegExp, AdapterError][] = [
 const OUTER_NOISE = /^[^!-~]+|[^!-~]+$/g
 /** Text that the adapter prints before the data, on its own line or on the data's. */
 const STATUS_PREFIX = /^(?:SEARCHING|BUSINIT:?|NODATA|OK|\.)+/
+/** Data that starts like a command: a length line such as `03A`, or a CAN identifier padded to `07E8`. */
+const COMMAND_LIKE_DATA = /^(?:0[0-9A-F]{2}$|07 ?E[89A-F])/i
 
 /** Removes spaces and upper-cases, since adapters differ in both. */
 export const compactText = (text: string): string => text.replace(/\s/g, '').toUpperCase()
@@ -22,8 +24,8 @@ const removeEcho = (line: string, command: string): string => {
   if (compactText(line) === compactText(command)) {
     return ''
   }
-  // Clones omit the line end after the echo. A length line such as `03A` also starts with a command.
-  const hasJoinedEcho = line.startsWith(command) && line.length > 3
+  // Clones omit the line end after the echo.
+  const hasJoinedEcho = line.startsWith(command) && !COMMAND_LIKE_DATA.test(line)
   return hasJoinedEcho ? line.slice(command.length).trim() : line
 }
 

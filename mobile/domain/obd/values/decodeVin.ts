@@ -9,7 +9,9 @@ const OUTER_PADDING = /^[^!-~]+|[^!-~]+$/g
 const SEGMENT_LENGTH = 5
 
 const joinSegments = (payloads: number[][]): number[] => {
-  const segments = [...payloads].sort((left, right) => left[0] - right[0])
+  // Without headers, the equal segments of several ECUs arrive as those of one.
+  const distinctPayloads = new Map(payloads.map((payload) => [payload.join(), payload]))
+  const segments = [...distinctPayloads.values()].sort((left, right) => left[0] - right[0])
   const isIntact = segments.every((segment, index) => segment[0] === index + 1 && segment.length === SEGMENT_LENGTH)
   return isIntact ? segments.flatMap((segment) => segment.slice(1)) : []
 }

@@ -12,6 +12,8 @@ describe('trouble codes', () => {
     ['an 11-bit CAN frame with padding', CAN, '7E8 06 43 02 04 20 01 71 AA'],
     ['a 29-bit CAN frame without spaces', CAN, '18DAF11006430204200171'],
     ['an 11-bit identifier padded by a clone', CAN, '00 00 07 E8 06 43 02 04 20 01 71'],
+    ['a frame after its data length code', CAN, '7E8 8 06 43 02 04 20 01 71 00'],
+    ['an answer after "response pending"', CAN, '7E8 03 7F 03 78\r7E8 06 43 02 04 20 01 71'],
     ['one code from each of two ECUs', CAN, '7E8 04 43 01 04 20\r7E9 04 43 01 01 71'],
     ['a refusal from a second ECU', CAN, '7E9 03 7F 03 11\r7E8 06 43 02 04 20 01 71'],
     ['CAN without headers', BARE_CAN, '43 00\r43 02 04 20 01 71'],
@@ -29,6 +31,10 @@ describe('trouble codes', () => {
     ['a trailing NO DATA', BARE_CAN, '43 02 04 20 01 71\rNO DATA'],
   ])('reads %s', (_title, format, text) => {
     expect(decodeReply('03', text, format)).toEqual({ kind: 'codes', codes: ['P0420', 'P0171'] })
+  })
+
+  it('does not take the identifier 07E8 for an echo of the command 07', () => {
+    expect(decodeReply('07', '07 E8 04 47 01 01 71', CAN).codes).toEqual(['P0171'])
   })
 
   it('reassembles the interleaved frames of two ECUs', () => {
@@ -125,6 +131,7 @@ describe('VIN', () => {
     ['numbered lines without a length', BARE_CAN, '0:4902014A5444\r1:4B4E3344553645\r2:31383030303031'],
     ['CAN frames out of order', CAN, '7E82231383030303031\r7E810144902014A5444\r7E8214B4E3344553645'],
     ['five messages of an older protocol', BARE_LEGACY, SEGMENTS.join('\r')],
+    ['the messages of two ECUs without headers', BARE_LEGACY, [...SEGMENTS, ...SEGMENTS].join('\r')],
   ])('reads %s', (_title, format, text) => {
     expect(decodeReply('0902', text, format)).toEqual({ kind: 'vin', vin: 'JTDKN3DU6E1800001', wellFormed: true })
   })
