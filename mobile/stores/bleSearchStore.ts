@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand'
-import { addDevice, type BleDevice } from '@/domain/obd/transport/bleProfiles'
+import { addDevice, type BleDevice } from '@/domain/obd/transport/bleDevices'
 import { toObdError, type ObdFailure } from '@/domain/obd/transport/ObdError'
 import type { StoreDependencies } from '@/runtime/dependencies'
 import { logError } from '@/utils/logError'

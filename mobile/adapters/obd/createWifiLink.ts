@@ -3,7 +3,7 @@ import TcpSocket from 'react-native-tcp-socket'
 import type { WifiAddress } from '@/domain/obd/transport/adapterAddress'
 import { ObdError, type ObdFailure } from '@/domain/obd/transport/ObdError'
 import { CONNECT_TIMEOUT_MS, type ObdLink, type ObdLinkListener } from '@/domain/obd/transport/ObdLink'
-import { waitForDelay } from '@/domain/obd/transport/waitForDelay'
+import { waitForDelay } from '@/utils/waitForDelay'
 
 /** The time that iOS needs to present its Local Network dialog after it has failed the connection. */
 const PERMISSION_DIALOG_DELAY_MS = 500

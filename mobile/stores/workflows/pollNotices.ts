@@ -1,21 +1,11 @@
 import type { Runtime } from '@/runtime/createRuntime'
+import { waitForDelay } from '@/utils/waitForDelay'
 import { syncNotices } from './syncNotices'
 
 const WAIT_SECONDS = 25
 /** Bounds the request rate when the server answers at once, as it does while it shuts down. */
 const MIN_POLL_INTERVAL_MS = 500
 const MAX_RETRY_DELAY_MS = 30_000
-
-const waitForDelay = (delayMs: number, signal: AbortSignal): Promise<void> =>
-  new Promise((resolve) => {
-    const endWait = (): void => {
-      clearTimeout(timer)
-      signal.removeEventListener('abort', endWait)
-      resolve()
-    }
-    const timer = setTimeout(endWait, delayMs)
-    signal.addEventListener('abort', endWait)
-  })
 
 /** Exponential, with jitter so that phones do not all return at the same moment after an outage. */
 const getRetryDelayMs = (failureCount: number): number =>

@@ -69,7 +69,7 @@ export const scanCar = async (
 
 /**
  * Clears the codes of the connected car, whose latest scan is `scan`, and reads it again. Resolves to the new scan, or
- * to null when the car refuses. Rejects without clearing unless every code has been stored first.
+ * to null when the car refuses. Rejects without clearing unless every code that it read has been stored.
  */
 export const clearCarCodes = async (runtime: Runtime, scan: Scan): Promise<Scan | null> => {
   const { saveScan } = runtime.stores.scans.getState()

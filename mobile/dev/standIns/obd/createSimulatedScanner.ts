@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand'
 import { ObdError } from '@/domain/obd/transport/ObdError'
 import type { ObdLink } from '@/domain/obd/transport/ObdLink'
-import { waitForDelay } from '@/domain/obd/transport/waitForDelay'
+import { waitForDelay } from '@/utils/waitForDelay'
 import type { ScannerDependencies } from '@/runtime/features/scanner'
 import { createSimulatedAdapter } from './createSimulatedAdapter'
 import { createSimulatedCar } from './createSimulatedCar'

@@ -1,4 +1,4 @@
-import { waitForDelay } from '../transport/waitForDelay'
+import { waitForDelay } from '../../../utils/waitForDelay'
 import { NRC_RESPONSE_PENDING } from '../values/reply'
 import { REQUESTS } from '../values/requests'
 import type { ObdSession } from './openSession'

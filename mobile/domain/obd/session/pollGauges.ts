@@ -1,6 +1,6 @@
+import { waitForDelay } from '../../../utils/waitForDelay'
 import { GAUGE_NAMES, GAUGES, type GaugeName } from '../gauges'
 import { ObdError } from '../transport/ObdError'
-import { waitForDelay } from '../transport/waitForDelay'
 import { readPid, supportsPid, type ObdSession } from './openSession'
 
 const CYCLE_DELAY_MS = 150

@@ -1,4 +1,4 @@
-import { waitForDelay } from '../transport/waitForDelay'
+import { waitForDelay } from '../../../utils/waitForDelay'
 import { isBusyNrc, type Reply, type ReplyError } from '../values/reply'
 
 const MAX_ATTEMPT_COUNT = 3

@@ -1,9 +1,3 @@
-export interface BleDevice {
-  deviceId: string
-  name: string
-  signalDbm: number
-}
-
 interface GattCharacteristic {
   serviceUUID: string
   uuid: string
@@ -50,7 +44,6 @@ const SERIAL_PROFILES = [
 
 /** Services 1800 to 187F are standard ones, such as Generic Attribute or Heart Rate, and never a serial port. */
 const STANDARD_SERVICE = /^000018[0-7]/
-const ADAPTER_NAME = /obd|elm|v-?link|vgate|icar|veepeak|lelink|konnwei|viecar|carista/i
 
 const canNotify = ({ isNotifiable, isIndicatable }: GattCharacteristic): boolean => isNotifiable || isIndicatable
 
@@ -78,16 +71,4 @@ export const selectSerialCharacteristics = <Characteristic extends GattCharacter
     }
   }
   return null
-}
-
-/** Judges by the name alone, because receipt printers advertise the same services as adapters. */
-export const isLikelyAdapter = ({ name }: BleDevice): boolean => ADAPTER_NAME.test(name)
-
-/** Likely adapters come first. Otherwise the order of discovery is kept, so that rows rarely move under a finger. */
-export const addDevice = (devices: BleDevice[], device: BleDevice): BleDevice[] => {
-  if (devices.some(({ deviceId }) => deviceId === device.deviceId)) {
-    return devices
-  }
-  const allDevices = [...devices, device]
-  return [...allDevices.filter(isLikelyAdapter), ...allDevices.filter((other) => !isLikelyAdapter(other))]
 }

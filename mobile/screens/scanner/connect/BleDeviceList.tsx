@@ -5,7 +5,7 @@ import ListRow from '@/components/ListRow'
 import SectionHeader from '@/components/SectionHeader'
 import SkeletonCard from '@/components/states/SkeletonCard'
 import type { BleAddress } from '@/domain/obd/transport/adapterAddress'
-import { isLikelyAdapter, type BleDevice } from '@/domain/obd/transport/bleProfiles'
+import { isLikelyAdapter, type BleDevice } from '@/domain/obd/transport/bleDevices'
 import { useLocale } from '@/hooks/useLocale'
 import { joinCaption } from '@/lang/locale'
 

@@ -1,5 +1,6 @@
 import { wifiAddressFormSchema } from '@/domain/obd/transport/adapterAddress'
-import { addDevice, selectSerialCharacteristics } from '@/domain/obd/transport/bleProfiles'
+import { addDevice } from '@/domain/obd/transport/bleDevices'
+import { selectSerialCharacteristics } from '@/domain/obd/transport/bleProfiles'
 
 const expandUuid = (shortUuid) => `0000${shortUuid}-0000-1000-8000-00805f9b34fb`
 

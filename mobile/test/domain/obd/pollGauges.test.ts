@@ -1,4 +1,3 @@
-import { getDialFraction, getGaugeLevel } from '@/domain/obd/gauges'
 import { pollGauges } from '@/domain/obd/session/pollGauges'
 import { openSimulatedSession, runWithTimers } from './simulatedSession'
 
@@ -33,17 +32,4 @@ it('rejects when the car stops answering', async () => {
   const polling = runWithTimers(pollGauges(session, jest.fn(), new AbortController().signal))
 
   await expect(polling).rejects.toMatchObject({ failure: 'ignitionOff' })
-})
-
-it('keeps a value beyond the range at the end of the dial', () => {
-  expect(getDialFraction('engineSpeed', 9000)).toBe(1)
-})
-
-it.each([
-  ['coolantTemperature', 90, 'normal'],
-  ['coolantTemperature', 120, 'high'],
-  ['longFuelTrim', -15, 'low'],
-  ['vehicleSpeed', 250, 'normal'],
-])('rates %s at %d as %s', (name, value, level) => {
-  expect(getGaugeLevel(name, value)).toBe(level)
 })

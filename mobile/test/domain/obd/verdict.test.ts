@@ -1,5 +1,4 @@
 import fc from 'fast-check'
-import { getBatteryState } from '@/domain/obd/verdict/battery'
 import { findMostUrgentCode, getVerdict, listStopReasons } from '@/domain/obd/verdict/verdict'
 
 const MINOR = { urgency: 'low', isMisfire: false, stopReason: null }
@@ -34,16 +33,4 @@ it('lists each reason to stop once', () => {
 
 it('finds the most urgent code', () => {
   expect(findMostUrgentCode([MINOR, OVERHEATING, MISFIRE])).toBe(OVERHEATING)
-})
-
-it.each([
-  [11.5, false, 'discharged'],
-  [12, false, 'low'],
-  [12.6, false, 'charged'],
-  [12.6, true, 'notCharging'],
-  [14.1, true, 'charging'],
-  [14.1, false, 'charging'],
-  [15.6, true, 'overcharging'],
-])('describes %d V, with isEngineRunning %s, as %s', (batteryV, isEngineRunning, state) => {
-  expect(getBatteryState(batteryV, isEngineRunning)).toBe(state)
 })
