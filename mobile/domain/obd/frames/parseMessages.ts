@@ -20,7 +20,8 @@ const inferBus = (lines: string[], hasHeaders: boolean): Bus => {
 }
 
 const parseLines = (lines: string[], bus: Bus, hasHeaders: boolean): ParsedMessage[] => {
-  if (!hasHeaders) {
+  // An adapter that restarts, as on the voltage drop of cranking, has its headers off again.
+  if (!hasHeaders || (bus === 'can' && !lines.some(hasCanHeader))) {
     return parseHeaderlessLines(lines)
   }
   return bus === 'can' ? parseCanLines(lines) : lines.map(parseLegacyLine)

@@ -17,6 +17,7 @@ describe('trouble codes', () => {
     ['one code from each of two ECUs', CAN, '7E8 04 43 01 04 20\r7E9 04 43 01 01 71'],
     ['a refusal from a second ECU', CAN, '7E9 03 7F 03 11\r7E8 06 43 02 04 20 01 71'],
     ['CAN without headers', BARE_CAN, '43 00\r43 02 04 20 01 71'],
+    ['CAN after a restart turned the headers off', CAN, '03\r43 02 04 20 01 71'],
     ['ISO 9141', LEGACY, '48 6B 10 43 04 20 01 71 00 00 9C'],
     ['KWP2000', LEGACY, '87 F1 10 43 04 20 01 71 00 00 61'],
     ['KWP2000 with a length byte', LEGACY, '80 F1 10 05 43 04 20 01 71 5F'],
