@@ -29,14 +29,20 @@ const SIGNED_PAIRS = [
 const LABELLED_LAT = /\blat(?:itude)?\W{0,3}?(-?\d{1,2}\.\d+)/i
 const LABELLED_LON = /\b(?:lng|lon(?:g(?:itude)?)?)\W{0,3}?(-?\d{1,3}\.\d+)/i
 
+/** Replaces the Russian and Georgian words for north, east, latitude and longitude. */
+const translateTerms = (text: string): string =>
+  text
+    .replace(/с\.\s?ш\.?|ჩ\.\s?გ\.?|(?<=°\s?)с(?![а-я])/gi, 'N')
+    .replace(/в\.\s?д\.?|ა\.\s?გ\.?|(?<=°\s?)в(?![а-я])/gi, 'E')
+    .replace(/широта|განედი/gi, 'lat')
+    .replace(/долгота|გრძედი/gi, 'lon')
+
 const normalizeSymbols = (text: string): string =>
   text
     .replace(/[º˚]/g, '°')
     .replace(/[′’‘´]/g, "'")
     .replace(/[″”“]|''/g, '"')
     .replace(/−/g, '-')
-    .replace(/с\.\s?ш\.?/gi, 'N')
-    .replace(/в\.\s?д\.?/gi, 'E')
     .replace(/\s+/g, ' ')
     .replace(/ (?=[°'"])/g, '')
     .trim()
@@ -61,7 +67,7 @@ const combineHemispheres = (...angles: [hemisphere: string, angle: string][]): L
 
 /** Finds decimal degrees, degrees and minutes, or DMS in `text`. Without hemispheres, the latitude is first. */
 export const parseCoordinateText = (text: string): LatLon | null => {
-  const normalizedText = normalizeSymbols(text)
+  const normalizedText = normalizeSymbols(translateTerms(text))
 
   const prefixed = HEMISPHERE_FIRST.exec(normalizedText)
   if (prefixed) {
@@ -75,5 +81,8 @@ export const parseCoordinateText = (text: string): LatLon | null => {
   if (signed) {
     return createCoordinate(parseAngleDeg(signed[1]), parseAngleDeg(signed[2]))
   }
-  return createCoordinate(Number(LABELLED_LAT.exec(text)?.[1]), Number(LABELLED_LON.exec(text)?.[1]))
+  return createCoordinate(
+    Number(LABELLED_LAT.exec(normalizedText)?.[1]),
+    Number(LABELLED_LON.exec(normalizedText)?.[1]),
+  )
 }

@@ -18,10 +18,29 @@ const plusCodesSite: MapProvider = {
   parseUrl: ({ segments: [code = ''] }) => parsePlusCodeText(code.includes('+') ? code : code.replace(' ', '+')),
 }
 
-const PROVIDERS = [google, apple, waze, yandex, twoGis, openStreetMap, organicMaps, osmAnd, geoUri, plusCodesSite]
+/** Facebook, Messenger and Instagram wrap each outgoing link in a redirect page. */
+const socialRedirectSite: MapProvider = {
+  hostPattern: /^lm?\.(?:facebook|messenger|instagram)\.com$/,
+  schemes: [],
+  parseUrl: () => null,
+}
+
+const PROVIDERS = [
+  google,
+  apple,
+  waze,
+  yandex,
+  twoGis,
+  openStreetMap,
+  organicMaps,
+  osmAnd,
+  geoUri,
+  plusCodesSite,
+  socialRedirectSite,
+]
 
 /** The parameters in which consent, captcha and redirect pages carry the real link. */
-const WRAPPER_PARAMETERS = ['link', 'continue', 'retpath', 'url', 'q']
+const WRAPPER_PARAMETERS = ['link', 'continue', 'retpath', 'url', 'u', 'q']
 
 /** Returns null unless `text` is the URL of a known map provider and names a location. */
 export const parseMapUrl = (text: string): MapLink | null => {

@@ -14,6 +14,12 @@ const URL_PATTERN = new RegExp(
   'gi',
 )
 
+/** What joined a line to a link. A minus sign before a digit stays, and the lookbehind keeps the search linear. */
+const OUTER_PUNCTUATION = /^[\s.,:–—-]+(?!\d)|(?<![\s,:(–—-])[\s,:(–—-]+$/g
+
+/** Beside a link, a line such as `4.5/5.0` or `10.00 22.00` is a rating or opening hours, and not a position. */
+const SHORT_NUMBER_PAIR = /^\(?\d+\.\d\d?[ ,;/]+\d+\.\d\d?\)?$/
+
 /** Removes the punctuation of the surrounding sentence. */
 const trimUrl = (url: string): string => url.replace(url.includes('(') ? /[.,;!?»">]+$/ : /[.,;!?»">)\]]+$/, '')
 
@@ -30,13 +36,14 @@ export const parseSharedText = (sharedText: string): MapLink => {
     .slice(0, MAX_SHARED_TEXT_LENGTH)
     .replace(/[\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g, '')
     .trim()
+  const urls = text.match(URL_PATTERN) ?? []
   const plainLines = text
     .replace(URL_PATTERN, '\n')
     .split('\n')
-    .map((line) => line.replace(/^[\s.,:–—-]+(?!\d)|[\s,:(–—-]+$/g, '').trim())
-    .filter(Boolean)
+    .map((line) => line.replace(OUTER_PUNCTUATION, '').trim())
+    .filter((line) => line && !(urls.length > 0 && SHORT_NUMBER_PAIR.test(line)))
   const name = plainLines.find((line) => !parsePlainLine(line)) ?? null
-  const link = selectBestLink(...(text.match(URL_PATTERN) ?? []).map(parseUrl), ...plainLines.map(parsePlainLine))
+  const link = selectBestLink(...urls.map(parseUrl), ...plainLines.map(parsePlainLine))
 
   switch (link?.kind) {
     case 'point':

@@ -59,6 +59,9 @@ export const splitUrl = (url: string): UrlParts => {
   }
 }
 
+export const getSegmentAfter = ({ segments }: UrlParts, keyword: string): string | undefined =>
+  segments.includes(keyword) ? segments[segments.indexOf(keyword) + 1] : undefined
+
 export const isWebUrl = ({ scheme }: UrlParts): boolean => scheme === 'https' || scheme === 'http'
 
 /** Returns null for an app's own scheme, which cannot be requested. */

@@ -40,9 +40,16 @@ const parseDestination = (url: UrlParts): MapLink | null => {
   )
 }
 
+/** The centre of an embedded map is `!2dLON!3dLAT`. */
+const findEmbedCenter = (data = ''): LatLon | null => {
+  const match = /!2d(-?[\d.]+)!3d(-?[\d.]+)/.exec(data)
+  return match && parseSeparateLatLon(match[2], match[1])
+}
+
 const findViewport = ({ segments, parameters }: UrlParts): LatLon | null =>
   parseLatLon(segments.find((segment) => segment.startsWith('@'))?.slice(1)) ??
-  parseLatLon(parameters.ll ?? parameters.center ?? parameters.viewpoint)
+  parseLatLon(parameters.ll ?? parameters.center ?? parameters.viewpoint) ??
+  findEmbedCenter(parameters.pb)
 
 const hasOpaqueId = (url: UrlParts): boolean =>
   SHORT_LINK.test(url.address) ||

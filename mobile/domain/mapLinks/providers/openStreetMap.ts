@@ -16,11 +16,8 @@ export const openStreetMap: MapProvider = {
     const viewport = decodeOsmShortCode(shortCode) ?? parseSeparateLatLon(lat, lon) ?? parseZoomLatLon(url.fragment)
     return (
       parseLocationValue(route?.split(';').pop() ?? to) ??
-      selectBestLink(
-        createPointLink(parseSeparateLatLon(mlat, mlon)),
-        parseLocationValue(query),
-        createPointLink(viewport),
-      ) ??
+      selectBestLink(createPointLink(parseSeparateLatLon(mlat, mlon)), parseLocationValue(query)) ??
+      createPointLink(viewport) ??
       (ELEMENT_PATH.test(url.path) ? createOpaqueLink(url) : null)
     )
   },

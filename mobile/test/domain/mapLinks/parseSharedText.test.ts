@@ -35,6 +35,8 @@ describe('parseSharedText with a position', () => {
     'https://maps.google.com/maps?saddr=41.7,44.8&daddr=41.8,44.7+to:41.9861,44.1086',
     'https://www.google.com/maps/dir/Tbilisi/41.9861,44.1086/data=!4m8!4m7!1m5!1m1!1s0x1:0x1!2m2!1d44.8!2d41.7!1m0',
     'https://consent.google.com/m?continue=https://www.google.com/maps/search/41.9861,%2B44.1086%3Fentry%3Dtts&gl=GE',
+    'https://l.messenger.com/l.php?u=https%3A%2F%2Fmaps.google.com%2F%3Fq%3D41.9861%2C44.1086&h=abc',
+    'https://www.google.com/maps/embed?pb=!1m14!1m12!1m3!1d2900.5!2d44.1086!3d41.9861!2m3!1f0',
     'comgooglemaps://?daddr=41.9861,44.1086',
     'google.navigation:q=41.9861,44.1086&mode=d',
     'https://maps.apple.com/?saddr=41.7,44.8&daddr=41.9861,44.1086&ll=41.5,44.5',
@@ -47,9 +49,12 @@ describe('parseSharedText with a position', () => {
     'https://yandex.ru/maps/org/fort/123/?ll=44.5,41.5&poi%5Bpoint%5D=44.1086%2C41.9861',
     'https://yandex.com.ge/maps/?ll=44.5,41.5&rtext=~41.9861,44.1086',
     'https://yandex.ru/navi/?whatshere[point]=44.1086,41.9861',
+    'https://yandex.ru/maps/1/gori/search/41.9861%2C44.1086/?ll=44.5,41.5',
     'yandexnavi://show_point_on_map?lat=41.9861&lon=44.1086&zoom=12',
     'https://2gis.ge/gori/firm/70000001000000002/44.1086%2C41.9861?m=44.5%2C41.5%2F12',
     'https://2gis.ge/gori/directions/points/%7C44.1086%2C41.9861%3B70000001000000002',
+    'https://2gis.ge/gori/search/41.9861%2C%2044.1086',
+    'https://2gis.ge/gori/search/41.9861%2C44.1086/geo/44.1086%2C41.9861',
     'dgis://2gis.ru/routeSearch/rsType/car/from/44.8,41.7/to/44.1086,41.9861',
     'https://www.openstreetmap.org/directions?route=41.7%2C44.8%3B41.9861%2C44.1086#map=9/41.8/44.4',
     'https://www.openstreetmap.org/way/12#map=18/41.9861/44.1086&layers=N',
@@ -67,6 +72,10 @@ describe('parseSharedText with a position', () => {
     '41° 59\' 10", 44° 6\' 31"',
     '41 59 10 N 44 6 31 E',
     'Latitude: 41.9861\nLongitude: 44.1086',
+    'Широта: 41.9861 Долгота: 44.1086',
+    'გრძედი 44.1086, განედი 41.9861',
+    '41°59′10″ ჩ. გ. 44°06′31″ ა. გ.',
+    '41,9861° С, 44,1086° В',
     'Meet me at 41.9861, 44.1086.',
     'Here (https://maps.google.com/?q=41.9861,44.1086).',
     'https://maps.app.goo.gl/abc\n41.9861, 44.1086',
@@ -113,6 +122,8 @@ describe('parseSharedText without a position', () => {
     'https://www.google.com/maps/dir/Tbilisi/Gori+Fort/@41.8,44.4,9z/data=!4m8!4m7!1m5!1m1!1s0x1:0x1!2m2!1d44.8!2d41.7!1m0',
     'https://maps.apple.com/search?query=Gori%20Fort&center=41.7,44.8',
     'https://2gis.ge/gori/search/Gori%20Fort',
+    'https://yandex.com.ge/maps/1/gori/search/Gori%20Fort/?ll=44.8,41.7',
+    'https://www.openstreetmap.org/search?query=Gori+Fort#map=9/41.7/44.8',
     'geo:0,0?q=Gori Fort',
   ])('searches for the name in %s', (text) => {
     expect(parseSharedText(text)).toEqual({ kind: 'query', query: 'Gori Fort' })
@@ -145,6 +156,10 @@ describe('parseSharedText without a position', () => {
     'S1 E60',
   ])('sends %s to search as it is', (text) => {
     expect(parseSharedText(text)).toEqual({ kind: 'query', query: text })
+  })
+
+  it.each(['4.5/5.0', '10.00 22.00'])('does not take %s beside a short link for a position', (line) => {
+    expect(parseSharedText(`Cafe\n${line}\nhttps://maps.app.goo.gl/abc`).kind).toBe('opaque')
   })
 
   it('gives a valid link for any text after a known prefix', () => {
