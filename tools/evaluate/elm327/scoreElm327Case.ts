@@ -1,4 +1,6 @@
 import { isDeepStrictEqual } from 'node:util'
+import { z } from 'zod'
+import { createRandom } from '../../../mobile/dev/simulation/gpsNoise'
 import type { Bus } from '../../../mobile/domain/obd/frames/ecuMessage'
 import { createCommandChannel } from '../../../mobile/domain/obd/transport/createCommandChannel'
 import type { ObdLinkListener } from '../../../mobile/domain/obd/transport/ObdLink'
@@ -6,15 +8,17 @@ import { decodeReply } from '../../../mobile/domain/obd/values/decodeReply'
 import { createErrorReply, type Reply } from '../../../mobile/domain/obd/values/reply'
 import type { CaseResult } from '../evaluation'
 
-export interface Elm327Case {
-  id: string
+export const elm327CaseSchema = z.object({
+  id: z.string(),
   /** `can11`, `can29`, `none` for an unknown protocol, or the name of an older one. */
-  protocol: string
-  headers: boolean
-  command: string
-  raw: string
-  expected: Record<string, unknown>
-}
+  protocol: z.string(),
+  headers: z.boolean(),
+  command: z.string(),
+  raw: z.string(),
+  expected: z.record(z.string(), z.unknown()),
+})
+
+type Elm327Case = z.infer<typeof elm327CaseSchema>
 
 const BLE_PACKET_SIZE = 20
 const RANDOM_SPLIT_COUNT = 20
@@ -35,13 +39,10 @@ const splitText = (text: string, getChunkSize: () => number): string[] => {
   return chunks
 }
 
-/** The whole text, single bytes, BLE packets, and sizes from a seeded Lehmer generator. */
+/** The whole text, single bytes, BLE packets, and seeded random sizes. */
 const listSplits = (text: string): string[][] => {
-  let randomState = 1
-  const getRandomSize = (): number => {
-    randomState = (randomState * 48_271) % 2_147_483_647
-    return 1 + (randomState % BLE_PACKET_SIZE)
-  }
+  const getRandom = createRandom(1)
+  const getRandomSize = (): number => Math.ceil(getRandom() * BLE_PACKET_SIZE)
   return [
     [text],
     splitText(text, () => 1),

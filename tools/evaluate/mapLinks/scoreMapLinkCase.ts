@@ -1,19 +1,23 @@
+import { z } from 'zod'
 import { getDistanceM } from '../../../mobile/domain/geo/distance'
-import type { LatLon } from '../../../mobile/domain/geo/LatLon'
 import { parseSharedText } from '../../../mobile/domain/mapLinks/parseSharedText'
 import { type ResolvedLink, resolveMapLink } from '../../../mobile/domain/mapLinks/resolveMapLink'
 import type { CaseOutcome, CaseResult } from '../evaluation'
 
 const POINT_TOLERANCE_M = 15
 
-export interface MapLinkCase {
-  id: string
-  input: string
-  expected: LatLon | { query: string } | { needsNetwork: true }
+const latLonSchema = z.object({ lat: z.number(), lon: z.number() })
+
+export const mapLinkCaseSchema = z.object({
+  id: z.string(),
+  input: z.string(),
+  expected: z.union([latLonSchema, z.object({ query: z.string() }), z.object({ needsNetwork: z.literal(true) })]),
   /** The centre of the town that a short plus code names. */
-  reference?: LatLon
-  fallbackQuery?: string
-}
+  reference: latLonSchema.optional(),
+  fallbackQuery: z.string().nullish(),
+})
+
+type MapLinkCase = z.infer<typeof mapLinkCaseSchema>
 
 const isExpectedLink = ({ expected, fallbackQuery }: MapLinkCase, link: ResolvedLink): boolean => {
   if ('lat' in expected) {

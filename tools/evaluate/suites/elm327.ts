@@ -1,9 +1,9 @@
-import { readFileSync } from 'node:fs'
-import { scoreElm327Case, type Elm327Case } from '../elm327/scoreElm327Case'
+import { elm327CaseSchema, scoreElm327Case } from '../elm327/scoreElm327Case'
 import { type EvaluationSuite, printCaseResults } from '../evaluation'
+import { readJsonCases } from '../readJsonCases'
 
 const evaluateElm327: EvaluationSuite = async (casesPath) => {
-  const cases: Elm327Case[] = JSON.parse(readFileSync(casesPath, 'utf8'))
+  const cases = readJsonCases(casesPath, elm327CaseSchema.array())
   printCaseResults(await Promise.all(cases.map(scoreElm327Case)))
 }
 

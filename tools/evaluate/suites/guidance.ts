@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs'
 import { z } from 'zod'
 import { findWrongTurn } from '../../../mobile/dev/simulation/findWrongTurn'
 import { createNoisyReceiver, createRandom } from '../../../mobile/dev/simulation/gpsNoise'
@@ -12,6 +11,7 @@ import { getPackDirectory } from '../../mapPack/packDirectory'
 import { openPackRouter } from '../../mapPack/routing/openPackRouter'
 import { type CaseResult, type EvaluationSuite, printCaseResults } from '../evaluation'
 import { CLEARANCE_M, type DriveResult, measureRerouteDelay, type RerouteDelay, runDrive } from '../guidance/runDrives'
+import { readJsonCases } from '../readJsonCases'
 
 const TOWN_RADIUS_M = 3000
 const MIN_ROUTE_LENGTH_M = 1000
@@ -19,6 +19,7 @@ const MAX_ROUTE_ATTEMPT_COUNT = 100
 const REROUTE_TARGET_S = 5
 
 const casesSchema = z.object({
+  firstSeed: z.int().positive().default(1),
   driveCount: z.int().positive(),
   noise: z.object({ jitterM: z.number().positive(), driftM: z.number().nonnegative() }),
   towns: z.array(z.object({ lat: z.number(), lon: z.number() })).min(1),
@@ -58,14 +59,14 @@ const printRerouteDelays = (startEvent: string, delaysS: number[]): void => {
 }
 
 const evaluateGuidance: EvaluationSuite = (casesPath) => {
-  const { driveCount, noise, towns } = casesSchema.parse(JSON.parse(readFileSync(casesPath, 'utf8')))
+  const { firstSeed, driveCount, noise, towns } = readJsonCases(casesPath, casesSchema)
   const router = openPackRouter(getPackDirectory())
   const results: CaseResult[] = []
   const rerouteDelays: RerouteDelay[] = []
   let totalKm = 0
   let maneuverCount = 0
 
-  for (let seed = 1; seed <= driveCount; seed++) {
+  for (let seed = firstSeed; seed < firstSeed + driveCount; seed++) {
     const route = createSeededRoute(router, towns, seed)
     const cars = [...simulateDrive(route)]
     results.push(toCaseResult(seed, runDrive(route, cars, createNoisyReceiver(noise, seed))))

@@ -1,9 +1,9 @@
-import { readFileSync } from 'node:fs'
 import { type EvaluationSuite, printCaseResults } from '../evaluation'
-import { type MapLinkCase, scoreMapLinkCase } from '../mapLinks/scoreMapLinkCase'
+import { mapLinkCaseSchema, scoreMapLinkCase } from '../mapLinks/scoreMapLinkCase'
+import { readJsonCases } from '../readJsonCases'
 
 const evaluateMapLinks: EvaluationSuite = async (casesPath) => {
-  const cases = JSON.parse(readFileSync(casesPath, 'utf8')) as MapLinkCase[]
+  const cases = readJsonCases(casesPath, mapLinkCaseSchema.array())
   printCaseResults(await Promise.all(cases.map(scoreMapLinkCase)))
 }
 

@@ -1,3 +1,4 @@
+import path from 'node:path'
 import { printCaseResults } from '../../evaluate/evaluation'
 import { runTool } from '../runTool'
 
@@ -32,6 +33,12 @@ describe('evaluate command', () => {
     const result = runTool('evaluate', ['unknown', 'cases.csv'])
 
     expect(result).toMatchObject({ status: 1, stderr: expect.stringMatching(/Unknown suite "unknown".*valuation/) })
+  })
+
+  it('fails with the path of a cases file in the format of another suite', () => {
+    const result = runTool('evaluate', ['map-links', path.join(__dirname, '../../evaluate/guidance/drives.json')])
+
+    expect(result).toMatchObject({ status: 1, stderr: expect.stringMatching(/drives\.json.*expected array/s) })
   })
 
   it('fails with the path of a missing cases file', () => {
