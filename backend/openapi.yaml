@@ -234,6 +234,8 @@ components:
               type:
                 - integer
                 - "null"
+            fuel:
+              $ref: "#/components/schemas/Fuel"
           required:
             - yearFrom
             - yearTo
@@ -849,6 +851,8 @@ paths:
     get:
       operationId: getValuation
       summary: Values one vehicle as the median of matching listings
+      description: With fuel, an electric vehicle matches only electric listings, and
+        any other vehicle none of them.
       parameters:
         - schema:
             type: string
@@ -875,9 +879,11 @@ paths:
             type: integer
             minimum: 0
             maximum: 20000
-            description: Without it, at 0, or with fuel=electric, any engine matches.
+            description: Without it or at 0, any engine size matches. Ignored with
+              fuel=electric.
           required: false
-          description: Without it, at 0, or with fuel=electric, any engine matches.
+          description: Without it or at 0, any engine size matches. Ignored with
+            fuel=electric.
           name: cc
           in: query
         - schema:

@@ -50,7 +50,7 @@ describe('reading the database of release 1.0', () => {
     [
       '/wallet/auction',
       { budgetGel: 30_000, maxBidUsd: 5000, yearFrom: 2013 },
-      [{ model: 'Prius', variants: [{ typicalBidUsd: 3300, saleCount: 5 }] }],
+      [{ model: 'Prius', variants: [{ typicalBidUsd: 3300, saleCount: 5, localMedianGel: 17_500 }] }],
     ],
     ['/index', {}, [{ month: '2011-01', value: 100.5 }]],
     ['/qr-cards', {}, { cards: [{ url: `${PUBLIC_BASE_URL}/qr/${TOKEN}`, isActive: true }] }],

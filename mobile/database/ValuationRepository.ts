@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { getValuationSubject, type Valuation, type ValuePoint } from '@/domain/valuation/valuation'
-import type { Vehicle } from '@/domain/vehicle/vehicle'
+import { FUELS, type Vehicle } from '@/domain/vehicle/vehicle'
 import { instantSchema, jsonTextSchema } from './columnSchemas'
 import type { Database } from './Database'
 
@@ -20,6 +20,7 @@ const detailsSchema = z.object({
     yearTo: z.number(),
     ccFrom: z.number().nullable(),
     ccTo: z.number().nullable(),
+    fuel: z.enum(FUELS).optional(),
   }),
 })
 

@@ -13,21 +13,28 @@ export type Currency = (typeof CURRENCIES)[number]
 const MIN_PRICES: Record<Currency, number> = { GEL: 1350, USD: 500 }
 const FILLER_DIGITS_PATTERN = /^(?:(\d)\1{5,}|123456\d*)$/
 
-export interface PoolRanges {
+export interface PoolFilters {
   yearFrom: number
   yearTo: number
   ccFrom?: number
   ccTo?: number
+  fuel?: Fuel
 }
 
-/** The engine range is absent for an electric car and for an unknown `cc` (undefined or 0). */
-export const getPoolRanges = ({ year, cc, fuel }: { year: number; cc?: number; fuel?: Fuel }): PoolRanges => {
+/**
+ * Keeps an electric car apart from the combustion model of the same name. An electric listing has an engine size of 0,
+ * so any engine range excludes it. A `cc` of 0 is unknown; without `fuel` as well, every engine matches.
+ */
+export const getPoolFilters = ({ year, cc, fuel }: { year: number; cc?: number; fuel?: Fuel }): PoolFilters => {
   const yearRange = { yearFrom: year - YEAR_TOLERANCE, yearTo: year + YEAR_TOLERANCE }
-  if (!cc || fuel === 'electric') {
-    return yearRange
+  if (fuel === 'electric') {
+    return { ...yearRange, fuel }
   }
-  const toleranceCc = Math.floor((cc * ENGINE_TOLERANCE_PERCENT) / 100)
-  return { ...yearRange, ccFrom: cc - toleranceCc, ccTo: cc + toleranceCc }
+  if (cc) {
+    const toleranceCc = Math.floor((cc * ENGINE_TOLERANCE_PERCENT) / 100)
+    return { ...yearRange, ccFrom: cc - toleranceCc, ccTo: cc + toleranceCc }
+  }
+  return fuel ? { ...yearRange, ccFrom: 1 } : yearRange
 }
 
 /** Sellers who want offers enter a token amount (0, 1, 100) or filler digits (111111, 1234567). */

@@ -1,5 +1,5 @@
 import { countListings, getMedian, getQuantile, type PriceDistribution, samplePrices } from '@/domain/priceDistribution'
-import { getPoolRanges, isDataStale } from '@/domain/valuationPool'
+import { getPoolFilters, isDataStale } from '@/domain/valuationPool'
 import { LISTINGS_DATASET } from '@/models/ListingImport'
 import { buildPriceQuery } from '@/models/ListingPrice'
 import type { Valuation, ValuationVehicle } from '@/schemas/valuationSchemas'
@@ -17,11 +17,12 @@ export const findValuationPool = async (
   vehicle: ValuationVehicle,
   now: Date,
 ): Promise<ValuationPool> => {
-  const filters = { make: vehicle.make, model: vehicle.model, ...getPoolRanges(vehicle), customsCleared: true }
+  const poolFilters = getPoolFilters(vehicle)
+  const filters = { make: vehicle.make, model: vehicle.model, ...poolFilters, customsCleared: true }
   const parameters = new SqlParameters()
   const { rows } = await database.query({
     // A prepared statement needs one name for each text.
-    name: filters.ccFrom === undefined ? 'findValuationPool' : 'findValuationPoolByEngine',
+    name: `findValuationPool ${Object.keys(poolFilters).join()}`,
     text: `SELECT coalesce(json_agg(ARRAY[price_gel, listing_count] ORDER BY price_gel), '[]') AS distribution,
                   (SELECT imported_at FROM dataset_imports WHERE dataset = '${LISTINGS_DATASET}') AS "dataUpdatedAt"
            FROM (${buildPriceQuery(filters, now, parameters)}) AS prices`,
@@ -45,6 +46,6 @@ export const computeValuation = async (
     priceSampleGel: samplePrices(distribution),
     dataUpdatedAt: dataUpdatedAt?.toISOString() ?? null,
     isDataStale: isDataStale(dataUpdatedAt, now),
-    filters: { ccFrom: null, ccTo: null, ...getPoolRanges(vehicle) },
+    filters: { ccFrom: null, ccTo: null, ...getPoolFilters(vehicle) },
   }
 }

@@ -12,6 +12,10 @@ const NEAR_BUDGET_RATIO = 0.7
 /** Without sales, a model is a candidate for import if it sells locally for at most this multiple of the budget. */
 const MAX_IMPORT_SAVING_RATIO = 1.4
 
+/** An electric variant is compared with electric listings only, and any other with the rest. */
+const LOCAL_MEDIAN_SQL = `CASE coalesce(sold.fuel, listed.fuel)
+  WHEN 'electric' THEN electric_median_gel ELSE combustion_median_gel END`
+
 const applyFamilyName = <Model extends { make: string; model: string }>(row: Model): Model => ({
   ...row,
   model: getFamilyName(row.make, row.model),
@@ -49,14 +53,15 @@ export const findAuctionModels = async (
                 'fuel', coalesce(sold.fuel, listed.fuel),
                 'typicalBidUsd', median_usd,
                 'saleCount', coalesce(sale_count, 0),
-                'localMedianGel', median_gel
+                'localMedianGel', ${LOCAL_MEDIAN_SQL}
               ) ORDER BY year DESC, sale_count DESC, sold.engine_cc, sold.fuel
             ) AS variants
      FROM auction_model_prices AS sold
      FULL JOIN (SELECT * FROM listing_model_prices WHERE last_seen_at > $4) AS listed USING (make_key, model_key, year)
      WHERE year >= $3 AND CASE
        WHEN median_usd IS NOT NULL THEN median_usd <= $2
-       ELSE listed.fuel IS NOT NULL AND median_gel BETWEEN $1 * ${NEAR_BUDGET_RATIO} AND $1 * ${MAX_IMPORT_SAVING_RATIO}
+       ELSE listed.fuel IS NOT NULL
+         AND ${LOCAL_MEDIAN_SQL} BETWEEN $1 * ${NEAR_BUDGET_RATIO} AND $1 * ${MAX_IMPORT_SAVING_RATIO}
      END
      GROUP BY make_key, model_key
      ORDER BY sum(sale_count) DESC NULLS LAST, sum(listing_count) DESC NULLS LAST, make_key, model_key

@@ -28,7 +28,7 @@ export const valuationQuerySchema = z.object({
   year: toQueryInteger(yearSchema),
   cc: toQueryInteger(engineCcSchema)
     .optional()
-    .describe('Without it, at 0, or with fuel=electric, any engine matches.'),
+    .describe('Without it or at 0, any engine size matches. Ignored with fuel=electric.'),
 })
 
 export const valuationBatchRequestSchema = z
@@ -46,7 +46,13 @@ const valuationSchema = z
     dataUpdatedAt: timestampSchema.nullable().describe('The last successful import. Null before the first.'),
     isDataStale: z.boolean().describe('True when no import has succeeded in the last 3 days.'),
     filters: z
-      .object({ yearFrom: z.int(), yearTo: z.int(), ccFrom: z.int().nullable(), ccTo: z.int().nullable() })
+      .object({
+        yearFrom: z.int(),
+        yearTo: z.int(),
+        ccFrom: z.int().nullable(),
+        ccTo: z.int().nullable(),
+        fuel: fuelSchema.optional(),
+      })
       .describe('With make, model and customsCleared=true, these select the same listings from /listings.'),
   })
   .meta({ id: 'Valuation' })
@@ -63,6 +69,7 @@ export const valuationPaths: RouteConfig[] = [
     path: '/valuation',
     operationId: 'getValuation',
     summary: 'Values one vehicle as the median of matching listings',
+    description: 'With fuel, an electric vehicle matches only electric listings, and any other vehicle none of them.',
     request: { query: valuationQuerySchema },
     responses: { 200: describeJsonResponse('The valuation.', valuationSchema), ...errorResponses },
   },

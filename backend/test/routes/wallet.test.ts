@@ -98,6 +98,16 @@ describe('GET /wallet/auction', () => {
     expect(await getVariants()).toMatchObject([{ engineCc: 1800, typicalBidUsd: null }])
   })
 
+  it.each([
+    ['electric', 26_000],
+    ['hybrid', 19_000],
+  ])('takes the local median of a %s variant from listings of its own kind', async (fuel, expectedGel) => {
+    await importListings([...buildPool(19_000), ...buildPool(26_000, { fuel: 'electric' })])
+    await importSales(backend, buildSales(FIVE_PRICES_USD, { fuel }))
+
+    expect(await getVariants()).toMatchObject([{ fuel, localMedianGel: expectedGel }])
+  })
+
   it('leaves out a variant whose typical bid is too high', async () => {
     await importListings(buildPool(19_000))
     await importSales(backend, buildSales(FIVE_PRICES_USD))

@@ -28,6 +28,7 @@ export const getValuationFilters = ({ make, model }: VehicleDetails, { filters }
   yearTo: filters.yearTo,
   ccFrom: filters.ccFrom ?? undefined,
   ccTo: filters.ccTo ?? undefined,
+  fuel: filters.fuel,
   customsCleared: true,
 })
 

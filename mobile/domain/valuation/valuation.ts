@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants'
-import type { Vehicle, VehicleDetails } from '../vehicle/vehicle'
+import type { Fuel, Vehicle, VehicleDetails } from '../vehicle/vehicle'
 
 export interface Valuation {
   /** Null when fewer than 3 listings match. */
@@ -13,8 +13,8 @@ export interface Valuation {
   dataUpdatedAt: string | null
   /** True when the server's listings feed has stalled. */
   isDataStale: boolean
-  /** The ranges that selected the listings. */
-  filters: { yearFrom: number; yearTo: number; ccFrom: number | null; ccTo: number | null }
+  /** The filters that selected the listings. Only an electric vehicle has `fuel`. */
+  filters: { yearFrom: number; yearTo: number; ccFrom: number | null; ccTo: number | null; fuel?: Fuel }
 }
 
 export interface ValuePoint {

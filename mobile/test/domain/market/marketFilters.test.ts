@@ -20,6 +20,14 @@ describe('marketFilterFormSchema', () => {
   })
 })
 
+describe('getValuationFilters', () => {
+  it('selects only electric listings for the valuation of an electric vehicle', () => {
+    const valuation = { ...VALUATION, filters: { ...VALUATION.filters, fuel: 'electric' } }
+
+    expect(getValuationFilters(PRIUS, valuation).fuel).toBe('electric')
+  })
+})
+
 describe('getMedianDifferencePercent', () => {
   it.each([
     [15_900, -9],
