@@ -6,13 +6,27 @@ const openForm = async (app: AppDriver, options?: StartOptions) => {
   await app.openScreen('VehicleForm')
 }
 
+const decodeIdentifier = async (app: AppDriver, identifier: string) => {
+  await openForm(app)
+  await app.getField('VIN or frame number').fill(identifier)
+  await app.pressButton('Decode')
+}
+
 defineScene('vehicle-form', (app) => openForm(app))
 
 defineScene('vehicle-form-decoded', async (app, t) => {
-  await openForm(app)
-  await app.getField(t('vehicleForm.identifier')).fill('JTDKN3DU0E1000000')
-  await app.pressButton(t('vehicleForm.decode'))
+  await decodeIdentifier(app, 'JTDKN3DU0E1000000')
   await app.getField(t('vehicle.mileage')).fill('162 000')
+})
+
+defineScene('vehicle-form-model-candidates', async (app) => {
+  await decodeIdentifier(app, 'ZRR80-0123456')
+  await app.selectOption('Voxy')
+})
+
+defineScene('vehicle-form-edit', async (app) => {
+  await app.startApp({ vehicleCount: 1 })
+  await app.openScreen('VehicleForm', { vehicleId: app.vehicleIds[0] })
 })
 
 defineScene('vehicle-form-errors', async (app, t) => {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react'
+import { useWatch } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
 import AppText from '@/components/AppText'
 import ArtworkRow from '@/components/ArtworkRow'
@@ -6,18 +7,24 @@ import Banner from '@/components/Banner'
 import Card from '@/components/Card'
 import StatusChip from '@/components/StatusChip'
 import { SPACING } from '@/config/theme.config'
+import { listPossibleModels } from '@/domain/vehicle/decodedVehicle'
 import { getBuildCountry } from '@/domain/vehicle/identifier/buildCountry'
 import { useLocale } from '@/hooks/useLocale'
-import type { DecodeResult } from './useVehicleForm'
+import ModelCandidatePicker from './ModelCandidatePicker'
+import type { DecodeResult, VehicleForm } from './useVehicleForm'
 
 interface DecodeResultCardProps {
+  form: VehicleForm
   result: DecodeResult
 }
 
-const DecodeResultCard = ({ result: { identifier, decoded } }: DecodeResultCardProps): ReactElement => {
+const DecodeResultCard = ({ form, result: { identifier, decoded } }: DecodeResultCardProps): ReactElement => {
   const { t } = useLocale()
   const country = getBuildCountry(identifier)
-  const isComplete = decoded.model && decoded.year && decoded.fuel && (decoded.engineCc || decoded.fuel === 'electric')
+  const [model, bodyType] = useWatch({ control: form.control, name: ['model', 'bodyType'] })
+  const possibleModels = listPossibleModels(decoded)
+  const isComplete =
+    possibleModels.length > 0 && decoded.year && decoded.fuel && (decoded.engineCc || decoded.fuel === 'electric')
 
   return (
     <>
@@ -26,17 +33,20 @@ const DecodeResultCard = ({ result: { identifier, decoded } }: DecodeResultCardP
       )}
       {decoded.make !== undefined && (
         <Card>
-          <ArtworkRow bodyType={decoded.bodyType ?? 'sedan'} paint="silver" maxArtworkWidth={150}>
+          <ArtworkRow bodyType={bodyType} paint="silver" maxArtworkWidth={150}>
             <View style={styles.chip}>
               <StatusChip tone="success" icon="check" label={t('vehicleForm.decoded')} />
             </View>
-            <AppText variant="heading">{[decoded.make, decoded.model].join(' ').trim()}</AppText>
+            <AppText variant="heading">
+              {possibleModels.includes(model) ? `${decoded.make} ${model}` : decoded.make}
+            </AppText>
             {country && (
               <AppText variant="caption" color="textSecondary">
                 {t(`vehicleForm.builtIn${country}`)}
               </AppText>
             )}
           </ArtworkRow>
+          <ModelCandidatePicker form={form} decoded={decoded} />
         </Card>
       )}
       {!isComplete && (

@@ -49,7 +49,7 @@ const VehicleFormScreen = ({ route }: ScreenProps<'VehicleForm'>): ReactElement 
           onPress={() => decodeText(identifierText)}
         />
       )}
-      {!isManualEntry && isDecoded && <DecodeResultCard result={decodeResult} />}
+      {!isManualEntry && isDecoded && <DecodeResultCard form={form} result={decodeResult} />}
       {showsFields ? (
         <VehicleFields form={form} />
       ) : (

@@ -40,10 +40,10 @@ describe('startup', () => {
 })
 
 describe('vehicle form', () => {
-  const openDecodedForm = async () => {
+  const openDecodedForm = async (identifier = 'JTDKN3DU0E1000000') => {
     const context = await renderApp()
     await openScreen('VehicleForm')
-    await typeText('VIN or frame number', 'JTDKN3DU0E1000000')
+    await typeText('VIN or frame number', identifier)
     await pressButton('Decode')
     return context
   }
@@ -87,6 +87,26 @@ describe('vehicle form', () => {
     await pressButton('Save vehicle')
 
     expect(stores.garage.getState().vehicles).toMatchObject([{ make: 'Toyota', model: 'Prototype X' }])
+  })
+
+  it('offers each model that shares a frame prefix', async () => {
+    await openDecodedForm('ZRR80-0123456')
+
+    expect(screen.getByLabelText('Which model is it?')).toHaveTextContent('NoahVoxyEsquire')
+  })
+
+  it('fills in the model that is tapped among those that share a type code', async () => {
+    await openDecodedForm('WAUZZZ4G1GN000001')
+
+    await selectOption('A7')
+
+    expect(screen.getByRole('button', { name: /^Model/ })).toHaveTextContent(/A7/)
+  })
+
+  it('does not ask for the model when the VIN determines it', async () => {
+    await openDecodedForm()
+
+    expect(screen.queryByText('Which model is it?')).not.toBeOnTheScreen()
   })
 
   it('decodes the corrected VIN for one typed with O', async () => {
