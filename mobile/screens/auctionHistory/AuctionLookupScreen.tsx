@@ -5,20 +5,19 @@ import Banner from '@/components/Banner'
 import IdentifierInput from '@/components/forms/IdentifierInput'
 import CardList from '@/components/layout/CardList'
 import ScreenFrame from '@/components/layout/ScreenFrame'
-import ListCard from '@/components/ListCard'
-import ListRow from '@/components/ListRow'
 import SectionHeader from '@/components/SectionHeader'
+import ReadOnlyBanner from '@/components/states/ReadOnlyBanner'
 import StateCard from '@/components/states/StateCard'
 import { useStores } from '@/context/RuntimeContext'
 import { parseIdentifier } from '@/domain/vehicle/identifier/parseIdentifier'
 import { useAccess } from '@/hooks/useAccess'
 import { useLocale } from '@/hooks/useLocale'
 import type { ScreenProps } from '@/navigation/routeTypes'
-import { describeRecordCount } from './describeHistory'
+import EarlierCheckCard from './EarlierCheckCard'
 
 const AuctionLookupScreen = ({ navigation, route }: ScreenProps<'AuctionLookup'>): ReactElement => {
   const { t } = useLocale()
-  const { runWithAccess } = useAccess()
+  const { isReadOnly, runWithAccess } = useAccess()
   const histories = useStore(useStores().auction, (state) => state.histories)
   const [text, setText] = useState(route.params?.identifier ?? '')
   const [wasSubmitted, setWasSubmitted] = useState(false)
@@ -34,6 +33,7 @@ const AuctionLookupScreen = ({ navigation, route }: ScreenProps<'AuctionLookup'>
 
   const header = (
     <>
+      {isReadOnly && <ReadOnlyBanner feature="auctionHistory" />}
       <IdentifierInput
         label={t('vehicle.vin')}
         value={text}
@@ -61,16 +61,7 @@ const AuctionLookupScreen = ({ navigation, route }: ScreenProps<'AuctionLookup'>
         keyExtractor={({ vin }) => vin}
         header={header}
         footer={<Banner tone="warning" message={t('auction.incompleteNotice')} />}
-        renderCard={(history) => (
-          <ListCard>
-            <ListRow
-              icon="gavel"
-              title={history.vin}
-              subtitle={describeRecordCount(t, history)}
-              onPress={() => openHistory(history.vin)}
-            />
-          </ListCard>
-        )}
+        renderCard={(history) => <EarlierCheckCard history={history} onPress={() => openHistory(history.vin)} />}
       />
     </ScreenFrame>
   )

@@ -10,6 +10,7 @@ import { useNow } from '@/hooks/useNow'
 import DamageDiagram from './DamageDiagram'
 import OdometerWarnings from './OdometerWarnings'
 import SaleEntry from './SaleEntry'
+import { useVinName } from './useVinName'
 
 interface HistoryReportProps {
   history: AuctionHistory
@@ -19,12 +20,14 @@ const HistoryReport = ({ history }: HistoryReportProps): ReactElement => {
   const { t, formatRecentTime } = useLocale()
   const now = useNow()
   const { vin, records, fetchedAt } = history
+  const name = useVinName(vin)
 
   return (
     <>
       <OdometerWarnings history={history} />
       <Card>
-        <AppText variant="heading" selectable style={styles.vin}>
+        <AppText variant="title">{name}</AppText>
+        <AppText selectable style={styles.vin}>
           {vin}
         </AppText>
         <AppText variant="caption" color="textSecondary">
