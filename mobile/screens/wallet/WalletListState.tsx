@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import FailureCard from '@/components/states/FailureCard'
 import SkeletonCard from '@/components/states/SkeletonCard'
 import StateCard from '@/components/states/StateCard'
@@ -11,10 +11,16 @@ import type { WalletSearch } from './useWalletSearch'
 interface WalletListStateProps {
   search: WalletSearch
   source: WalletQuery['source']
+  /** Offered while there is no budget, or none that fits a model. */
+  budgetPresets: ReactNode
 }
 
 /** What the wallet shows while it has no models to list. */
-const WalletListState = ({ search: { status, runSearch }, source }: WalletListStateProps): ReactElement => {
+const WalletListState = ({
+  search: { status, runSearch },
+  source,
+  budgetPresets,
+}: WalletListStateProps): ReactElement => {
   const { t } = useLocale()
   if (isFailureStatus(status)) {
     return <FailureCard status={status} onRetry={runSearch} />
@@ -25,11 +31,17 @@ const WalletListState = ({ search: { status, runSearch }, source }: WalletListSt
         artwork={<VehicleArtwork bodyType="suv" paint="orange" width={220} />}
         title={t('wallet.introTitle')}
         message={t('wallet.introMessage')}
-      />
+      >
+        {budgetPresets}
+      </StateCard>
     )
   }
   if (status === 'ready') {
-    return <StateCard icon="wallet-outline" title={t('wallet.emptyTitle')} message={t(`wallet.${source}Empty`)} />
+    return (
+      <StateCard icon="wallet-outline" title={t('wallet.emptyTitle')} message={t(`wallet.${source}Empty`)}>
+        {budgetPresets}
+      </StateCard>
+    )
   }
   return (
     <>

@@ -11,6 +11,7 @@ import type { ScreenProps } from '@/navigation/routeTypes'
 import type { WalletQuery } from '@/stores/walletStore'
 import AuctionModelCard from './AuctionModelCard'
 import BudgetField, { type TypedBudget } from './BudgetField'
+import BudgetPresets from './BudgetPresets'
 import ImportTermsBanner from './ImportTermsBanner'
 import LocalModelCard from './LocalModelCard'
 import { useWalletSearch } from './useWalletSearch'
@@ -19,10 +20,15 @@ import WalletListState from './WalletListState'
 const SOURCES: WalletQuery['source'][] = ['local', 'auction']
 
 const WalletScreen = ({ navigation }: ScreenProps<'Wallet'>): ReactElement => {
-  const { t } = useLocale()
-  const usdRate = useStore(useStores().wallet, (state) => state.assumptions.usdRate)
-  const [budget, setBudget] = useState<TypedBudget>({ text: '', currency: 'GEL' })
-  const [source, setSource] = useState(SOURCES[0])
+  const { t, formatNumber } = useLocale()
+  const { wallet } = useStores()
+  const usdRate = useStore(wallet, (state) => state.assumptions.usdRate)
+  const lastQuery = useStore(wallet, (state) => state.query)
+  const [budget, setBudget] = useState<TypedBudget>({
+    text: lastQuery ? formatNumber(lastQuery.budgetGel) : '',
+    currency: 'GEL',
+  })
+  const [source, setSource] = useState(lastQuery?.source ?? SOURCES[0])
   const budgetGel = parseBudgetGel(budget.text, budget.currency, usdRate)
   const search = useWalletSearch(source, budgetGel)
 
@@ -35,7 +41,7 @@ const WalletScreen = ({ navigation }: ScreenProps<'Wallet'>): ReactElement => {
         value={source}
         onChange={setSource}
       />
-      {source === 'auction' && <ImportTermsBanner terms={search.terms} />}
+      {source === 'auction' && search.status === 'ready' && <ImportTermsBanner terms={search.terms} />}
     </>
   )
 
@@ -55,7 +61,15 @@ const WalletScreen = ({ navigation }: ScreenProps<'Wallet'>): ReactElement => {
         data={search.models}
         keyExtractor={({ make, model }) => make + model}
         header={header}
-        footer={search.models.length === 0 && <WalletListState search={search} source={source} />}
+        footer={
+          search.models.length === 0 && (
+            <WalletListState
+              search={search}
+              source={source}
+              budgetPresets={<BudgetPresets currency={budget.currency} onSelect={setBudget} />}
+            />
+          )
+        }
         renderCard={(model) =>
           'years' in model ? <LocalModelCard model={model} /> : <AuctionModelCard model={model} terms={search.terms} />
         }
