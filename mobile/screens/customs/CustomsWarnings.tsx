@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import Banner from '@/components/Banner'
 import { FIRST_REGISTRABLE_YEAR, getJanuaryStep, type JanuaryStep } from '@/domain/customs/customsAdvice'
 import type { CustomsEstimate } from '@/domain/customs/estimateCustoms'
+import { getCalendarYear } from '@/domain/dates/calendarDate'
 import { useLocale } from '@/hooks/useLocale'
 import { useToday } from '@/hooks/useToday'
 import { formatTetri } from '@/lang/formatMoney'
@@ -14,7 +15,7 @@ interface CustomsWarningsProps {
 const describeStep = (locale: Locale, { date, age, changeTetri, isRateIncrease }: JanuaryStep): string => {
   const amount = formatTetri(locale, Math.abs(changeTetri))
   if (isRateIncrease) {
-    return locale.t('customs.rateIncrease', { date: locale.formatDate(date), age, amount })
+    return locale.t('customs.rateIncrease', { year: getCalendarYear(date), age, amount })
   }
   return locale.t(changeTetri > 0 ? 'customs.stepMore' : 'customs.stepLess', { amount })
 }

@@ -24,7 +24,7 @@ const listExciseNotes = ({ t }: Locale, estimate: CustomsEstimate, charge: Charg
   if (estimate.fuel === 'electric' || 'flatTetri' in charge) {
     return [t('customs.electricRightHand')]
   }
-  const ageNote = t('customs.ageRate', { age: getCustomsAge(estimate) })
+  const ageNote = t('customs.ageRate', { count: getCustomsAge(estimate) })
   const { percent } = charge
   return percent === 100
     ? [ageNote]

@@ -32,6 +32,9 @@ const PaywallScreen = ({ navigation, route }: ScreenProps<'Paywall'>): ReactElem
         <PaywallPitch heading={t(`paywall.${route.params?.feature ?? 'general'}`)} />
         <View style={styles.content}>
           <PlanPicker paywall={paywall} />
+          <AppText variant="caption" color="textSecondary" isCentered>
+            {t('paywall.dataIsKept')}
+          </AppText>
           <View style={styles.links}>
             <TextButton label={t('paywall.restore')} isDisabled={isBusy} onPress={paywall.restorePurchases} />
             <TextButton label={t('paywall.manage')} onPress={manageSubscription} />
