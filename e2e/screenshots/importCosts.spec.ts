@@ -23,6 +23,11 @@ defineScene('customs-age-step', async (app) => {
   await app.pressButton('Excise')
 })
 
+defineScene('customs-invalid', async (app) => {
+  await openSubscribed(app, 'Customs', { input: { ...AGE_SIX_HYBRID, year: 2009 } })
+  await app.getField('Engine').fill('18')
+})
+
 defineScene('customs-chart', async (app) => {
   await openSubscribed(app, 'Customs', { input: AGE_SIX_HYBRID })
   await app.getText('The Revenue Service').scrollIntoViewIfNeeded()
@@ -44,6 +49,19 @@ defineScene('wallet-auction', (app) => searchWallet(app, 'US auction'))
 
 defineScene('wallet-empty', (app) => searchWallet(app, 'US auction', '5000'))
 
+defineScene('wallet-loading', async (app) => {
+  await app.page.route('**/wallet/local?*', () => undefined)
+  await openSubscribed(app, 'Wallet')
+  await app.pressButton('30,000')
+})
+
+defineScene('wallet-offline', async (app, t) => {
+  await openSubscribed(app, 'Wallet', undefined, { isOnline: false })
+  await app.pressButton('GEL')
+  await app.pressButton('$12,000')
+  await app.getButton(t('common.tryAgain')).waitFor()
+})
+
 defineScene('wallet-landed-cost', async (app) => {
   await searchWallet(app, 'US auction')
   await app.getButton('Landed cost').first().click()
@@ -56,6 +74,11 @@ defineScene('price-history', async (app) => {
   await app.page.getByRole('img', { name: 'Price index chart' }).click()
 })
 
+defineScene('price-history-loading', async (app) => {
+  await app.page.route('**/index', () => undefined)
+  await openSubscribed(app, 'PriceHistory')
+})
+
 defineScene('price-history-offline', (app) => openSubscribed(app, 'PriceHistory', undefined, { isOnline: false }))
 
 defineScene('auction-lookup', (app) => openSubscribed(app, 'AuctionLookup'))
@@ -64,6 +87,22 @@ defineScene('auction-history', async (app) => {
   await openSubscribed(app, 'AuctionHistory', { vin: DEMO_VIN })
   await app.getText('Copart').waitFor()
 })
+
+defineScene('auction-lookup-read-only', async (app) => {
+  await openSubscribed(app, 'AuctionHistory', { vin: DEMO_VIN })
+  await app.getText('Copart').waitFor()
+  await app.setControls('billing', { subscription: 'expired' })
+  await app.openScreen('AuctionLookup')
+})
+
+defineScene('auction-history-loading', async (app) => {
+  await app.page.route(`**/auction/${DEMO_VIN}`, () => undefined)
+  await openSubscribed(app, 'AuctionHistory', { vin: DEMO_VIN })
+})
+
+defineScene('auction-history-offline', (app) =>
+  openSubscribed(app, 'AuctionHistory', { vin: DEMO_VIN }, { isOnline: false }),
+)
 
 defineScene('auction-no-records', async (app) => {
   await openSubscribed(app, 'AuctionHistory', { vin: '4T1BF1FK7GU500001' })

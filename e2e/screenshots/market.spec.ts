@@ -16,6 +16,13 @@ defineScene('market', async (app) => {
     .waitFor()
 })
 
+defineScene('market-valuation-pool', async (app, t) => {
+  await app.startApp({ subscription: 'active', vehicleCount: 3 })
+  await app.openScreen('VehicleDetail', { vehicleId: app.vehicleIds[2] })
+  await app.pressButton(t('valuation.viewListings'))
+  await app.page.getByRole('img', { name: 'Prices run' }).waitFor()
+})
+
 defineScene('market-loading', async (app) => {
   await app.page.route('**/listings?*', () => undefined)
   await openMarket(app, {})
@@ -27,6 +34,12 @@ defineScene('market-empty', async (app, t) => {
 })
 
 defineScene('market-offline', (app) => openMarket(app, PRIUS_FILTERS, false))
+
+defineScene('market-error', async (app, t) => {
+  await app.page.route('**/listings?*', (route) => route.fulfill({ body: 'not JSON' }))
+  await openMarket(app, {})
+  await app.getText(t('common.requestFailed')).waitFor()
+})
 
 defineScene('market-filters', async (app) => {
   await app.startApp({ subscription: 'active' })
