@@ -1,13 +1,20 @@
 // What the car shows around the map. A view is plain JSON data, with every text in the app language.
+import type { ScreenVector } from '@/adapters/mapView/MapView'
 import type { IconName } from '@/components/Icon'
 import type { Destination } from '@/domain/destinations/destination'
 import type { LatLon } from '@/domain/geo/LatLon'
+import type { NearbyCategory } from '@/domain/mapSearch/categories'
 import type { Lane, Maneuver } from '@/domain/routing/DrivingRoute'
 import type { TravelDistance } from '@/lang/formatTravel'
 import type { StartNotice } from '@/stores/carScreenStore'
 
 export type CarCommand =
-  | { type: 'showMap' | 'showDestinations' | 'askToEndTrip' | 'endTrip' | 'toggleMute' | 'toggleOverview' }
+  | { type: 'showMap' | 'showDestinations' | 'showSearch' | 'askToEndTrip' | 'endTrip' | 'toggleMute' }
+  | { type: 'showOverview' | 'recenterMap' }
+  | { type: 'zoomMap'; zoomDelta: number }
+  | { type: 'dragMap'; translation: ScreenVector }
+  | { type: 'searchText'; query: string }
+  | { type: 'findNearby'; category: NearbyCategory }
   | { type: 'selectDestination'; destination: Destination }
   /** From the car's voice assistant or another car app. */
   | { type: 'findDestination'; coordinate: LatLon | null; query: string }
@@ -25,7 +32,8 @@ export interface CarIconButton extends CarButton {
 
 export interface CarToolbar {
   mainButton: CarButton
-  iconButtons: [CarIconButton, CarIconButton] | null
+  searchButton: CarIconButton
+  iconButtons: [] | [CarIconButton] | [CarIconButton, CarIconButton]
 }
 
 export interface CarRow extends CarIconButton {
@@ -37,6 +45,14 @@ export interface CarList {
   title: string
   /** None is empty. */
   sections: { title: string; rows: CarRow[] }[]
+}
+
+/** Typing sends `searchText`. */
+export interface CarSearch {
+  kind: 'search'
+  title: string
+  query: string
+  rows: CarRow[]
 }
 
 export interface CarMessage {
@@ -70,7 +86,7 @@ export interface CarPreview {
 }
 
 /** Shown over the map. Going back from a page sends `showMap`. */
-export type CarPage = CarList | CarMessage | CarPreview
+export type CarPage = CarList | CarSearch | CarMessage | CarPreview
 
 export interface CarManeuver extends CarEstimate {
   maneuver: Maneuver

@@ -55,13 +55,14 @@ const findRouteStep = async (
 /** Completes the step `routing` at once, or with the first fix that arrives while the map is ready. */
 export const routeSelectedDestinations = (runtime: Runtime): Unsubscribe => {
   const { carScreen, mapPack } = runtime.stores
-  return carScreen.subscribe(({ step, fix, setStep }) => {
+  return carScreen.subscribe(({ step, fix, setStep, setOverview }) => {
     if (step.name !== 'routing' || !fix || mapPack.getState().status !== 'ready') {
       return
     }
     void findRouteStep(runtime, fix, step.destination).then((nextStep) => {
       if (carScreen.getState().step === step) {
         setStep(nextStep)
+        setOverview(false)
       }
     })
   })

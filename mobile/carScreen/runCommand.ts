@@ -2,10 +2,11 @@ import type { Runtime } from '@/runtime/createRuntime'
 import { logError, runInBackground } from '@/utils/logError'
 import type { CarCommand } from './CarView'
 import { findDestination, startPlannedTrip } from './planTrip'
+import { findNearby, searchText } from './searchPlaces'
 
 const applyCommand = async (runtime: Runtime, command: CarCommand): Promise<void> => {
   const { carScreen, guidanceSettings, locationPermission, mapPack, trip } = runtime.stores
-  const { isOverview, setStep, setOverview, setVisible } = carScreen.getState()
+  const { setStep, setOverview, setVisible, zoomMap, dragMap } = carScreen.getState()
 
   switch (command.type) {
     case 'showMap':
@@ -14,6 +15,13 @@ const applyCommand = async (runtime: Runtime, command: CarCommand): Promise<void
       // The driver can grant the permission in the system settings without opening the app.
       await locationPermission.getState().refreshStatus()
       return setStep({ name: 'destinations' })
+    case 'showSearch':
+      await locationPermission.getState().refreshStatus()
+      return setStep({ name: 'search', query: '', results: [], origin: null })
+    case 'searchText':
+      return searchText(runtime.stores, command.query)
+    case 'findNearby':
+      return findNearby(runtime.stores, command.category)
     case 'selectDestination':
       return setStep({ name: 'routing', destination: command.destination })
     case 'findDestination': {
@@ -33,8 +41,14 @@ const applyCommand = async (runtime: Runtime, command: CarCommand): Promise<void
       const { isMuted, updateSettings } = guidanceSettings.getState()
       return runInBackground('Saving the mute setting', updateSettings({ isMuted: !isMuted }))
     }
-    case 'toggleOverview':
-      return setOverview(!isOverview)
+    case 'showOverview':
+      return setOverview(true)
+    case 'recenterMap':
+      return setOverview(false)
+    case 'zoomMap':
+      return zoomMap(command.zoomDelta)
+    case 'dragMap':
+      return dragMap(command.translation)
     case 'setVisible':
       setVisible(command.isVisible)
       return locationPermission.getState().refreshStatus()

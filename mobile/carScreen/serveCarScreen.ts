@@ -18,7 +18,7 @@ const followTrips = ({ carScreen, trip: tripStore }: Stores): Unsubscribe =>
 
 const connectCar = (runtime: Runtime): Unsubscribe => {
   const { dependencies, stores } = runtime
-  const { setStep, setVisible, setFix } = stores.carScreen.getState()
+  const { setStep, setOverview, setVisible, setFix } = stores.carScreen.getState()
   setStep({ name: 'loading' })
   const session = dependencies.carDisplay.openSession(runtime, (command) => void runCommand(runtime, command))
 
@@ -40,6 +40,7 @@ const connectCar = (runtime: Runtime): Unsubscribe => {
     subscriptions.forEach((unsubscribe) => unsubscribe())
     session.closeSession()
     setVisible(false)
+    setOverview(false)
     setFix(null)
   }
 }

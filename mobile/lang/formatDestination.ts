@@ -2,7 +2,7 @@ import type { Destination } from '@/domain/destinations/destination'
 import type { PlaceDetails } from '@/domain/destinations/place'
 import type { LatLon } from '@/domain/geo/LatLon'
 import type { CoordinateDescription, SearchResult } from '@/domain/mapSearch/MapSearch'
-import type { Locale } from './locale'
+import { joinCaption, type Locale } from './locale'
 
 const joinAddress = (...parts: (string | null)[]): string | null => parts.filter(Boolean).join(', ') || null
 
@@ -20,6 +20,12 @@ export const toResultDestination = ({ t }: Locale, result: SearchResult): Destin
   detail: joinAddress(result.address, result.area),
   coordinate: result.coordinate,
 })
+
+/** The category, unless the label makes it evident, and the address. */
+export const formatResultDetail = ({ t }: Locale, { name, category, address, area }: SearchResult): string => {
+  const isCategoryEvident = !name || category === 'street' || category === 'address'
+  return joinCaption(!isCategoryEvident && t(`mapCategories.${category}`), joinAddress(address, area))
+}
 
 /** A point without a `label` is named after its street. */
 export const toPointDestination = (

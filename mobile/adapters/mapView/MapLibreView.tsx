@@ -1,12 +1,14 @@
 import { Camera, GeoJSONSource, Layer, Map, type CameraRef, type LngLatBounds } from '@maplibre/maplibre-react-native'
-import { memo, useEffect, useRef, useState, type ReactElement } from 'react'
+import { memo, useEffect, useImperativeHandle, useRef, useState, type ReactElement } from 'react'
 import { Platform } from 'react-native'
+import { fromPosition } from '@/domain/geo/mercator'
 import { runInBackground } from '@/utils/logError'
 import {
   GEORGIA_BOUNDS,
   MAX_CAMERA_ZOOM,
   MIN_CAMERA_ZOOM,
   type CameraMove,
+  type CameraView,
   type MapOverlay,
   type MapViewProps,
 } from './MapView'
@@ -19,8 +21,12 @@ const CENTER_BOUNDS: LngLatBounds = [
 ]
 
 // Memoised, because GeoJSONSource serialises its data on every render.
-const OverlaySource = memo(({ sourceId, data, layers, beforeLayerId }: MapOverlay): ReactElement => (
-  <GeoJSONSource id={sourceId} data={data}>
+const OverlaySource = memo(({ sourceId, data, layers, beforeLayerId, onPressFeature }: MapOverlay): ReactElement => (
+  <GeoJSONSource
+    id={sourceId}
+    data={data}
+    onPress={onPressFeature && (({ nativeEvent }) => onPressFeature(nativeEvent.features[0]))}
+  >
     {layers.map((layer) => (
       <Layer key={layer.id} {...layer} beforeId={beforeLayerId} />
     ))}
@@ -29,7 +35,7 @@ const OverlaySource = memo(({ sourceId, data, layers, beforeLayerId }: MapOverla
 
 const moveCamera = async (
   camera: CameraRef,
-  previousView: CameraMove['view'],
+  previousView: CameraView,
   { view, durationMs, easing }: CameraMove,
 ): Promise<void> => {
   // iOS converts the zoom to an altitude at the pitch that the camera had before the move.
@@ -39,19 +45,41 @@ const moveCamera = async (
   await camera.setStop({ ...view, duration: durationMs, easing })
 }
 
-const MapLibreView = ({ mapStyle, overlays, cameraMove, onLongPress, onUserPan }: MapViewProps): ReactElement => {
+const MapLibreView = ({
+  handleRef,
+  mapStyle,
+  overlays,
+  cameraMove,
+  onPress,
+  onLongPress,
+  onUserPan,
+  onBearingChange,
+}: MapViewProps): ReactElement => {
   const cameraRef = useRef<CameraRef>(null)
   const [initialView] = useState(cameraMove.view)
   const latestMoveRef = useRef(cameraMove)
+  const shownViewRef = useRef(cameraMove.view)
   // The native camera discards a move that arrives before the map has loaded its style.
   const [isLoaded, setIsLoaded] = useState(false)
 
   useEffect(() => {
     if (isLoaded && cameraRef.current && cameraMove !== latestMoveRef.current) {
-      runInBackground('Moving the map camera', moveCamera(cameraRef.current, latestMoveRef.current.view, cameraMove))
+      runInBackground('Moving the map camera', moveCamera(cameraRef.current, shownViewRef.current, cameraMove))
       latestMoveRef.current = cameraMove
+      shownViewRef.current = cameraMove.view
     }
   }, [isLoaded, cameraMove])
+
+  useImperativeHandle(handleRef, () => ({
+    resetNorth: (durationMs) => {
+      if (cameraRef.current) {
+        const northUpView = { bearing: 0, pitch: 0, padding: shownViewRef.current.padding }
+        const move = cameraRef.current.setStop({ ...northUpView, duration: durationMs, easing: 'ease' })
+        runInBackground('Turning the map to north', move)
+        shownViewRef.current = { ...shownViewRef.current, ...northUpView }
+      }
+    },
+  }))
 
   return (
     <Map
@@ -62,10 +90,12 @@ const MapLibreView = ({ mapStyle, overlays, cameraMove, onLongPress, onUserPan }
       compass={false}
       logo={false}
       touchPitch={false}
-      touchRotate={false}
       onDidFinishLoadingStyle={() => setIsLoaded(true)}
-      onLongPress={({ nativeEvent: { lngLat } }) => onLongPress?.({ lat: lngLat[1], lon: lngLat[0] })}
+      onPress={({ nativeEvent }) => onPress?.(fromPosition(nativeEvent.lngLat))}
+      onLongPress={({ nativeEvent }) => onLongPress?.(fromPosition(nativeEvent.lngLat))}
       onRegionWillChange={({ nativeEvent }) => nativeEvent.userInteraction && onUserPan?.()}
+      onRegionIsChanging={({ nativeEvent }) => onBearingChange?.(nativeEvent.bearing)}
+      onRegionDidChange={({ nativeEvent }) => onBearingChange?.(nativeEvent.bearing)}
     >
       <Camera
         ref={cameraRef}

@@ -22,10 +22,10 @@ export const autoPlayDisplay: CarDisplay = {
 
   openSession: (runtime, sendCommand) => {
     registerIconFont()
-    const mapTemplate = createMapTemplate(runtime, sendCommand)
+    const mapTemplate = createMapTemplate(runtime, sendCommand, () => pagePresenter.handleMapAppear())
     const ensureRootTemplate = cacheSuccess(() => mapTemplate.setRootTemplate())
     const guidancePresenter = createGuidancePresenter(mapTemplate)
-    const showPage = createPagePresenter(mapTemplate, guidancePresenter, sendCommand)
+    const pagePresenter = createPagePresenter(mapTemplate, guidancePresenter, sendCommand)
     const enqueuePage = createSerialQueue()
     const shownToolbar = createChangeDetector()
     let isOpen = true
@@ -49,7 +49,7 @@ export const autoPlayDisplay: CarDisplay = {
         guidancePresenter.showGuidance(guidance)
         await Promise.all([
           shownToolbar.hasChanged(toolbar) && mapTemplate.setHeaderActions(toHeaderActions(toolbar, sendCommand)),
-          enqueuePage(async () => isOpen && showPage(page)),
+          enqueuePage(async () => isOpen && pagePresenter.showPage(page)),
         ])
       },
 

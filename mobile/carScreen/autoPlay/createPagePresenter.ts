@@ -1,9 +1,9 @@
-import { HybridAutoPlay, type MapTemplate } from '@iternio/react-native-auto-play'
+import { HybridAutoPlay, type MapTemplate, type SearchTemplate } from '@iternio/react-native-auto-play'
 import type { SendCommand } from '../CarDisplay'
-import type { CarPage, CarPreview } from '../CarView'
+import type { CarPage, CarPreview, CarSearch } from '../CarView'
 import { createChangeDetector } from './createChangeDetector'
 import type { GuidancePresenter } from './createGuidancePresenter'
-import { createListTemplate, createMessageTemplate } from './templates'
+import { createListTemplate, createMessageTemplate, createSearchTemplate, toRows } from './templates'
 import { toRouteChoice } from './trips'
 
 const PREVIEW_ID = 'preview'
@@ -12,14 +12,22 @@ const PREVIEW_ID = 'preview'
 const omitArrivalTime = (page: CarPage | null): CarPage | null =>
   page?.kind === 'preview' ? { ...page, route: { ...page.route, arrivalTime: '' } } : page
 
-/** Returns a function that keeps at most one template above the map. Its calls must not overlap. */
+export interface PagePresenter {
+  /** Keeps at most one page above the map. Calls must not overlap. */
+  showPage(page: CarPage | null): Promise<void>
+  /** CarPlay reports the Cancel button of its search only by showing the map again. */
+  handleMapAppear(): void
+}
+
 export const createPagePresenter = (
   mapTemplate: MapTemplate,
   { stopNavigation }: GuidancePresenter,
   sendCommand: SendCommand,
-): ((page: CarPage | null) => Promise<void>) => {
+): PagePresenter => {
   const shownPage = createChangeDetector()
   let openKind: CarPage['kind'] | null = null
+  let searchTemplate: SearchTemplate | null = null
+  let hasSearchAppeared = false
 
   const openPreview = ({ route, note, arrivalLabel, startButton }: CarPreview): void => {
     mapTemplate.showTripSelector({
@@ -41,7 +49,17 @@ export const createPagePresenter = (
     })
   }
 
+  const openSearch = async (search: CarSearch): Promise<void> => {
+    hasSearchAppeared = false
+    const template = createSearchTemplate(search, sendCommand, () => {
+      hasSearchAppeared = true
+    })
+    await template.push()
+    searchTemplate = template
+  }
+
   const closePage = async (): Promise<void> => {
+    searchTemplate = null
     if (openKind === 'preview') {
       mapTemplate.hideTripSelector()
     } else if (openKind) {
@@ -54,6 +72,8 @@ export const createPagePresenter = (
     openKind = page.kind
     if (page.kind === 'preview') {
       openPreview(page)
+    } else if (page.kind === 'search') {
+      await openSearch(page)
     } else if (page.kind === 'list') {
       await createListTemplate(page, sendCommand).push()
     } else {
@@ -61,11 +81,15 @@ export const createPagePresenter = (
     }
   }
 
-  return async (page) => {
+  const showPage = async (page: CarPage | null): Promise<void> => {
     if (!shownPage.hasChanged(omitArrivalTime(page))) {
       return
     }
     try {
+      if (page?.kind === 'search' && searchTemplate) {
+        await searchTemplate.updateSearchResults({ type: 'default', items: toRows(page.rows, sendCommand) })
+        return
+      }
       await closePage()
       if (page) {
         await openPage(page)
@@ -75,4 +99,12 @@ export const createPagePresenter = (
       throw error
     }
   }
+
+  const handleMapAppear = (): void => {
+    if (searchTemplate && hasSearchAppeared) {
+      sendCommand({ type: 'showMap' })
+    }
+  }
+
+  return { showPage, handleMapAppear }
 }

@@ -2,7 +2,7 @@ import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
 import { setIconFont, type AutoGlyphByCodepoint, type ManeuverImage } from '@iternio/react-native-auto-play'
 import { Platform } from 'react-native'
 import type { IconName } from '@/components/Icon'
-import { LIGHT_COLORS } from '@/config/theme.config'
+import { DARK_COLORS, LIGHT_COLORS } from '@/config/theme.config'
 import type { Lane, Maneuver } from '@/domain/routing/DrivingRoute'
 import { getLaneImageName, getManeuverImageName } from './arrowNames'
 import { ARROW_IMAGES } from './generated/arrowImages'
@@ -15,6 +15,12 @@ export const registerIconFont = (): void =>
 export const toIconImage = (name: IconName): AutoGlyphByCodepoint => ({
   type: 'glyph',
   codepoint: Number(MaterialCommunityIcons.glyphMap[name]),
+})
+
+/** CarPlay draws no background behind a button on the map. */
+export const toMapButtonImage = (name: IconName): AutoGlyphByCodepoint => ({
+  ...toIconImage(name),
+  backgroundColor: { lightColor: LIGHT_COLORS.surface, darkColor: DARK_COLORS.outline },
 })
 
 export const toBannerIconImage = (name: IconName): ManeuverImage => ({

@@ -1,15 +1,18 @@
 import {
   ListTemplate,
   MessageTemplate,
+  SearchTemplate,
   type BackButton,
+  type DefaultRow,
   type ImageButton,
+  type MapButtons,
   type MapHeaderActions,
   type TextButton,
 } from '@iternio/react-native-auto-play'
 import { Platform } from 'react-native'
 import type { SendCommand } from '../CarDisplay'
-import type { CarButton, CarIconButton, CarList, CarMessage, CarToolbar } from '../CarView'
-import { toIconImage } from './images'
+import type { CarButton, CarIconButton, CarList, CarMessage, CarRow, CarSearch, CarToolbar } from '../CarView'
+import { toIconImage, toMapButtonImage } from './images'
 
 const toTextButton = ({ label, command }: CarButton, sendCommand: SendCommand): TextButton => ({
   type: 'text',
@@ -30,19 +33,37 @@ const createBackButton = (sendCommand: SendCommand): BackButton => ({
 })
 
 export const toHeaderActions = (
-  { mainButton, iconButtons }: CarToolbar,
+  { mainButton, searchButton, iconButtons }: CarToolbar,
   sendCommand: SendCommand,
 ): MapHeaderActions<unknown> => {
   const main = toTextButton(mainButton, sendCommand)
-  if (!iconButtons) {
-    return { android: [main], ios: { leadingNavigationBarButtons: [main] } }
-  }
+  const search = toImageButton(searchButton, sendCommand)
   const [first, second] = iconButtons.map((button) => toImageButton(button, sendCommand))
+  if (!first) {
+    return { android: [search, main], ios: { leadingNavigationBarButtons: [main, search] } }
+  }
+  const icons: [ImageButton] | [ImageButton, ImageButton] = second ? [first, second] : [first]
   return {
-    android: [first, second, main],
-    ios: { leadingNavigationBarButtons: [main], trailingNavigationBarButtons: [first, second] },
+    android: second ? [search, first, second, main] : [search, first, main],
+    ios: { leadingNavigationBarButtons: [main, search], trailingNavigationBarButtons: icons },
   }
 }
+
+/** Android Auto sends gestures only with a pan button, and CarPlay allows just two other buttons while it pans. */
+export const createMapButtons = (sendCommand: SendCommand): MapButtons<unknown> => [
+  { type: 'pan', image: toMapButtonImage('arrow-all') },
+  { type: 'custom', image: toMapButtonImage('plus'), onPress: () => sendCommand({ type: 'zoomMap', zoomDelta: 1 }) },
+  { type: 'custom', image: toMapButtonImage('minus'), onPress: () => sendCommand({ type: 'zoomMap', zoomDelta: -1 }) },
+]
+
+export const toRows = (rows: CarRow[], sendCommand: SendCommand): DefaultRow<unknown>[] =>
+  rows.map(({ icon, label, detail, command }) => ({
+    type: 'default',
+    title: { text: label },
+    detailedText: detail ? { text: detail } : undefined,
+    image: toIconImage(icon),
+    onPress: () => sendCommand(command),
+  }))
 
 export const createListTemplate = ({ title, sections }: CarList, sendCommand: SendCommand): ListTemplate => {
   const backButton = createBackButton(sendCommand)
@@ -52,14 +73,25 @@ export const createListTemplate = ({ title, sections }: CarList, sendCommand: Se
     sections: sections.map((section) => ({
       type: 'default',
       title: section.title,
-      items: section.rows.map(({ icon, label, detail, command }) => ({
-        type: 'default',
-        title: { text: label },
-        detailedText: detail ? { text: detail } : undefined,
-        image: toIconImage(icon),
-        onPress: () => sendCommand(command),
-      })),
+      items: toRows(section.rows, sendCommand),
     })),
+  })
+}
+
+export const createSearchTemplate = (
+  { title, rows }: CarSearch,
+  sendCommand: SendCommand,
+  onDidAppear: () => void,
+): SearchTemplate => {
+  const sendQuery = (query: string): void => sendCommand({ type: 'searchText', query })
+  return new SearchTemplate({
+    title: { text: title },
+    searchHint: title,
+    headerActions: { android: { startHeaderAction: createBackButton(sendCommand) } },
+    results: { type: 'default', items: toRows(rows, sendCommand) },
+    onSearchTextChanged: sendQuery,
+    onSearchTextSubmitted: sendQuery,
+    onDidAppear,
   })
 }
 

@@ -16,7 +16,7 @@ interface CarSurfaceProps {
   padding: MapPadding
 }
 
-/** The React root behind the car's controls. It receives no touches. */
+/** The React root behind the car's controls. It receives no touches: gestures arrive as commands. */
 const CarSurface = ({ runtime, isNight, padding }: CarSurfaceProps): ReactElement => {
   const { status } = useStartup(runtime)
   // MapLibre pauses every Android map together with the phone's activity. A newly mounted map draws again.

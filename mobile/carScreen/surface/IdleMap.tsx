@@ -29,6 +29,7 @@ const IdleMap = ({ plan, padding }: IdleMapProps): ReactElement => {
   const { t } = useLocale()
   const { carScreen, locationPermission } = useStores()
   const fix = useStore(carScreen, (state) => state.fix)
+  const cameraOffset = useStore(carScreen, (state) => state.cameraOffset)
   const isLocationOff = useStore(locationPermission, ({ status }) => status !== null && status !== 'granted')
   const previewOptions = useMemo(() => plan && getPreviewOptions(plan), [plan])
 
@@ -46,6 +47,7 @@ const IdleMap = ({ plan, padding }: IdleMapProps): ReactElement => {
     <>
       <OfflineMap
         camera={camera}
+        cameraOffset={cameraOffset}
         padding={padding}
         position={fix && { coordinate: fix.location, headingDeg: courseDeg }}
         {...previewOptions}

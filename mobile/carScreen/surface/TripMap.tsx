@@ -20,11 +20,17 @@ const TripMap = ({ padding }: TripMapProps): ReactElement => {
   const { carScreen, trip } = useStores()
   const guidance = useStore(trip, (state) => state.guidance)
   const isOverview = useStore(carScreen, (state) => state.isOverview)
+  const cameraOffset = useStore(carScreen, (state) => state.cameraOffset)
   const progress = guidance && getTripProgress(guidance)
 
   return (
     <>
-      <GuidanceMap mode={isOverview ? 'overview' : 'follow'} progress={progress} padding={padding} />
+      <GuidanceMap
+        mode={isOverview ? 'overview' : 'follow'}
+        progress={progress}
+        padding={padding}
+        cameraOffset={cameraOffset}
+      />
       {guidance && progress && (
         <View style={[styles.overlay, padding]}>
           <View style={[styles.corner, styles.topRight]}>

@@ -8,6 +8,7 @@ import type { CarMessage, CarPage, CarPreview } from '../CarView'
 import { buildDestinationList } from './buildDestinationList'
 import { buildMessage } from './buildMessage'
 import { buildRoute } from './buildRoute'
+import { buildNearbyList, buildSearch } from './buildSearchPages'
 import type { CarInputs } from './carInputs'
 import { findStartBlocker } from './findStartBlocker'
 
@@ -48,6 +49,10 @@ export const buildPage = (inputs: CarInputs): CarPage | null => {
       return buildMessage(locale, step.name)
     case 'destinations':
       return buildSetupMessage(inputs) ?? buildDestinationList(inputs)
+    case 'search':
+      return buildSetupMessage(inputs) ?? buildSearch(inputs, step.query, step)
+    case 'nearby':
+      return buildNearbyList(inputs, step.category, step)
     case 'routing':
       return buildSetupMessage(inputs) ?? (hasPosition ? null : buildMessage(locale, 'locating'))
     case 'noRoute':

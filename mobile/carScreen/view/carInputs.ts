@@ -1,3 +1,4 @@
+import type { CameraOffset } from '@/adapters/mapView/MapView'
 import type { Unsubscribe } from '@/adapters/Unsubscribe'
 import type { PermissionStatus } from '@/adapters/permissions/Permission'
 import type { AccessContext } from '@/domain/entitlement/access'
@@ -23,6 +24,7 @@ export interface CarInputs
   hasSeenSignsNotice: boolean
   isMuted: boolean
   isOverview: boolean
+  cameraOffset: CameraOffset
   isRerouting: boolean
 }
 
@@ -41,7 +43,7 @@ export const subscribeToCarInputs = (stores: Stores, listener: () => void): Unsu
   INPUT_STORE_NAMES.map((name) => stores[name].subscribe(listener))
 
 export const readCarInputs = ({ dependencies, stores }: Runtime): CarInputs => {
-  const { step, fix, isOverview, hasSeenSignsNotice } = stores.carScreen.getState()
+  const { step, fix, isOverview, cameraOffset, hasSeenSignsNotice } = stores.carScreen.getState()
   const { isMuted, hasSeenDriveNotice } = stores.guidanceSettings.getState()
   const { places, recentDestinations } = stores.places.getState()
   const { language, distanceUnit } = stores.settings.getState()
@@ -64,6 +66,7 @@ export const readCarInputs = ({ dependencies, stores }: Runtime): CarInputs => {
     hasSeenSignsNotice: hasSeenSignsNotice || hasSeenDriveNotice,
     isMuted,
     isOverview,
+    cameraOffset,
     isRerouting: rerouteFrom !== undefined,
   }
 }

@@ -10,12 +10,12 @@ export interface MapSize {
 }
 
 /** The width of the world at zoom 0, in points. */
-const WORLD_SIZE = 512
+export const WORLD_SIZE = 512
 const MIN_VISIBLE_SIZE = 160
 /** Leaves room for a pin at any edge of the bounds. */
 const FIT_MARGIN = { horizontal: 24, vertical: 48 }
 const MAX_FIT_ZOOM = 16.5
-const MOVE_DURATION_MS = 600
+export const MOVE_DURATION_MS = 600
 
 const FOLLOW_DURATION_MS = 1000
 const FOLLOW_PITCH_DEG = 45

@@ -1,3 +1,4 @@
+import type { Feature } from 'geojson'
 import { useMemo } from 'react'
 import type { MapOverlay } from '@/adapters/mapView/MapView'
 import { ROAD_NUMBER_LAYER_ID } from '@/domain/mapStyle/labelLayers'
@@ -20,10 +21,12 @@ export interface MapContent {
   drivenDistanceM?: number
   markers?: readonly MapMarker[]
   position?: MapPosition | null
+  /** Called with an index into `markers`. Memoize it with `useCallback`. */
+  onPressMarker?: (markerIndex: number) => void
 }
 
 export const useMapOverlays = (
-  { route, drivenDistanceM = 0, markers, position }: MapContent,
+  { route, drivenDistanceM = 0, markers, position, onPressMarker }: MapContent,
   palette: MapPalette,
 ): MapOverlay[] => {
   const layers = useMemo(
@@ -42,6 +45,10 @@ export const useMapOverlays = (
   const currentSection = useMemo(() => createCurrentSectionFeatures(line, drivenDistanceM), [line, drivenDistanceM])
   const markerFeatures = useMemo(() => createMarkerFeatures(markers), [markers])
   const positionFeatures = useMemo(() => createPositionFeatures(position), [position])
+  const handleMarkerPress = useMemo(
+    () => onPressMarker && (({ properties }: Feature) => onPressMarker(Number(properties?.markerIndex))),
+    [onPressMarker],
+  )
 
   return [
     { sourceId: 'route', data: otherSections, layers: layers.route, beforeLayerId: ROAD_NUMBER_LAYER_ID },
@@ -51,7 +58,7 @@ export const useMapOverlays = (
       layers: layers.routeSection,
       beforeLayerId: ROAD_NUMBER_LAYER_ID,
     },
-    { sourceId: 'markers', data: markerFeatures, layers: layers.markers },
+    { sourceId: 'markers', data: markerFeatures, layers: layers.markers, onPressFeature: handleMarkerPress },
     { sourceId: 'position', data: positionFeatures, layers: layers.position },
   ]
 }

@@ -19,3 +19,5 @@ export const fromMercator = ({ x, y }: MercatorPoint): LatLon => ({
 
 /** GeoJSON and MapLibre put the longitude first. */
 export const toPosition = ({ lat, lon }: LatLon): [number, number] => [lon, lat]
+
+export const fromPosition = ([lon, lat]: readonly number[]): LatLon => ({ lat, lon })

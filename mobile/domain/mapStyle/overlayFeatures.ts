@@ -64,7 +64,11 @@ const createPoint = (coordinate: LatLon, properties: Feature['properties']): Fea
 })
 
 export const createMarkerFeatures = (markers: readonly MapMarker[] = []): FeatureCollection =>
-  collectFeatures(markers.map(({ kind, coordinate }) => createPoint(coordinate, { image: `marker-${kind}` })))
+  collectFeatures(
+    markers.map(({ kind, coordinate }, markerIndex) =>
+      createPoint(coordinate, { image: `marker-${kind}`, markerIndex }),
+    ),
+  )
 
 export const createPositionFeatures = (position?: MapPosition | null): FeatureCollection => {
   if (!position) {

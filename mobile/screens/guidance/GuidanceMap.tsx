@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react'
 import { useStore } from 'zustand'
-import type { MapCamera, MapPadding } from '@/adapters/mapView/MapView'
+import type { MapCamera } from '@/adapters/mapView/MapView'
+import type { MapOptions } from '@/components/map/MapCanvas'
 import OfflineMap from '@/components/map/OfflineMap'
 import { useStores } from '@/context/RuntimeContext'
 import { getFollowZoom, getRemainingBounds } from '@/domain/guidance/mapFraming'
@@ -11,12 +12,9 @@ import type { HazardType } from '@/domain/routing/DrivingRoute'
 /** `free`: the map stays where the driver has dragged it. */
 export type MapMode = 'follow' | 'overview' | 'free'
 
-interface GuidanceMapProps {
+interface GuidanceMapProps extends Pick<MapOptions, 'cameraOffset' | 'control' | 'onUserPan' | 'padding'> {
   mode: MapMode
   progress: TripProgress | null
-  /** The edges that other views cover. */
-  padding: MapPadding
-  onUserPan?: () => void
 }
 
 const ARRIVAL_ZOOM = 16
@@ -27,7 +25,7 @@ const HAZARD_MARKERS: Partial<Record<HazardType, MapMarker['kind']>> = {
   speedBump: 'bump',
 }
 
-const GuidanceMap = ({ mode, progress, padding, onUserPan }: GuidanceMapProps): ReactElement => {
+const GuidanceMap = ({ mode, progress, ...mapOptions }: GuidanceMapProps): ReactElement => {
   const { trip, guidance, arrival } = useStore(useStores().trip)
   const route = guidance?.route
   const destination = (trip ?? arrival)?.destination
@@ -65,8 +63,8 @@ const GuidanceMap = ({ mode, progress, padding, onUserPan }: GuidanceMapProps): 
 
   return (
     <OfflineMap
+      {...mapOptions}
       camera={getCamera()}
-      padding={padding}
       route={route}
       drivenDistanceM={guidance?.distanceM}
       markers={markers}
@@ -75,7 +73,6 @@ const GuidanceMap = ({ mode, progress, padding, onUserPan }: GuidanceMapProps): 
           ? { coordinate: progress.location, headingDeg: progress.headingDeg, isEstimated: guidance?.signal !== 'good' }
           : undefined
       }
-      onUserPan={onUserPan}
     />
   )
 }

@@ -18,7 +18,7 @@ import MapControls from './MapControls'
 import RoadNotices from './RoadNotices'
 import SpeedPanel from './SpeedPanel'
 import TripBar from './TripBar'
-import { useFloatingSurface } from './useFloatingSurface'
+import { useFloatingSurface } from '@/components/map/useFloatingSurface'
 
 const GuidanceScreen = ({ navigation }: ScreenProps<'Guidance'>): ReactElement => {
   const { dependencies, stores } = useRuntime()

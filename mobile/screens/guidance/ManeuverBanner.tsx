@@ -11,7 +11,7 @@ import { useColors } from '@/hooks/useColors'
 import { useLocale } from '@/hooks/useLocale'
 import { useTravelFormat } from '@/hooks/useTravelFormat'
 import { formatInstruction, formatRoadName } from '@/lang/formatManeuver'
-import { useFloatingSurface } from './useFloatingSurface'
+import { useFloatingSurface } from '@/components/map/useFloatingSurface'
 
 interface ManeuverBannerProps {
   guidance: GuidanceState

@@ -8,7 +8,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction'
 import { useColors } from '@/hooks/useColors'
 import { useLocale } from '@/hooks/useLocale'
 import type { MapMode } from './GuidanceMap'
-import { useFloatingSurface } from './useFloatingSurface'
+import { useFloatingSurface } from '@/components/map/useFloatingSurface'
 
 interface MapControlsProps {
   mode: MapMode

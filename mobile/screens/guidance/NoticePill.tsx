@@ -4,7 +4,7 @@ import AppText from '@/components/AppText'
 import Icon, { type IconName } from '@/components/Icon'
 import { RADIUS, SPACING, TOUCH_TARGET } from '@/config/theme.config'
 import { useColors } from '@/hooks/useColors'
-import { useFloatingSurface } from './useFloatingSurface'
+import { useFloatingSurface } from '@/components/map/useFloatingSurface'
 
 interface NoticePillProps {
   icon: IconName

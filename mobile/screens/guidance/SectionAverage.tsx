@@ -7,7 +7,7 @@ import { isOverLimit } from '@/domain/guidance/averageSpeed'
 import type { TripProgress } from '@/domain/guidance/tripProgress'
 import { useLocale } from '@/hooks/useLocale'
 import { useTravelFormat } from '@/hooks/useTravelFormat'
-import { useFloatingSurface } from './useFloatingSurface'
+import { useFloatingSurface } from '@/components/map/useFloatingSurface'
 
 interface SectionAverageProps {
   section: NonNullable<TripProgress['section']>

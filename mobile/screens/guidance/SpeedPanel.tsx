@@ -8,7 +8,7 @@ import { useColors } from '@/hooks/useColors'
 import { useLocale } from '@/hooks/useLocale'
 import { useTravelFormat } from '@/hooks/useTravelFormat'
 import SectionAverage from './SectionAverage'
-import { useFloatingSurface } from './useFloatingSurface'
+import { useFloatingSurface } from '@/components/map/useFloatingSurface'
 
 interface SpeedPanelProps {
   progress: TripProgress

@@ -7,8 +7,7 @@ import type { LatLon } from '@/domain/geo/LatLon'
 import type { SearchResult } from '@/domain/mapSearch/MapSearch'
 import { useLocale } from '@/hooks/useLocale'
 import { useTravelFormat } from '@/hooks/useTravelFormat'
-import { toResultDestination } from '@/lang/formatDestination'
-import { joinCaption } from '@/lang/locale'
+import { formatResultDetail, toResultDestination } from '@/lang/formatDestination'
 import { CATEGORY_BADGES } from './appearance'
 
 interface ResultRowProps {
@@ -22,14 +21,13 @@ interface ResultRowProps {
 const ResultRow = ({ result, origin, hidesCategory, onSelect }: ResultRowProps): ReactElement => {
   const locale = useLocale()
   const { formatRoundedDistance } = useTravelFormat()
-  const { category, name, coordinate } = result
+  const { category, coordinate } = result
   const destination = toResultDestination(locale, result)
-  const isCategoryEvident = hidesCategory || !name || category === 'street' || category === 'address'
   return (
     <ListRow
       {...CATEGORY_BADGES[category]}
       title={destination.label}
-      subtitle={joinCaption(!isCategoryEvident && locale.t(`mapCategories.${category}`), destination.detail)}
+      subtitle={hidesCategory ? (destination.detail ?? undefined) : formatResultDetail(locale, result)}
       trailing={
         origin && (
           <AppText variant="captionStrong" color="textSecondary">

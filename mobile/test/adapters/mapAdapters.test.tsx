@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { digest } from 'expo-crypto'
 import { fetch } from 'expo/fetch'
+import { createRef } from 'react'
 import { deviceMapPackFiles } from '@/adapters/mapPack/deviceMapPackFiles'
 import { deviceMapPackTransfer } from '@/adapters/mapPack/deviceMapPackTransfer'
 import MapLibreView from '@/adapters/mapView/MapLibreView'
@@ -22,7 +23,7 @@ jest.mock('@maplibre/maplibre-react-native', () => {
   return {
     Map: (props) => <View testID="map" {...props} />,
     Camera: ({ ref }) => void (ref.current = { setStop: mockSetStop }),
-    GeoJSONSource: View,
+    GeoJSONSource: (props) => <View testID={props.id} {...props} />,
     Layer: (props) => <View testID={props.id} {...props} />,
   }
 })
@@ -74,6 +75,33 @@ describe('MapLibreView', () => {
     emitEvent('regionWillChange', { userInteraction: true })
 
     expect(onUserPan).toHaveBeenCalledTimes(1)
+  })
+
+  it('reports the bearing during a rotation', () => {
+    const onBearingChange = jest.fn()
+    render(createMap({ onBearingChange }))
+
+    emitEvent('regionIsChanging', { bearing: 40 })
+
+    expect(onBearingChange).toHaveBeenCalledWith(40)
+  })
+
+  it('turns to north without a centre or a zoom', () => {
+    const handleRef = createRef()
+    render(createMap({ handleRef }))
+
+    handleRef.current.resetNorth(600)
+
+    expect(mockSetStop).toHaveBeenCalledWith({ bearing: 0, pitch: 0, duration: 600, easing: 'ease' })
+  })
+
+  it('reports the pressed feature of an overlay', () => {
+    const onPressFeature = jest.fn()
+    render(createMap({ overlays: [{ sourceId: 'markers', data: {}, layers: [], onPressFeature }] }))
+
+    fireEvent.press(screen.getByTestId('markers'), { nativeEvent: { features: [{ id: 1 }, { id: 2 }] } })
+
+    expect(onPressFeature).toHaveBeenCalledWith({ id: 1 })
   })
 
   it('inserts an overlay below the requested layer', () => {

@@ -1,19 +1,17 @@
 import { ManeuverType, TurnType } from '@iternio/react-native-auto-play'
-import { act, render, screen } from '@testing-library/react-native'
-import { AppRegistry, Platform } from 'react-native'
+import { act, screen } from '@testing-library/react-native'
+import { Platform } from 'react-native'
 import { getLaneImageName, getManeuverImageName } from '@/carScreen/autoPlay/arrowNames'
 import { ARROW_IMAGES } from '@/carScreen/autoPlay/generated/arrowImages'
 import { DAY_PALETTE, NIGHT_PALETTE } from '@/domain/mapStyle/palettes'
 import { TURN_DIRECTIONS } from '@/domain/routing/DrivingRoute'
 import { createCornerRoute, createStraightRoute, getGridPoint } from '../support/drives'
-import { flushPromises } from '../support/startRuntime'
-import { connectAutoPlay, driveWithAutoPlay, invokeCallback } from './autoPlaySession'
+import { connectAutoPlay, driveWithAutoPlay, invokeCallback, renderSurface } from './autoPlaySession'
 import { hybridObjects } from './nitroMock'
 
 jest.mock('react-native-nitro-modules', () => jest.requireActual('./nitroMock'))
 
 const { AutoPlay, MapTemplate } = hybridObjects
-const registerComponent = jest.spyOn(AppRegistry, 'registerComponent')
 
 const LANE_ROUTE = createCornerRoute({
   lanes: [
@@ -30,12 +28,6 @@ const listLanes = () =>
     highlightedAngle,
     isPreferred,
   }))
-
-const renderSurface = async (colorScheme = 'light') => {
-  const Root = registerComponent.mock.lastCall[1]()
-  render(<Root colorScheme={colorScheme} />)
-  await act(flushPromises)
-}
 
 const getLandColor = () => screen.getByTestId('map').props.mapStyle.layers[0].paint['background-color']
 

@@ -24,6 +24,7 @@ export const hybridObjects = {
     updateTravelEstimates: jest.fn(),
   },
   ListTemplate: { createListTemplate: jest.fn() },
+  SearchTemplate: { createSearchTemplate: jest.fn(), updateSearchResults: createAsyncMock() },
   MessageTemplate: { createMessageTemplate: jest.fn() },
 }
 

@@ -1,7 +1,11 @@
 import { renderHook } from '@testing-library/react-native'
 import { GEORGIA_CAMERA } from '@/adapters/mapView/MapView'
 import { getCameraMove } from '@/components/map/getCameraMove'
+import { offsetCameraMove } from '@/components/map/offsetCameraMove'
 import { useCameraMove } from '@/components/map/useCameraMove'
+import { getBearingDeg } from '@/domain/geo/bearing'
+import { getDistanceM } from '@/domain/geo/distance'
+import { fromPosition } from '@/domain/geo/mercator'
 
 const SIZE = { width: 390, height: 800 }
 const PADDING = { top: 100, right: 0, bottom: 300, left: 0 }
@@ -28,6 +32,25 @@ describe('getCameraMove', () => {
     const { view } = getCameraMove({ mode: 'follow', center: TBILISI, headingDeg: 90, zoom: 16 }, PADDING, SIZE)
 
     expect(view).toMatchObject({ center: [44.8, 41.7], bearing: 90, padding: { top: 300, bottom: 300 } })
+  })
+})
+
+describe('offsetCameraMove', () => {
+  const dragMap = (headingDeg, drag) => {
+    const move = getCameraMove({ mode: 'follow', center: TBILISI, headingDeg, zoom: 16 }, PADDING, SIZE)
+    return fromPosition(offsetCameraMove(move, { zoomDelta: 0, drag }).view.center)
+  }
+
+  it.each([30, 90, 200])('shows the road ahead after a drag down at a heading of %d°', (headingDeg) => {
+    expect(getBearingDeg(TBILISI, dragMap(headingDeg, { x: 0, y: 100 }))).toBeCloseTo(headingDeg, 1)
+  })
+
+  it('shows what lies to the right after a drag to the left', () => {
+    expect(getBearingDeg(TBILISI, dragMap(30, { x: -100, y: 0 }))).toBeCloseTo(120, 1)
+  })
+
+  it('moves the ground as far as the finger', () => {
+    expect(getDistanceM(TBILISI, dragMap(0, { x: 100, y: 0 }))).toBeCloseTo(89, 0)
   })
 })
 

@@ -19,6 +19,7 @@ const renderNavigator = async ({ permission = 'granted', hasStreetNames = true, 
 }
 
 const sendFix = (fakes, position = POSITION) => actAndFlush(() => fakes.locationProvider.sendFix(position))
+const getMapProps = () => screen.getByTestId('map').props
 const shareText = (fakes, text) => actAndFlush(() => fakes.shareTarget.shareText(text))
 
 describe('Navigator tab', () => {
@@ -79,6 +80,54 @@ describe('Navigator tab', () => {
     await typeText('Where to?', 'bat')
 
     expect(screen.getByRole('button', { name: /Download again/ })).toBeOnTheScreen()
+  })
+})
+
+describe('map gestures', () => {
+  const rotateMap = (bearingDeg) =>
+    actAndFlush(() => {
+      getMapProps().onUserPan()
+      getMapProps().onBearingChange(bearingDeg)
+    })
+
+  it('turns a rotated map to north with the compass', async () => {
+    await renderNavigator()
+    const resetNorth = jest.fn()
+    getMapProps().handleRef.current = { resetNorth }
+    await rotateMap(40)
+
+    await pressButton('Turn the map to north')
+
+    expect(resetNorth).toHaveBeenCalledTimes(1)
+  })
+
+  it.each([0, 359.8])('hides the compass at a bearing of %d°', async (bearingDeg) => {
+    await renderNavigator()
+
+    await rotateMap(bearingDeg)
+
+    expect(screen.queryByRole('button', { name: 'Turn the map to north' })).toBeNull()
+  })
+
+  it('opens the route to a pressed marker', async () => {
+    const { fakes } = await renderNavigator()
+    await sendFix(fakes)
+    await pressButton('Fuel')
+    const { data, onPressFeature } = getMapProps().overlays.find(({ sourceId }) => sourceId === 'markers')
+
+    await actAndFlush(() => onPressFeature(data.features[1]))
+
+    expect(navigationRef.getCurrentRoute().params.destination.label).toBe('Wissol')
+  })
+
+  it('marks a point in the picker with a tap', async () => {
+    await renderNavigator()
+    await openScreen('PointPicker', { target: { role: 'destination' } })
+
+    await actAndFlush(() => getMapProps().onPress(GORI.coordinate))
+    await pressButton('Choose this point')
+
+    expect(navigationRef.getCurrentRoute().params.destination.coordinate).toEqual(GORI.coordinate)
   })
 })
 

@@ -5,9 +5,9 @@ import { createDrivingFakes, TRIP_DESTINATION } from './trips'
 
 const listButtons = ({ toolbar, page }) => {
   if (!page) {
-    return [toolbar.mainButton, ...(toolbar.iconButtons ?? [])]
+    return [toolbar.mainButton, toolbar.searchButton, ...toolbar.iconButtons]
   }
-  return page.buttons ?? page.sections?.flatMap(({ rows }) => rows) ?? [page.startButton]
+  return page.buttons ?? page.rows ?? page.sections?.flatMap(({ rows }) => rows) ?? [page.startButton]
 }
 
 /** Acts as the driver at the car's screen. */

@@ -9,17 +9,24 @@ import HeadUnit from './HeadUnit'
 import PageContent from './PageContent'
 
 const BACK_BUTTON: CarButton = { label: 'Back', command: { type: 'showMap' } }
+const MAP_BUTTONS: CarButton[] = [
+  { label: 'Zoom in', command: { type: 'zoomMap', zoomDelta: 1 } },
+  { label: 'Zoom out', command: { type: 'zoomMap', zoomDelta: -1 } },
+  { label: 'Drag down', command: { type: 'dragMap', translation: { x: 0, y: 40 } } },
+  { label: 'Drag left', command: { type: 'dragMap', translation: { x: -60, y: 0 } } },
+]
 
 const listButtons = ({ toolbar, page }: CarView): CarButton[] => {
   switch (page?.kind) {
     case 'list':
+    case 'search':
       return [BACK_BUTTON]
     case 'preview':
       return [page.startButton, BACK_BUTTON]
     case 'message':
       return page.buttons
     default:
-      return [toolbar.mainButton, ...(toolbar.iconButtons ?? [])]
+      return [toolbar.mainButton, toolbar.searchButton, ...toolbar.iconButtons, ...MAP_BUTTONS]
   }
 }
 

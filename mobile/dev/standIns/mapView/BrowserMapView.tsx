@@ -1,6 +1,7 @@
 import type { GeoJSONSource, Map as MapLibreMap, MapMouseEvent, MapTouchEvent, StyleSpecification } from 'maplibre-gl'
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react'
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactElement } from 'react'
 import { MAX_CAMERA_ZOOM, MIN_CAMERA_ZOOM, type MapOverlay, type MapViewProps } from '@/adapters/mapView/MapView'
+import { fromPosition } from '@/domain/geo/mercator'
 import { logError } from '@/utils/logError'
 import { loadMapLibre } from './loadMapLibre'
 
@@ -17,12 +18,18 @@ const addOverlaysToStyle = ({ mapStyle, overlays }: MapViewProps): StyleSpecific
   return { ...mapStyle, sources, layers } as StyleSpecification
 }
 
-const addLongPressListener = (map: MapLibreMap, listener: NonNullable<MapViewProps['onLongPress']>): void => {
+const addPressListeners = (map: MapLibreMap, getProps: () => MapViewProps): void => {
+  let isLongPress = false
   let timer: ReturnType<typeof setTimeout>
   const startPress = ({ lngLat }: MapMouseEvent | MapTouchEvent): void => {
     clearTimeout(timer)
-    timer = setTimeout(() => listener({ lat: lngLat.lat, lon: lngLat.lng }), LONG_PRESS_DURATION_MS)
+    isLongPress = false
+    timer = setTimeout(() => {
+      isLongPress = true
+      getProps().onLongPress?.(fromPosition(lngLat.toArray()))
+    }, LONG_PRESS_DURATION_MS)
   }
+  map.on('click', ({ lngLat }) => isLongPress || getProps().onPress?.(fromPosition(lngLat.toArray())))
   map.on('mousedown', startPress)
   map.on('touchstart', startPress)
   for (const eventType of ['mouseup', 'touchend', 'touchmove', 'dragstart', 'remove'] as const) {
@@ -37,14 +44,20 @@ const trackBusyState = (map: MapLibreMap): void => {
   map.on('idle', () => setBusy(false))
 }
 
-const OverlayData = ({ map, sourceId, data }: MapOverlay & { map: MapLibreMap }): null => {
+const OverlayData = ({ map, sourceId, data, layers, onPressFeature }: MapOverlay & { map: MapLibreMap }): null => {
   useEffect(() => void map.getSource<GeoJSONSource>(sourceId)?.setData(data), [map, sourceId, data])
+
+  useEffect(() => {
+    const layerIds = layers.map(({ id }) => id)
+    return map.on('click', layerIds, ({ features = [] }) => onPressFeature?.(features[0])).unsubscribe
+  }, [map, layers, onPressFeature])
+
   return null
 }
 
-/** Draws the phone's style and tiles with maplibre-gl. */
+/** Draws the phone's style and tiles with maplibre-gl. Dragging with the right mouse button rotates it. */
 const BrowserMapView = (props: MapViewProps): ReactElement => {
-  const { mapStyle, overlays, cameraMove } = props
+  const { handleRef, mapStyle, overlays, cameraMove } = props
   const containerRef = useRef<HTMLDivElement>(null)
   const [map, setMap] = useState<MapLibreMap | null>(null)
   const getLatestProps = useEffectEvent(() => props)
@@ -61,13 +74,15 @@ const BrowserMapView = (props: MapViewProps): ReactElement => {
         minZoom: MIN_CAMERA_ZOOM,
         maxZoom: MAX_CAMERA_ZOOM,
         attributionControl: false,
-        dragRotate: false,
+        pitchWithRotate: false,
+        touchPitch: false,
       })
       createdMap.jumpTo(getLatestProps().cameraMove.view)
       createdMap.on('movestart', ({ originalEvent }) => originalEvent && getLatestProps().onUserPan?.())
+      createdMap.on('move', () => getLatestProps().onBearingChange?.(createdMap.getBearing()))
       createdMap.on('error', ({ error }) => logError('Drawing the map', error))
       createdMap.once('style.load', () => setMap(createdMap))
-      addLongPressListener(createdMap, (coordinate) => getLatestProps().onLongPress?.(coordinate))
+      addPressListeners(createdMap, () => getLatestProps())
       trackBusyState(createdMap)
       return createdMap
     })
@@ -80,6 +95,8 @@ const BrowserMapView = (props: MapViewProps): ReactElement => {
     const { view, durationMs, easing } = cameraMove
     map?.easeTo({ ...view, duration: durationMs, ...(easing === 'linear' && { easing: (progress) => progress }) })
   }, [map, cameraMove])
+
+  useImperativeHandle(handleRef, () => ({ resetNorth: (duration) => void map?.resetNorthPitch({ duration }) }))
 
   return (
     <>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useLocale } from '@/hooks/useLocale'
-import FloatingButton from '../layout/FloatingButton'
+import FloatingButton from '@/components/map/FloatingButton'
 import MapFrame from '../layout/MapFrame'
 import NoPositionPanel from '../NoPositionPanel'
 import CategoryChips from './CategoryChips'

@@ -1,23 +1,21 @@
 import { useFocusEffect } from '@react-navigation/native'
-import { useCallback, useMemo, useState } from 'react'
+import { useCallback, useState } from 'react'
 import { BackHandler, Platform } from 'react-native'
-import { useStore } from 'zustand'
 import { GEORGIA_CAMERA, type MapCamera } from '@/adapters/mapView/MapView'
 import type { MapOptions } from '@/components/map/MapCanvas'
-import { useStores } from '@/context/RuntimeContext'
 import { getBounds } from '@/domain/geo/bounds'
 import { getDistanceM } from '@/domain/geo/distance'
 import type { LatLon } from '@/domain/geo/LatLon'
 import { getReliableCourseDeg } from '@/domain/guidance/LocationFix'
 import type { NearbyCategory } from '@/domain/mapSearch/categories'
 import type { SearchResult } from '@/domain/mapSearch/MapSearch'
-import type { MapMarker } from '@/domain/mapStyle/overlayFeatures'
 import { useCurrentPosition } from '@/hooks/useCurrentPosition'
 import { useLocale } from '@/hooks/useLocale'
 import type { MapPackState } from '@/stores/mapPack/mapPackStore'
 import { STREET_ZOOM } from '../appearance'
 import { useMapPackQuery, type QueryState } from '../useMapPackQuery'
 import { useOriginFix } from '../useOriginFix'
+import { useBrowserMarkers } from './useBrowserMarkers'
 
 const NEARBY_RESULT_COUNT = 15
 /** The camera shows the position, the nearest site, and the next few sites that are within a short drive. */
@@ -39,7 +37,6 @@ interface MapBrowserState {
 
 export const useMapBrowser = (): MapBrowserState => {
   const { language } = useLocale()
-  const places = useStore(useStores().places, (state) => state.places)
   const { fix } = useCurrentPosition()
   const origin = useOriginFix(fix)?.location ?? null
   const [mode, setMode] = useState<MapMode>({ name: 'overview' })
@@ -56,15 +53,7 @@ export const useMapBrowser = (): MapBrowserState => {
   )
   const nearbySites = useMapPackQuery(findNearbySites)
   const sites = nearbySites.value
-
-  const markers = useMemo(
-    (): MapMarker[] => [
-      ...places.map(({ kind, coordinate }): MapMarker => ({ kind: kind === 'custom' ? 'saved' : kind, coordinate })),
-      ...(sites ?? []).map(({ coordinate }): MapMarker => ({ kind: 'result', coordinate })),
-      ...(mode.name === 'pin' ? [{ kind: 'destination', coordinate: mode.coordinate } as const] : []),
-    ],
-    [places, sites, mode],
-  )
+  const markerOptions = useBrowserMarkers(sites, mode.name === 'pin' ? mode.coordinate : null)
 
   const getCamera = (): MapCamera => {
     if (!origin) {
@@ -101,8 +90,9 @@ export const useMapBrowser = (): MapBrowserState => {
 
   const mapOptions: MapOptions = {
     camera: isCameraFree ? null : getCamera(),
-    markers,
+    ...markerOptions,
     position: fix && { coordinate: fix.location, headingDeg: getReliableCourseDeg(fix) },
+    onPress: mode.name === 'pin' ? closePanel : undefined,
     onLongPress: (coordinate) => changeMode({ name: 'pin', coordinate }),
     onUserPan: () => setIsCameraFree(true),
   }

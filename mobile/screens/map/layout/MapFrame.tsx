@@ -13,8 +13,6 @@ import { PanelSpaceContext } from './MapPanel'
 interface MapFrameProps extends Omit<MapOptions, 'padding'> {
   /** Floats below the status bar. */
   header: ReactNode
-  /** Floats above the collapsed panel, on the right. */
-  control?: ReactNode
   /** A MapPanel. */
   children: ReactNode
 }
@@ -23,7 +21,7 @@ interface MapFrameProps extends Omit<MapOptions, 'padding'> {
 const MARKER_CLEARANCE = 24
 
 /** A screen that the map fills from edge to edge. */
-const MapFrame = ({ header, control, children, ...mapOptions }: MapFrameProps): ReactElement => {
+const MapFrame = ({ header, children, ...mapOptions }: MapFrameProps): ReactElement => {
   const colors = useColors()
   const isDarkMode = useIsDarkMode()
   const isFocused = useIsFocused()
@@ -44,7 +42,6 @@ const MapFrame = ({ header, control, children, ...mapOptions }: MapFrameProps): 
       <View onLayout={measureHeader} style={[styles.header, { paddingTop: insets.top }]}>
         {header}
       </View>
-      <View style={[styles.control, { bottom: collapsedHeight + SPACING.lg }]}>{control}</View>
       <View style={styles.panel}>
         <PanelSpaceContext value={panelSpace}>{children}</PanelSpaceContext>
       </View>
@@ -55,7 +52,6 @@ const MapFrame = ({ header, control, children, ...mapOptions }: MapFrameProps): 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
   header: { pointerEvents: 'box-none' },
-  control: { position: 'absolute', right: SPACING.lg },
   panel: { position: 'absolute', right: 0, bottom: 0, left: 0 },
 })
 

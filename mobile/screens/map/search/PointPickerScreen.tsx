@@ -8,7 +8,7 @@ import { useCurrentPosition } from '@/hooks/useCurrentPosition'
 import { useLocale } from '@/hooks/useLocale'
 import type { ScreenProps } from '@/navigation/routeTypes'
 import { STREET_ZOOM } from '../appearance'
-import FloatingButton from '../layout/FloatingButton'
+import FloatingButton from '@/components/map/FloatingButton'
 import MapFrame from '../layout/MapFrame'
 import MapPanel from '../layout/MapPanel'
 import PanelHeader from '../layout/PanelHeader'
@@ -28,6 +28,7 @@ const PointPickerScreen = ({ route, navigation }: ScreenProps<'PointPicker'>): R
       camera={hasPanned || coordinate ? null : initialCamera}
       markers={markers}
       position={origin && { coordinate: origin }}
+      onPress={setCoordinate}
       onLongPress={setCoordinate}
       onUserPan={() => setHasPanned(true)}
       header={
@@ -38,7 +39,7 @@ const PointPickerScreen = ({ route, navigation }: ScreenProps<'PointPicker'>): R
         <PickedPointPanel coordinate={coordinate} target={route.params.target} />
       ) : (
         <MapPanel
-          header={<PanelHeader icon="gesture-tap-hold" title={t('map.chooseOnMap')} message={t('map.pickHint')} />}
+          header={<PanelHeader icon="gesture-tap" title={t('map.chooseOnMap')} message={t('map.pickHint')} />}
         />
       )}
     </MapFrame>

@@ -1,3 +1,5 @@
+import { act, render } from '@testing-library/react-native'
+import { AppRegistry } from 'react-native'
 import { autoPlayDisplay } from '@/carScreen/autoPlay/autoPlayDisplay'
 import { registerHeadlessTasks } from '@/runtime/createRuntime'
 import { startTrip } from '@/stores/workflows/trip/startTrip'
@@ -7,6 +9,7 @@ import { createDrivingFakes, driveAlong, TRIP_DESTINATION } from '../support/tri
 import { hybridObjects } from './nitroMock'
 
 const { AutoPlay } = hybridObjects
+const registerComponent = jest.spyOn(AppRegistry, 'registerComponent')
 
 /** Calls a function that the app has passed to native code. */
 export const invokeCallback = async (callback, ...values) => {
@@ -35,4 +38,11 @@ export const driveWithAutoPlay = async (route, distanceM = 0) => {
   await startTrip(app.runtime, TRIP_DESTINATION, route)
   await driveAlong(app.fakes, route, 0, distanceM)
   return app
+}
+
+/** Renders the React root that the app has registered for the car's screen. */
+export const renderSurface = async (colorScheme = 'light') => {
+  const Root = registerComponent.mock.lastCall[1]()
+  render(<Root colorScheme={colorScheme} />)
+  await act(flushPromises)
 }

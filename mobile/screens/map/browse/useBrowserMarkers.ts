@@ -1,0 +1,52 @@
+import { useCallback, useMemo } from 'react'
+import type { MapContent } from '@/components/map/useMapOverlays'
+import type { Destination } from '@/domain/destinations/destination'
+import type { LatLon } from '@/domain/geo/LatLon'
+import type { SearchResult } from '@/domain/mapSearch/MapSearch'
+import type { MapMarker } from '@/domain/mapStyle/overlayFeatures'
+import { useStore } from 'zustand'
+import { useStores } from '@/context/RuntimeContext'
+import { useLocale } from '@/hooks/useLocale'
+import { toPlaceDestination, toResultDestination } from '@/lang/formatDestination'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
+
+type BrowserMarker = MapMarker & { destination?: Destination }
+
+const createMarker = (kind: MapMarker['kind'], destination: Destination): BrowserMarker => ({
+  kind,
+  coordinate: destination.coordinate,
+  destination,
+})
+
+/** Marks the saved places, `sites` and `pin`. A press on a place or a site opens the route to it. */
+export const useBrowserMarkers = (
+  sites: SearchResult[] | null,
+  pin: LatLon | null,
+): Pick<MapContent, 'markers' | 'onPressMarker'> => {
+  const locale = useLocale()
+  const navigation = useAppNavigation()
+  const places = useStore(useStores().places, (state) => state.places)
+
+  const markers = useMemo(
+    (): BrowserMarker[] => [
+      ...places.map((place) =>
+        createMarker(place.kind === 'custom' ? 'saved' : place.kind, toPlaceDestination(locale, place)),
+      ),
+      ...(sites ?? []).map((site) => createMarker('result', toResultDestination(locale, site))),
+      ...(pin ? [{ kind: 'destination', coordinate: pin } as const] : []),
+    ],
+    [locale, places, sites, pin],
+  )
+
+  const onPressMarker = useCallback(
+    (markerIndex: number) => {
+      const destination = markers.at(markerIndex)?.destination
+      if (destination) {
+        navigation.navigate('RoutePreview', { destination })
+      }
+    },
+    [navigation, markers],
+  )
+
+  return { markers, onPressMarker }
+}
