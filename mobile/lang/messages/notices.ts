@@ -26,7 +26,7 @@ export const notices = defineMessages({
     unreadCount: '%{count} წაუკითხავი',
     allRead: 'ყველაფერი წაკითხულია',
     markRead: 'წაკითხულად მონიშვნა: %{title}',
-    markAllRead: 'ყველა წავიკითხე',
+    markAllRead: 'ყველას წაკითხვა',
     emptyTitle: 'ახალი არაფერია',
     emptyMessage: 'აქ გამოჩნდება QR ბარათის შეტყობინებები, შეხსენებები და სიახლეები.',
     setReminder: 'შეხსენების დაყენება',

@@ -95,19 +95,20 @@ export const connect = defineMessages({
     changeAdapter: 'ადაპტერის შეცვლა',
     failureTitle_bluetoothOff: 'Bluetooth გამორთულია',
     failure_bluetoothOff: 'ჩართეთ Bluetooth ტელეფონში და სცადეთ ხელახლა.',
-    failureTitle_bluetoothDenied: 'დაუშვით Bluetooth',
+    failureTitle_bluetoothDenied: 'საჭიროა Bluetooth-ზე წვდომა',
     failure_bluetoothDenied:
       'ის ადაპტერის საპოვნელადაა საჭირო. Android-ზე ამ ნებართვას „ახლომდებარე მოწყობილობები“ ჰქვია, ძველ ტელეფონებზე კი — „მდებარეობა“.',
     failureTitle_locationOff: 'მდებარეობა გამორთულია',
     failure_locationOff: 'Android-ის ეს ვერსია Bluetooth მოწყობილობებს მხოლოდ ჩართული მდებარეობით პოულობს.',
-    failureTitle_localNetworkDenied: 'დაუშვით ლოკალური ქსელი',
+    failureTitle_localNetworkDenied: 'საჭიროა ლოკალურ ქსელზე წვდომა',
     failure_localNetworkDenied:
-      'iPhone-მა აპი ადაპტერთან არ დაუშვა. აპის პარამეტრებში ჩართეთ Local Network და შეამოწმეთ, რომ ადაპტერის Wi-Fi-ზე ხართ.',
+      'iPhone აპს ადაპტერთან დაკავშირების ნებას არ რთავს. აპის პარამეტრებში ჩართეთ Local Network და შეამოწმეთ, რომ ადაპტერის Wi-Fi-ზე ხართ.',
     failureTitle_notFound: 'ადაპტერი ვერ მოიძებნა',
     failure_notFound:
       'შეამოწმეთ, რომ მისი ნათურა ანთია და სხვა აპი არ იყენებს. თუ მაინც არ ჩანს, შეიძლება Classic Bluetooth ადაპტერი იყოს. ასეთი ადაპტერი და კაბელი არ იმუშავებს: საჭიროა Bluetooth LE ან Wi-Fi.',
     failureTitle_wifiUnreachable: 'ადაპტერის Wi-Fi-ზე არ ხართ',
-    failure_wifiUnreachable: 'პარამეტრებში დაუკავშირდით ადაპტერის ქსელს და დარჩით მასზე, თუმცა ინტერნეტი არ აქვს.',
+    failure_wifiUnreachable:
+      'პარამეტრებში დაუკავშირდით ადაპტერის ქსელს და ნუ გათიშავთ, მიუხედავად იმისა, რომ ინტერნეტი არ აქვს.',
     failureTitle_refused: 'ადაპტერმა კავშირი უარყო',
     failure_refused:
       'ის ერთდროულად მხოლოდ ერთ აპთან მუშაობს, ამიტომ დახურეთ სხვა სკანერები. Wi-Fi-ის შემთხვევაში მისამართი და პორტიც შეამოწმეთ.',
@@ -151,18 +152,18 @@ export const connect = defineMessages({
     step_fallbackProtocol: 'Пробуем настройки для машин японского рынка',
     step_reading: 'Чтение кодов',
     progressTitle: 'Идёт проверка',
-    progressHint: 'Не выключайте зажигание. Старой машине может понадобиться до минуты.',
+    progressHint: 'Не выключайте зажигание. На старых машинах проверка занимает до минуты.',
     changeAdapter: 'Сменить адаптер',
     failureTitle_bluetoothOff: 'Bluetooth выключен',
     failure_bluetoothOff: 'Включите Bluetooth на телефоне и повторите.',
-    failureTitle_bluetoothDenied: 'Разрешите Bluetooth',
+    failureTitle_bluetoothDenied: 'Нужен доступ к Bluetooth',
     failure_bluetoothDenied:
-      'Он нужен, чтобы найти адаптер. На Android разрешение называется «Устройства поблизости», а на старых телефонах — «Местоположение».',
+      'Без него приложение не найдёт адаптер. На Android разрешение называется «Устройства поблизости», а на старых телефонах — «Местоположение».',
     failureTitle_locationOff: 'Геолокация выключена',
     failure_locationOff: 'Эта версия Android находит устройства Bluetooth только при включённой геолокации.',
-    failureTitle_localNetworkDenied: 'Разрешите локальную сеть',
+    failureTitle_localNetworkDenied: 'Нужен доступ к локальной сети',
     failure_localNetworkDenied:
-      'iPhone не пустил приложение к адаптеру. Включите «Локальную сеть» в настройках приложения и проверьте, что телефон в сети Wi-Fi адаптера.',
+      'iPhone закрыл приложению доступ к адаптеру. Включите «Локальную сеть» в настройках приложения и проверьте, что телефон в сети Wi-Fi адаптера.',
     failureTitle_notFound: 'Адаптер не найден',
     failure_notFound:
       'Проверьте, что на нём горит индикатор и он не занят другим приложением. Если он так и не появится, возможно, это Classic Bluetooth. Такие адаптеры и кабели не работают: нужен Bluetooth LE или Wi-Fi.',
@@ -173,7 +174,7 @@ export const connect = defineMessages({
       'Он работает только с одним приложением, поэтому закройте другие сканеры. Для Wi-Fi проверьте также адрес и порт.',
     failureTitle_timeout: 'Адаптер не ответил',
     failure_timeout:
-      'Время ожидания вышло. Выньте адаптер и вставьте снова. Для Wi-Fi проверьте, что телефон в его сети.',
+      'Время ожидания истекло. Выньте адаптер и вставьте снова. Для Wi-Fi проверьте, что телефон в его сети.',
     failureTitle_unsupportedDevice: 'Это не адаптер ELM327',
     failure_unsupportedDevice: 'Устройство подключилось, но не понимает команд сканера. Выберите другое.',
     failureTitle_ignitionOff: 'Машина не отвечает',
