@@ -1,5 +1,6 @@
 import { NOW } from '../support/clock'
 import { expect, test } from '../support/fixtures'
+import { swipeLeft } from '../support/swipeLeft'
 
 test('acceptance 4: the reminder of an inspection due in 7 days fires that day at 10:00', async ({ app, page }) => {
   await app.startApp({ vehicleCount: 1, now: NOW })
@@ -17,4 +18,14 @@ test('acceptance 4: the reminder of an inspection due in 7 days fires that day a
   await app.setControls('clock', { offsetMs: Date.parse('2027-01-08T10:00:00+04:00') - Date.now() })
 
   await expect(app.getText(/Inspection in 7.days\sToyota Prius.· 15 January/)).toBeVisible()
+})
+
+test('a swipe across the calendar shows the next month', async ({ app, page }) => {
+  await app.startApp({ vehicleCount: 1, now: NOW })
+  await app.openTab('Calendar')
+  await page.getByRole('radio', { name: '17 January' }).hover()
+
+  await swipeLeft(page, 260)
+
+  await expect(app.getText('February 2027')).toBeVisible()
 })

@@ -14,10 +14,20 @@ import { useLocale } from '@/hooks/useLocale'
 import { useToday } from '@/hooks/useToday'
 import { useVehicles } from '@/hooks/useVehicles'
 import { formatDateHeading } from '@/lang/formatDeadline'
+import type { Locale } from '@/lang/locale'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import DeadlineRow from './DeadlineRow'
 import MonthCard from './MonthCard'
 import { useDeadlines } from './useDeadlines'
+
+const formatSectionTitle = (locale: Locale, section: 'overdue' | CalendarDate, today: CalendarDate): string => {
+  if (section === 'overdue') {
+    return locale.t('deadlines.overdue')
+  }
+  return section === getMonthStart(today)
+    ? locale.t('deadlines.thisMonth')
+    : formatDateHeading(locale, section, 'LLLL yyyy')
+}
 
 const CalendarScreen = (): ReactElement => {
   const locale = useLocale()
@@ -91,11 +101,7 @@ const CalendarScreen = (): ReactElement => {
   )
   const renderItem = ({ section, deadline, vehicle }: AgendaItem): ReactElement => (
     <>
-      {section !== null && (
-        <SectionHeader
-          title={section === 'overdue' ? t('deadlines.overdue') : formatDateHeading(locale, section, 'LLLL yyyy')}
-        />
-      )}
+      {section !== null && <SectionHeader title={formatSectionTitle(locale, section, today)} />}
       <ListCard>
         <DeadlineRow deadline={deadline} vehicle={vehicles.length > 1 ? vehicle : undefined} />
       </ListCard>

@@ -42,7 +42,7 @@ const DeadlineSummaryCard = ({ deadline, vehicle }: VehicleDeadline): ReactEleme
         onPress={() => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id }, { pop: true })}
       />
       {deadline.note !== '' && (
-        <ListRow icon="note-text-outline" title={locale.t('common.note')} subtitle={deadline.note} />
+        <ListRow icon="note-text-outline" title={deadline.note} subtitle={locale.t('common.note')} />
       )}
     </ListCard>
   )

@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { GestureDetector } from 'react-native-gesture-handler'
 import AppText from '@/components/AppText'
 import Card from '@/components/Card'
 import IconButton from '@/components/IconButton'
@@ -9,6 +10,7 @@ import { listMonthWeeks } from '@/domain/dates/monthGrid'
 import { useLocale } from '@/hooks/useLocale'
 import { useToday } from '@/hooks/useToday'
 import { formatDateHeading } from '@/lang/formatDeadline'
+import { createSwipeGesture, type PageOffset } from '@/utils/createSwipeGesture'
 import DayCell from './DayCell'
 import { useDeadlines } from './useDeadlines'
 
@@ -31,6 +33,8 @@ const MonthCard = ({ monthStart, selectedDate, onChangeMonth, onSelectDate }: Mo
   )
   const weeks = listMonthWeeks(monthStart)
   const title = formatDateHeading(locale, monthStart, 'LLLL yyyy')
+
+  const changeMonth = (offset: PageOffset): void => onChangeMonth(addCalendarMonths(monthStart, offset))
 
   const renderDay = (date: CalendarDate): ReactElement => (
     <View key={date} style={styles.column}>
@@ -56,13 +60,13 @@ const MonthCard = ({ monthStart, selectedDate, onChangeMonth, onSelectDate }: Mo
           icon="chevron-left"
           color="primary"
           label={locale.t('deadlines.previousMonth')}
-          onPress={() => onChangeMonth(addCalendarMonths(monthStart, -1))}
+          onPress={() => changeMonth(-1)}
         />
         <IconButton
           icon="chevron-right"
           color="primary"
           label={locale.t('deadlines.nextMonth')}
-          onPress={() => onChangeMonth(nextMonthStart)}
+          onPress={() => changeMonth(1)}
         />
       </View>
       <View aria-hidden style={styles.row}>
@@ -72,13 +76,15 @@ const MonthCard = ({ monthStart, selectedDate, onChangeMonth, onSelectDate }: Mo
           </AppText>
         ))}
       </View>
-      <View role="radiogroup" aria-label={title}>
-        {weeks.map((week) => (
-          <View key={week[0]} style={styles.row}>
-            {week.map(renderDay)}
-          </View>
-        ))}
-      </View>
+      <GestureDetector gesture={createSwipeGesture(changeMonth)} touchAction="pan-y">
+        <View collapsable={false} role="radiogroup" aria-label={title}>
+          {weeks.map((week) => (
+            <View key={week[0]} style={styles.row}>
+              {week.map(renderDay)}
+            </View>
+          ))}
+        </View>
+      </GestureDetector>
     </Card>
   )
 }

@@ -4,14 +4,15 @@ import AppText from '@/components/AppText'
 import IconButton from '@/components/IconButton'
 import type { VehicleDocument } from '@/domain/documents/document'
 import { useLocale } from '@/hooks/useLocale'
+import type { PageOffset } from '@/utils/createSwipeGesture'
 
 interface DocumentPagerProps {
   documents: VehicleDocument[]
   index: number
-  onSelect: (documentId: string) => void
+  onChangePage: (pageOffset: PageOffset) => void
 }
 
-const DocumentPager = ({ documents, index, onSelect }: DocumentPagerProps): ReactElement => {
+const DocumentPager = ({ documents, index, onChangePage }: DocumentPagerProps): ReactElement => {
   const { t, formatDate } = useLocale()
   return (
     <View style={styles.row}>
@@ -20,7 +21,7 @@ const DocumentPager = ({ documents, index, onSelect }: DocumentPagerProps): Reac
         label={t('documents.previous')}
         color="text"
         isDisabled={index === 0}
-        onPress={() => onSelect(documents[index - 1].id)}
+        onPress={() => onChangePage(-1)}
       />
       <View style={styles.texts}>
         <AppText variant="bodyStrong">
@@ -35,7 +36,7 @@ const DocumentPager = ({ documents, index, onSelect }: DocumentPagerProps): Reac
         label={t('documents.next')}
         color="text"
         isDisabled={index === documents.length - 1}
-        onPress={() => onSelect(documents[index + 1].id)}
+        onPress={() => onChangePage(1)}
       />
     </View>
   )

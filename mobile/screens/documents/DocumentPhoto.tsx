@@ -5,16 +5,18 @@ import { SPACING } from '@/config/theme.config'
 import { useStores } from '@/context/RuntimeContext'
 import type { VehicleDocument } from '@/domain/documents/document'
 import { useLocale } from '@/hooks/useLocale'
+import type { PageOffset } from '@/utils/createSwipeGesture'
 import PhotoSourceButtons from './PhotoSourceButtons'
 import { usePhotoUri } from './useDocuments'
 import ZoomablePhoto from './ZoomablePhoto'
 
 interface DocumentPhotoProps {
   document: VehicleDocument
+  onSwipe: (pageOffset: PageOffset) => void
 }
 
 /** The photo, or why it cannot be shown and the buttons that replace it. */
-const DocumentPhoto = ({ document }: DocumentPhotoProps): ReactElement => {
+const DocumentPhoto = ({ document, onSwipe }: DocumentPhotoProps): ReactElement => {
   const { t } = useLocale()
   const { documents } = useStores()
   const photoUri = usePhotoUri(document)
@@ -22,7 +24,12 @@ const DocumentPhoto = ({ document }: DocumentPhotoProps): ReactElement => {
 
   if (photoUri && !isUnreadable) {
     return (
-      <ZoomablePhoto uri={photoUri} label={t(`documents.${document.type}`)} onError={() => setIsUnreadable(true)} />
+      <ZoomablePhoto
+        uri={photoUri}
+        label={t(`documents.${document.type}`)}
+        onError={() => setIsUnreadable(true)}
+        onSwipe={onSwipe}
+      />
     )
   }
 

@@ -8,6 +8,7 @@ import { useAccess } from '@/hooks/useAccess'
 import { useAsyncAction } from '@/hooks/useAsyncAction'
 import { useLocale } from '@/hooks/useLocale'
 import type { ScreenProps } from '@/navigation/routeTypes'
+import type { PageOffset } from '@/utils/createSwipeGesture'
 import DocumentPager from './DocumentPager'
 import DocumentPhoto from './DocumentPhoto'
 import { useDocuments, useDocumentTypeOptions } from './useDocuments'
@@ -26,6 +27,15 @@ const DocumentScreen = ({ navigation, route }: ScreenProps<'Document'>): ReactEl
   // The screen stays mounted while it closes after a deletion.
   if (!document) {
     return <ScreenFrame title={t('documents.title')}>{null}</ScreenFrame>
+  }
+
+  const index = documents.indexOf(document)
+
+  const changePage = (pageOffset: PageOffset): void => {
+    const nextIndex = index + pageOffset
+    if (nextIndex >= 0 && nextIndex < documents.length) {
+      navigation.setParams({ documentId: documents[nextIndex].id })
+    }
   }
 
   return (
@@ -47,15 +57,9 @@ const DocumentScreen = ({ navigation, route }: ScreenProps<'Document'>): ReactEl
           />
         </>
       }
-      footer={
-        <DocumentPager
-          documents={documents}
-          index={documents.indexOf(document)}
-          onSelect={(id) => navigation.setParams({ documentId: id })}
-        />
-      }
+      footer={<DocumentPager documents={documents} index={index} onChangePage={changePage} />}
     >
-      <DocumentPhoto key={document.photoPath} document={document} />
+      <DocumentPhoto key={document.photoPath} document={document} onSwipe={changePage} />
       <PickerSheet
         label={t('documents.type')}
         options={typeOptions}

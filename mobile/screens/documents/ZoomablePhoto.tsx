@@ -7,23 +7,28 @@ import { DARK_COLORS, FLOATING_SHADOW, RADIUS, SPACING } from '@/config/theme.co
 import { useDependencies } from '@/context/RuntimeContext'
 import { useColors } from '@/hooks/useColors'
 import { useLocale } from '@/hooks/useLocale'
+import type { PageOffset } from '@/utils/createSwipeGesture'
 import { useZoom } from './useZoom'
 
 interface ZoomablePhotoProps {
   uri: string
   label: string
   onError: () => void
+  onSwipe: (pageOffset: PageOffset) => void
 }
 
 const BUTTON_ZOOM_FACTOR = 2
 
-const ZoomablePhoto = (photoProps: ZoomablePhotoProps): ReactElement => {
+const ZoomablePhoto = ({ onSwipe, ...photoProps }: ZoomablePhotoProps): ReactElement => {
   const colors = useColors()
   const { t } = useLocale()
   const { PhotoView } = useDependencies()
   const [{ width, height }, setViewport] = useState({ width: 0, height: 0 })
   const [aspectRatio, setAspectRatio] = useState(1)
-  const { gesture, photoStyle, multiplyScale } = useZoom({ viewportWidth: width, viewportHeight: height, aspectRatio })
+  const { gesture, photoStyle, multiplyScale } = useZoom(
+    { viewportWidth: width, viewportHeight: height, aspectRatio },
+    onSwipe,
+  )
 
   return (
     <View onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)} style={styles.viewport}>

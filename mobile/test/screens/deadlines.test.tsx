@@ -48,6 +48,26 @@ describe('a deep link', () => {
   })
 })
 
+describe('the calendar', () => {
+  const openCalendar = async (vehicles) => {
+    const { stores, vehicleIds } = await renderApp({ isSubscribed: true, vehicles })
+    await actAndFlush(() => stores.deadlines.getState().saveDeadline({ ...INSPECTION, vehicleId: vehicleIds[0] }))
+    await openScreen('Tabs', { screen: 'Calendar' })
+  }
+
+  it('names the vehicle beside the date', async () => {
+    await openCalendar([PRIUS, { ...PRIUS, model: 'Camry', vin: null }])
+
+    expect(screen.getByText('15 January · Toyota Prius')).toBeOnTheScreen()
+  })
+
+  it('adds the year when two vehicles share a name', async () => {
+    await openCalendar([PRIUS, { ...PRIUS, year: 2016, vin: null }])
+
+    expect(screen.getByText(/^15 January Toyota Prius · 2014/)).toBeOnTheScreen()
+  })
+})
+
 describe('the deadline form', () => {
   it('asks for a missing date', async () => {
     await openNewForm()
