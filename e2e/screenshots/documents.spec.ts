@@ -31,6 +31,11 @@ defineScene('documents-empty', (app) => openEmptyList(app))
 
 defineScene('documents', openFilledList)
 
+defineScene('documents-read-only', async (app) => {
+  await openFilledList(app)
+  await app.setControls('billing', { subscription: 'expired' })
+})
+
 defineScene('documents-add', async (app, t) => {
   await openEmptyList(app)
   await app.pressButton(t('documents.add'))

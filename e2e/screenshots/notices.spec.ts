@@ -38,6 +38,21 @@ defineScene('notices', async (app) => {
   await app.openScreen('Notices')
 })
 
+defineScene('notices-loading', async (app) => {
+  await app.startApp({ isOnline: false })
+  await app.page.evaluate(() =>
+    testHandle.runtime.stores.notices.setState({ fetchStatus: 'idle', fetchNotices: () => new Promise(() => {}) }),
+  )
+  await app.openScreen('Notices')
+})
+
+defineScene('notices-failed', async (app, t) => {
+  await receiveNotices(app)
+  await app.page.route('**/notices?*', (route) => route.fulfill({ status: 500 }))
+  await app.openScreen('Notices')
+  await app.getText(t('notices.failed')).waitFor()
+})
+
 defineScene('notices-empty-offline', async (app) => {
   await app.startApp({ isOnline: false })
   await app.openScreen('Notices')

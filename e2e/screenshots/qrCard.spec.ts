@@ -8,6 +8,11 @@ defineScene('qr-card-new', async (app) => {
   await app.openScreen('QrCard')
 })
 
+defineScene('qr-card-new-offline', async (app) => {
+  await app.startApp({ subscription: 'active', vehicleCount: 1, isOnline: false })
+  await app.openScreen('QrCard')
+})
+
 defineScene('qr-card', async (app) => {
   await startWithCard(app, WITH_NOTIFICATIONS)
   await app.openScreen('QrCard')

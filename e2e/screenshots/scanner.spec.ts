@@ -19,10 +19,22 @@ const compareListing = async (app: AppDriver, scenario: string, mileage: string)
   await app.pressButton(/^Compare$/)
 }
 
+const runSeveralScans = async (app: AppDriver) => {
+  await openScanner(app)
+  for (const scenario of ['misfire', 'usedCar', 'catalyst', 'healthy']) {
+    await app.setControls('scanner', { scenario })
+    await connectByWifi(app)
+    await app.getText('Scan result').waitFor()
+    await app.pressButton('Back')
+  }
+}
+
 defineScene('scanner', async (app) => {
   await app.startApp({ vehicleCount: 1 })
   await app.openTab('Scanner')
 })
+
+defineScene('scanner-recent-scans', runSeveralScans)
 
 defineScene('scanner-connect-wifi', async (app) => {
   await openScanner(app)
@@ -33,6 +45,13 @@ defineScene('scanner-connect-wifi', async (app) => {
 defineScene('scanner-connect-devices', (app) => searchDevices(app, 'available'))
 defineScene('scanner-connect-not-found', (app) => searchDevices(app, 'notFound'))
 defineScene('scanner-connect-denied', (app) => searchDevices(app, 'bluetoothDenied'))
+defineScene('scanner-connect-ignition-off', (app) => runScan(app, 'ignitionOff'))
+
+defineScene('scanner-connect-searching', async (app) => {
+  await openScanner(app)
+  await app.pressButton('Scan a car')
+  await app.page.evaluate(() => testHandle.runtime.stores.bleSearch.setState({ isSearching: true }))
+})
 
 defineScene('scanner-connect-progress', async (app) => {
   await openScanner(app)
@@ -50,6 +69,14 @@ defineScene('scanner-result-stop', (app) => runScan(app, 'misfire'))
 defineScene('scanner-result-overheating', (app) => runScan(app, 'overheating'))
 defineScene('scanner-result-unreadable', (app) => runScan(app, 'noPids'))
 
+defineScene('scanner-result-read-only', async (app) => {
+  await runScan(app, 'japaneseMarket')
+  await app.getText('Scan result').waitFor()
+  await app.pressButton('Back')
+  await app.setControls('billing', { subscription: 'expired' })
+  await app.pressButton('Drive with care')
+})
+
 defineScene('scanner-readiness', async (app) => {
   await runScan(app, 'catalyst')
   await app.pressButton('Self-tests')
@@ -58,6 +85,13 @@ defineScene('scanner-readiness', async (app) => {
 defineScene('scanner-clear', async (app) => {
   await runScan(app, 'catalyst')
   await app.pressButton('Clear codes')
+})
+
+defineScene('scanner-cleared', async (app) => {
+  await runScan(app, 'catalyst')
+  await app.pressButton('Clear codes')
+  await app.pressButton('Clear now')
+  await app.getText('The codes were cleared').waitFor()
 })
 
 defineScene('scanner-live-data', async (app) => {
@@ -69,13 +103,7 @@ defineScene('scanner-pre-purchase', (app) => compareListing(app, 'usedCar', '980
 defineScene('scanner-pre-purchase-no-odometer', (app) => compareListing(app, 'healthy', '45000'))
 
 defineScene('scanner-history', async (app) => {
-  await openScanner(app)
-  for (const scenario of ['misfire', 'usedCar', 'catalyst', 'healthy']) {
-    await app.setControls('scanner', { scenario })
-    await connectByWifi(app)
-    await app.getText('Scan result').waitFor()
-    await app.pressButton('Back')
-  }
+  await runSeveralScans(app)
   await app.pressButton('Show all')
 })
 

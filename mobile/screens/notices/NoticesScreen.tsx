@@ -4,6 +4,7 @@ import Banner from '@/components/Banner'
 import CardList from '@/components/layout/CardList'
 import ScreenFrame from '@/components/layout/ScreenFrame'
 import SectionHeader from '@/components/SectionHeader'
+import SkeletonCard from '@/components/states/SkeletonCard'
 import StateCard from '@/components/states/StateCard'
 import { useRuntime } from '@/context/RuntimeContext'
 import { useAsyncAction } from '@/hooks/useAsyncAction'
@@ -21,6 +22,7 @@ const NoticesScreen = (): ReactElement => {
   const { notices, unreadIds } = useNotices()
   const [markAllRead] = useAsyncAction(() => markRead(unreadIds))
   const [retrySync, isRetrying] = useAsyncAction(() => syncNotices(runtime))
+  const isLoading = fetchStatus === 'idle'
   const hasUnread = unreadIds.length > 0
 
   useEffect(() => void syncNotices(runtime), [runtime])
@@ -35,12 +37,14 @@ const NoticesScreen = (): ReactElement => {
           action={{ label: t('common.tryAgain'), isDisabled: isRetrying, onPress: retrySync }}
         />
       )}
-      {notices.length > 0 ? (
+      {notices.length > 0 && (
         <SectionHeader
           title={hasUnread ? t('notices.unreadCount', { count: unreadIds.length }) : t('notices.allRead')}
           action={hasUnread ? { label: t('notices.markAllRead'), onPress: markAllRead } : undefined}
         />
-      ) : (
+      )}
+      {notices.length === 0 && isLoading && <SkeletonCard />}
+      {notices.length === 0 && !isLoading && (
         <StateCard
           icon="bell-check-outline"
           title={t('notices.emptyTitle')}

@@ -16,7 +16,12 @@ const SymptomsScreen = (): ReactElement => {
   const matches = query ? searchSymptoms(query) : []
 
   const emptyState = matches.length === 0 && (
-    <StateCard icon="ear-hearing" title={t('symptoms.emptyTitle')} message={t('symptoms.emptyMessage')} />
+    <StateCard
+      icon="ear-hearing"
+      title={t('symptoms.emptyTitle')}
+      message={t('symptoms.emptyMessage')}
+      action={{ label: t('symptoms.showGroups'), variant: 'outlined', onPress: () => setTypedText('') }}
+    />
   )
 
   return (

@@ -30,7 +30,12 @@ const CodeLookupScreen = (): ReactElement => {
         {t('troubleCodes.resultCount', { total: formatNumber(codes.length) })}
       </AppText>
     ) : (
-      <StateCard icon="text-search" title={t('troubleCodes.emptyTitle')} message={t('troubleCodes.emptyMessage')} />
+      <StateCard
+        icon="text-search"
+        title={t('troubleCodes.emptyTitle')}
+        message={t('troubleCodes.emptyMessage')}
+        action={{ label: t('troubleCodes.commonCodes'), variant: 'outlined', onPress: () => setTypedText('') }}
+      />
     )
 
   return (

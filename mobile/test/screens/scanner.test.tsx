@@ -116,6 +116,14 @@ describe('Scan result', () => {
     )
   })
 
+  it('is labelled read-only after the subscription ends', async () => {
+    const { fakes } = await connectByWifi()
+
+    await actAndFlush(() => fakes.billing.setSubscription(null))
+
+    expect(screen.getByText(/^Read-only/)).toBeOnTheScreen()
+  })
+
   it('disconnects the adapter on leaving', async () => {
     const { stores } = await connectByWifi()
     expect(stores.obdConnection.getState().session).not.toBeNull()

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native'
-import { selectOption, openScreen, pressButton, renderApp } from '../support/renderApp'
+import { selectOption, openScreen, pressButton, renderApp, typeText } from '../support/renderApp'
 
 const openCode = async (code) => {
   const context = await renderApp()
@@ -22,6 +22,16 @@ describe('Sounds and symptoms', () => {
     await pressButton(/^Symptoms/)
 
     expect(screen.getByText('Find the cause of that sound')).toBeOnTheScreen()
+  })
+
+  it('leads from a search without matches back to the groups', async () => {
+    await renderApp({ isSubscribed: true })
+    await openScreen('Symptoms')
+    await typeText('Knock, smoke, smell…', 'xyzzy')
+
+    await pressButton('Browse by group')
+
+    expect(screen.getByText('What did you notice?')).toBeOnTheScreen()
   })
 
   it('leads from a symptom to a related code', async () => {

@@ -9,6 +9,7 @@ import { useDependencies, useStores } from '@/context/RuntimeContext'
 import type { ObdSession } from '@/domain/obd/session/openSession'
 import { listSupportedGauges } from '@/domain/obd/session/pollGauges'
 import { useLocale } from '@/hooks/useLocale'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
 import ObdFailureCard from '../connect/ObdFailureCard'
 import GaugeCard from './GaugeCard'
 
@@ -19,6 +20,7 @@ interface GaugeGridProps {
 /** Polls the car while the screen is visible. */
 const GaugeGrid = ({ session }: GaugeGridProps): ReactElement => {
   const { t } = useLocale()
+  const navigation = useAppNavigation()
   const { liveData, device } = useStores()
   const { keepScreenAwake } = useDependencies()
   const isFocused = useIsFocused()
@@ -35,7 +37,14 @@ const GaugeGrid = ({ session }: GaugeGridProps): ReactElement => {
   useEffect(() => (isFocused && !failure ? keepScreenAwake() : undefined), [keepScreenAwake, isFocused, failure])
 
   if (gaugeNames.length === 0) {
-    return <StateCard icon="gauge-empty" title={t('scanner.noGaugesTitle')} message={t('scanner.noGaugesMessage')} />
+    return (
+      <StateCard
+        icon="gauge-empty"
+        title={t('scanner.noGaugesTitle')}
+        message={t('scanner.noGaugesMessage')}
+        action={{ label: t('scanner.resultTitle'), variant: 'outlined', onPress: navigation.goBack }}
+      />
+    )
   }
   if (failure) {
     return <ObdFailureCard failure={failure} onRetry={() => setRetryCount(retryCount + 1)} />

@@ -10,6 +10,7 @@ import type { ScreenProps } from '@/navigation/routeTypes'
 import MissingScanScreen from '../MissingScanScreen'
 import CodeSection from '../result/CodeSection'
 import SampleChip from '../SampleChip'
+import ScanReadOnlyBanner from '../ScanReadOnlyBanner'
 import { useScan } from '../useScans'
 import CounterSection from './CounterSection'
 import ListingForm from './ListingForm'
@@ -25,6 +26,7 @@ const PrePurchaseScreen = ({ route }: ScreenProps<'PrePurchase'>): ReactElement 
 
   return (
     <ScrollScreen title={t('scanner.prePurchase')} actions={scan.isSample && <SampleChip />}>
+      <ScanReadOnlyBanner scan={scan} />
       {!scan.isComplete && <Banner tone="warning" message={t('scanner.advice_incomplete')} />}
       {scan.odometerKm === null ? (
         <ListCard>

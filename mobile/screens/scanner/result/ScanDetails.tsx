@@ -4,10 +4,8 @@ import ListRow from '@/components/ListRow'
 import SectionHeader from '@/components/SectionHeader'
 import type { Scan } from '@/domain/obd/scan'
 import { useLocale } from '@/hooks/useLocale'
-import { useVehicles } from '@/hooks/useVehicles'
 import { describeBattery } from './describeScan'
 import ReadinessRow from './ReadinessRow'
-import ScanVehicleRow from './ScanVehicleRow'
 
 interface ScanDetailsProps {
   scan: Scan
@@ -16,13 +14,11 @@ interface ScanDetailsProps {
 const ScanDetails = ({ scan }: ScanDetailsProps): ReactElement => {
   const locale = useLocale()
   const { t } = locale
-  const hasVehicles = useVehicles().length > 0
 
   return (
     <>
       <SectionHeader title={t('scanner.details')} />
       <ListCard>
-        {hasVehicles && !scan.isSample && <ScanVehicleRow scan={scan} />}
         <ListRow icon="barcode" title={t('vehicle.vin')} subtitle={scan.vinRead ?? t('scanner.notReported')} />
         <ListRow
           icon="car-battery"
