@@ -30,7 +30,10 @@ test('a picked photo opens after a restart and zooms on a double tap', async ({ 
 
 test('a swipe across a photo shows the next one', async ({ app, page }) => {
   await addInsurancePhotos(app, 2)
-  await app.getButton(/Insurance/).first().click()
+  await app
+    .getButton(/Insurance/)
+    .first()
+    .click()
   await page.getByRole('img', { name: 'Insurance' }).hover()
 
   await swipeLeft(page, 400)

@@ -3,6 +3,13 @@ import { NOW } from '../support/clock'
 import { addDeadline } from '../support/deadlines'
 import { defineScene } from '../support/defineScene'
 
+/** Hides the rest of the developer panel and puts the widgets on a wallpaper. */
+const HOME_SCREEN_STYLE = `
+  html, body { background: linear-gradient(#45546B, #1F2733) }
+  body * { visibility: hidden !important }
+  body [aria-label="Home-screen widgets"] { position: fixed; inset: 48px 16px auto }
+  body [aria-label="Home-screen widgets"], [aria-label="Home-screen widgets"] * { visibility: visible !important }`
+
 const startWithDeadlines = async (app: AppDriver) => {
   const controls = { permissions: { notifications: 'granted' } }
   await app.startApp({ subscription: 'active', vehicleCount: 4, now: NOW, controls })
@@ -17,7 +24,7 @@ const startWithDeadlines = async (app: AppDriver) => {
 
 const openWidgetPreviews = async (app: AppDriver) => {
   await app.pressButton('Developer panel')
-  await app.page.addStyleTag({ content: 'div:has(~ [aria-label="Home-screen widgets"]) { display: none }' })
+  await app.page.addStyleTag({ content: HOME_SCREEN_STYLE })
 }
 
 defineScene('calendar', async (app, t) => {
@@ -36,9 +43,20 @@ defineScene('calendar-empty', async (app, t) => {
   await app.openTab(t('deadlines.tab'))
 })
 
+defineScene('calendar-no-vehicle', async (app, t) => {
+  await app.startApp()
+  await app.openTab(t('deadlines.tab'))
+})
+
 defineScene('deadline', async (app) => {
   const { inspectionId } = await startWithDeadlines(app)
   await app.openScreen('Deadline', { deadlineId: inspectionId })
+})
+
+defineScene('deadline-scheduling-failed', async (app) => {
+  const { inspectionId } = await startWithDeadlines(app)
+  await app.openScreen('Deadline', { deadlineId: inspectionId })
+  await app.page.evaluate(() => testHandle.runtime.stores.reminders.setState({ hasFailed: true }))
 })
 
 defineScene('deadline-done', async (app, t) => {

@@ -55,14 +55,15 @@ const buildVehicleContent = (source: WidgetSource): WidgetContent => {
 
 const buildGarageContent = (source: WidgetSource): WidgetContent => {
   const { locale, vehicles, valuations } = source
-  if (vehicles.length === 0) {
-    return createEmptyContent(source)
+  // A list of one row would repeat its value as the total and leave the widget empty.
+  if (vehicles.length < 2) {
+    return buildVehicleContent(source)
   }
   const { totalGel } = getGarageValue(vehicles, valuations)
   return {
     layout: 'garage',
     url: createAppLink('garage'),
-    title: joinCaption(locale.t('garage.title'), vehicles.length > 1 && vehicles.length),
+    title: joinCaption(locale.t('garage.title'), vehicles.length),
     total: totalGel > 0 ? locale.formatGel(totalGel) : '—',
     rows: vehicles.slice(0, MAX_GARAGE_ROW_COUNT).map((vehicle) => createGarageRow(source, vehicle)),
   }

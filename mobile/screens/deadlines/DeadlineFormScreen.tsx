@@ -55,6 +55,7 @@ const DeadlineFormScreen = ({ route }: ScreenProps<'DeadlineForm'>): ReactElemen
         <FormSelectField control={control} name="vehicleId" label={t('vehicle.vehicle')} {...garageOptions} />
       )}
       <DueDateField form={form} label={t('deadlines.dueDate')} />
+      <ReminderChips dueDate={selectedDueDate} value={reminderField.value} onChange={reminderField.onChange} />
       <FormTextField
         control={control}
         name="note"
@@ -62,7 +63,6 @@ const DeadlineFormScreen = ({ route }: ScreenProps<'DeadlineForm'>): ReactElemen
         maxLength={MAX_NOTE_LENGTH}
         multiline
       />
-      <ReminderChips dueDate={selectedDueDate} value={reminderField.value} onChange={reminderField.onChange} />
       <DiscardGuard hasUnsavedChanges={form.formState.isDirty && !isSaving} />
     </ScrollScreen>
   )

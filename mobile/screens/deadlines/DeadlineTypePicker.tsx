@@ -10,6 +10,7 @@ import { DEADLINE_TYPES, type DeadlineType } from '@/domain/deadlines/deadline'
 import type { Vehicle } from '@/domain/vehicle/vehicle'
 import { useColors } from '@/hooks/useColors'
 import { useLocale } from '@/hooks/useLocale'
+import type { MessageKey } from '@/lang/i18n'
 import { useDeadlineAccess } from './useDeadlineAccess'
 
 interface DeadlineTypePickerProps {
@@ -22,6 +23,14 @@ interface DeadlineTypePickerProps {
 const WIDE_TILE_COUNT = 2
 const WIDE_TILE = { flexBasis: '45%', minWidth: 134 } as const
 const NARROW_TILE = { flexBasis: '30%', minWidth: 90 } as const
+
+const TILE_LABEL_KEYS: Record<DeadlineType, MessageKey> = {
+  inspection: 'deadlines.inspection',
+  gas_cylinder: 'deadlines.gas_cylinder',
+  insurance: 'deadlines.insurance',
+  oil: 'deadlines.oilTile',
+  tyres: 'deadlines.tyresTile',
+}
 
 /** A locked type opens the Paywall, and is selected after a purchase. */
 const DeadlineTypePicker = ({ vehicle, value, onChange }: DeadlineTypePickerProps): ReactElement => {
@@ -46,7 +55,7 @@ const DeadlineTypePicker = ({ vehicle, value, onChange }: DeadlineTypePickerProp
       >
         <Icon name={DEADLINE_ICONS[type]} size={28} color={isSelected ? 'primary' : 'textSecondary'} />
         <AppText variant="captionStrong" color={isSelected ? 'primary' : 'text'} isCentered>
-          {t(`deadlines.${type}`)}
+          {t(TILE_LABEL_KEYS[type])}
         </AppText>
         <View style={styles.lock}>{isTypeLocked(type) && <LockMark />}</View>
       </Touchable>

@@ -61,6 +61,7 @@ const ReminderChips = ({ dueDate, value, onChange }: ReminderChipsProps): ReactE
         icon={isSelected ? 'check' : 'plus'}
         isSelected={isSelected}
         onPress={() => onChange(toggledValue)}
+        style={styles.chip}
       />
     )
   }
@@ -79,6 +80,7 @@ const ReminderChips = ({ dueDate, value, onChange }: ReminderChipsProps): ReactE
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  chip: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.xs },
 })
 
 export default ReminderChips

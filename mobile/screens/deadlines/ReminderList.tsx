@@ -11,12 +11,17 @@ import { formatDueDate } from '@/lang/formatDeadline'
 import { joinCaption } from '@/lang/locale'
 import ReminderWarning from './ReminderWarning'
 
-const ReminderList = (entry: VehicleDeadline): ReactElement => {
+/** An overdue deadline has no reminders left to show. */
+const ReminderList = (entry: VehicleDeadline): ReactElement | null => {
   const locale = useLocale()
   const { t } = locale
   const now = useNow()
   const reminders = listReminders(entry)
   const isPending = ({ fireAt }: Reminder): boolean => new Date(fireAt) > now
+
+  if (entry.deadline.dueDate < toCalendarDate(now)) {
+    return null
+  }
 
   const renderRow = (reminder: Reminder): ReactElement => {
     const date = formatDueDate(locale, toCalendarDate(new Date(reminder.fireAt)), toCalendarDate(now))

@@ -32,6 +32,12 @@ describe('buildWidgetData', () => {
     expect(contents).toMatchObject(Array(4).fill({ title: 'Add your car', url: 'carvalue://garage' }))
   })
 
+  it('pictures the only vehicle in the garage widget', () => {
+    const data = buildWidgetData({ ...WIDGET_SOURCE, vehicles: WIDGET_SOURCE.vehicles.slice(0, 1) }, 30)
+
+    expect(data.GarageWidget).toMatchObject([{ content: { layout: 'vehicle', name: 'Toyota Prius' } }])
+  })
+
   it('leads to the calendar when there is no deadline', () => {
     const data = buildWidgetData({ ...WIDGET_SOURCE, deadlines: [] }, 30)
 

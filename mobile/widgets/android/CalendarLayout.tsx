@@ -7,8 +7,9 @@ import { createLinkProps, fitRows, HEADER_HEIGHT, type LayoutProps } from './wid
 import WidgetText from './WidgetText'
 
 const ROW_HEIGHT = 50
+const MIN_WIDTH_WITH_BADGES = 300
 
-const CalendarLayout = ({ content, colors, height }: LayoutProps<CalendarContent>): ReactElement => {
+const CalendarLayout = ({ content, colors, width, height }: LayoutProps<CalendarContent>): ReactElement => {
   const renderChip = ({ countdown, tone }: WidgetItem): ReactElement => (
     <WidgetText
       text={countdown}
@@ -23,10 +24,10 @@ const CalendarLayout = ({ content, colors, height }: LayoutProps<CalendarContent
       key={item.url}
       height={ROW_HEIGHT}
       link={createLinkProps(item.url, item.title, item.countdown, item.caption)}
-      leading={<WidgetBadge item={item} colors={colors} />}
+      leading={width >= MIN_WIDTH_WITH_BADGES && <WidgetBadge item={item} colors={colors} />}
       trailing={item.countdown !== '' && renderChip(item)}
     >
-      <WidgetText text={item.title} size={15} color={colors.text} isStrong />
+      <WidgetText text={item.title} size={15} color={colors.text} isStrong isFitted />
       <WidgetText text={item.caption} size={13} color={colors.textSecondary} />
     </WidgetRow>
   )

@@ -146,7 +146,8 @@ const IosWidgetLayout = (props: IosWidgetProps, environment: WidgetEnvironment):
       return renderCard([
         renderBadge(content),
         <Spacer minLength={0} />,
-        content.countdown !== '' && renderText(content.countdown, 28, 'semibold', colors.text),
+        content.countdown !== '' &&
+          renderText(content.countdown, 28, 'semibold', content.tone === 'danger' ? colors.danger : colors.text),
         renderText(content.title, 15, 'semibold', colors.text),
         renderText(content.caption, 13, 'regular', colors.textSecondary, content.countdown === '' ? 2 : 1),
       ])
