@@ -19,11 +19,11 @@ const locateEndpoint = (graph: RoutingGraph, point: LatLon, headingDeg?: number)
 
 const findRoute = (graph: RoutingGraph, request: RouteRequest): RouteResult => {
   const destinations = locateEndpoint(graph, request.destination)
-  if (!Array.isArray(destinations)) {
+  if (typeof destinations === 'string') {
     return { status: 'noRoute', reason: destinations, endpoint: 'destination' }
   }
   const origins = locateEndpoint(graph, request.origin, request.headingDeg)
-  if (!Array.isArray(origins)) {
+  if (typeof origins === 'string') {
     return { status: 'noRoute', reason: origins, endpoint: 'origin' }
   }
   const path = graph.pathFinder.findPath(origins, destinations)

@@ -1,3 +1,4 @@
+import { getBearingDeg } from '../geo/bearing'
 import type { LatLon } from '../geo/LatLon'
 import { interpolatePoint } from '../geo/segment'
 import type { RouteGeometry } from './DrivingRoute'
@@ -32,3 +33,6 @@ export const getPointAtDistance = (line: MeasuredLine, distanceM: number): LatLo
   const fraction = lengthM === 0 ? 0 : Math.max(0, Math.min(1, (distanceM - line.distancesM[index]) / lengthM))
   return interpolatePoint(getPoint(line, index), getPoint(line, index + 1), fraction)
 }
+
+export const getLineBearingDeg = (line: MeasuredLine, startM: number, endM: number): number =>
+  getBearingDeg(getPointAtDistance(line, startM), getPointAtDistance(line, endM))

@@ -1,5 +1,10 @@
 import type { TurnDirection } from './DrivingRoute'
 
+/** Bearings are measured over this length, so that a kink in the data beside a junction does not count. */
+export const BEARING_SAMPLE_LENGTH_M = 20
+/** A turn from one one-way road to another is a U-turn from this angle on. */
+export const MIN_U_TURN_DEG = 150
+
 const MAX_STRAIGHT_DEG = 20
 const MAX_SLIGHT_DEG = 50
 const MIN_SHARP_DEG = 135

@@ -17,7 +17,9 @@ export const EDGE_FLAGS = [
   'isDefaultLimit',
 ] as const
 
-type EdgeFlags = Record<(typeof EDGE_FLAGS)[number], boolean>
+export type EdgeFlag = (typeof EDGE_FLAGS)[number]
+
+type EdgeFlags = Record<EdgeFlag, boolean>
 
 /** The attributes of an edge. The whole country has a few thousand distinct profiles. */
 export interface EdgeProfile extends EdgeFlags {

@@ -7,6 +7,7 @@ import type { MeasuredLine } from '../routeGeometry'
 import { ROAD_COORDINATE_SCALE, type ROAD_GEOMETRY_LAYOUT, ROADS_PER_INDEX_ITEM } from '../routingFormat'
 import { getEdgeRoad, isForwardEdge } from './edges'
 
+const DELTAS_PER_POINT = 2
 const ROADS_PER_PAGE = 256
 const MAX_CACHED_PAGES = 256
 
@@ -49,53 +50,62 @@ export class RoadGeometry {
 
   /** Joins consecutive `edges` into one line, whose first point has the distance `startM`. */
   traceEdges(edges: number[], startM = 0): TracedEdges {
-    const { deltaOffsets } = this
-    const { sqrt } = Math
-    const scale = ROAD_COORDINATE_SCALE
-    const metersPerLatUnit = METERS_PER_LAT_DEGREE / scale
-    let { lat, lon } = this.getScaledStart(edges[0])
-    let distanceM = startM
-    let pointCount = 1
-    const lats = [lat / scale]
-    const lons = [lon / scale]
-    const distancesM = [distanceM]
-    const edgeStartsM = [distanceM]
-
-    for (let edgeIndex = 0; edgeIndex < edges.length; edgeIndex++) {
-      const road = getEdgeRoad(edges[edgeIndex])
-      const pageStartRoad = road - (road % ROADS_PER_PAGE)
-      const deltas = this.pages.get(pageStartRoad) ?? this.loadPage(pageStartRoad)
-      const startOffset = deltaOffsets[road] - deltaOffsets[pageStartRoad]
-      const endOffset = deltaOffsets[road + 1] - deltaOffsets[pageStartRoad]
-      const sign = isForwardEdge(edges[edgeIndex]) ? 1 : -1
-      const offsetStep = 2 * sign
-      const stopOffset = sign === 1 ? endOffset : startOffset - 2
-      const metersPerLonUnit = getMetersPerLonDegree(this.startLats[road] / scale) / scale
-
-      for (let offset = sign === 1 ? startOffset : endOffset - 2; offset !== stopOffset; offset += offsetStep) {
-        const latDelta = deltas[offset]
-        const lonDelta = deltas[offset + 1]
-        const northM = latDelta * metersPerLatUnit
-        const eastM = lonDelta * metersPerLonUnit
-        lat += sign * latDelta
-        lon += sign * lonDelta
-        distanceM += sqrt(northM * northM + eastM * eastM)
-        lats[pointCount] = lat / scale
-        lons[pointCount] = lon / scale
-        distancesM[pointCount++] = distanceM
-      }
-      edgeStartsM[edgeIndex + 1] = distanceM
+    const end = this.getScaledStart(edges[0])
+    const line = {
+      lats: [end.lat / ROAD_COORDINATE_SCALE],
+      lons: [end.lon / ROAD_COORDINATE_SCALE],
+      distancesM: [startM],
+      edgeStartsM: [startM],
     }
-    return { lats, lons, distancesM, edgeStartsM }
+    for (let index = 0; index < edges.length; index++) {
+      this.appendEdge(line, end, edges[index])
+    }
+    return line
   }
 
-  /** The first point of `edge`, in integer units. */
+  /** `end` is the last point of `line` in the pack's integer units. Both are updated. */
+  private appendEdge({ lats, lons, distancesM, edgeStartsM }: TracedEdges, end: LatLon, edge: number): void {
+    const { deltaOffsets } = this
+    const road = getEdgeRoad(edge)
+    const pageStartRoad = road - (road % ROADS_PER_PAGE)
+    const deltas = this.pages.get(pageStartRoad) ?? this.loadPage(pageStartRoad)
+    const firstOffset = deltaOffsets[road] - deltaOffsets[pageStartRoad]
+    const lastOffset = deltaOffsets[road + 1] - deltaOffsets[pageStartRoad] - DELTAS_PER_POINT
+    const isForward = isForwardEdge(edge)
+    const offsetStep = isForward ? DELTAS_PER_POINT : -DELTAS_PER_POINT
+    const scale = ROAD_COORDINATE_SCALE
+    const metersPerLatUnit = METERS_PER_LAT_DEGREE / scale
+    const metersPerLonUnit = getMetersPerLonDegree(this.startLats[road] / scale) / scale
+
+    let { lat, lon } = end
+    let pointCount = lats.length
+    let distanceM = distancesM[pointCount - 1]
+    let offset = isForward ? firstOffset : lastOffset
+    for (; offset >= firstOffset && offset <= lastOffset; offset += offsetStep) {
+      const latDelta = deltas[offset]
+      const lonDelta = deltas[offset + 1]
+      const northM = latDelta * metersPerLatUnit
+      const eastM = lonDelta * metersPerLonUnit
+      lat = isForward ? lat + latDelta : lat - latDelta
+      lon = isForward ? lon + lonDelta : lon - lonDelta
+      distanceM += Math.sqrt(northM * northM + eastM * eastM)
+      lats[pointCount] = lat / scale
+      lons[pointCount] = lon / scale
+      distancesM[pointCount] = distanceM
+      pointCount++
+    }
+    end.lat = lat
+    end.lon = lon
+    edgeStartsM.push(distanceM)
+  }
+
+  /** The first point of `edge`, in the pack's integer units. */
   private getScaledStart(edge: number): LatLon {
     const road = getEdgeRoad(edge)
     const start = { lat: this.startLats[road], lon: this.startLons[road] }
     if (!isForwardEdge(edge)) {
       const deltas = this.readDeltas(road, road + 1)
-      for (let offset = 0; offset < deltas.length; offset += 2) {
+      for (let offset = 0; offset < deltas.length; offset += DELTAS_PER_POINT) {
         start.lat += deltas[offset]
         start.lon += deltas[offset + 1]
       }

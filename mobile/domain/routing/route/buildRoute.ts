@@ -8,10 +8,9 @@ import { getElevationProfile } from './getElevationProfile'
 import { getHazards } from './getHazards'
 import { getManeuvers } from './getManeuvers'
 import { getSpeedLimits } from './getSpeedLimits'
-import { getProfileSpans, getRoadWarnings, joinSpans } from './profileSpans'
+import { getWarnings } from './getWarnings'
+import { getFlaggedSpans, getProfileSpans } from './profileSpans'
 import { tracePath } from './tracePath'
-
-const OCCUPATION_LINE_WARNING_DISTANCE_M = 1000
 
 export const buildRoute = (
   graph: RoutingGraph,
@@ -21,10 +20,6 @@ export const buildRoute = (
   const tracedPath = tracePath(graph.geometry, path)
   const spans = getProfileSpans(graph.profiles, tracedPath)
   const durationsS = getDurationsS(tracedPath.line.distancesM, spans, departureTimeMs)
-  const warnings = getRoadWarnings(spans)
-  if (graph.territory.occupied.isNearBoundary(destination, OCCUPATION_LINE_WARNING_DISTANCE_M)) {
-    warnings.unshift({ type: 'nearOccupationLine' })
-  }
 
   return {
     distanceM: tracedPath.distanceM,
@@ -33,10 +28,10 @@ export const buildRoute = (
     maneuvers: getManeuvers(graph, tracedPath, destination),
     speedLimits: getSpeedLimits(spans),
     hazards: getHazards(graph.annotations, tracedPath),
-    bridges: joinSpans(spans.filter(({ profile }) => profile.isBridge)),
-    tunnels: joinSpans(spans.filter(({ profile }) => profile.isTunnel)),
+    bridges: getFlaggedSpans(spans, 'isBridge'),
+    tunnels: getFlaggedSpans(spans, 'isTunnel'),
     averageSpeedSections: getAverageSpeedSections(graph.annotations, tracedPath),
     elevationProfile: getElevationProfile(graph.annotations, tracedPath),
-    warnings,
+    warnings: getWarnings(graph.territory, spans, destination),
   }
 }

@@ -1,68 +1,130 @@
 // The map often draws one junction as several nodes. These rules give the driver one instruction for it.
+import type { TurnDirection } from '../DrivingRoute'
 import type { EdgeProfiles } from '../graph/EdgeProfiles'
-import { getTurnDirection } from '../turnDirection'
-import { getAngleAcrossDeg, type Movement } from './Movement'
+import { getTurnDirection, MIN_U_TURN_DEG } from '../turnDirection'
+import type { Movement } from './Movement'
+import { getJunctionAngleDeg } from './pathAngles'
 import type { TracedPath } from './tracePath'
 
 const MAX_JUNCTION_LENGTH_M = 15
 const MAX_MEDIAN_WIDTH_M = 40
 const MAX_SLIP_LANE_LENGTH_M = 100
 const MIN_SLIP_LANE_TURN_DEG = 55
-const MIN_U_TURN_DEG = 150
 
-const isLeftward = ({ direction }: Movement): boolean =>
-  direction === 'slightLeft' || direction === 'left' || direction === 'sharpLeft'
+const SIDES: Partial<Record<TurnDirection, 'left' | 'right'>> = {
+  sharpLeft: 'left',
+  left: 'left',
+  slightLeft: 'left',
+  slightRight: 'right',
+  right: 'right',
+  sharpRight: 'right',
+}
+
+interface MovementContext {
+  profiles: EdgeProfiles
+  path: TracedPath
+  movement: Movement
+  nextMovement: Movement | undefined
+}
 
 const isCombinable = ({ type }: Movement): boolean => type !== 'roundabout' && type !== 'uTurn'
 
-/** The index of the edge that follows the short link at `startIndex`, or null when there is no such link. */
-const findSlipLaneEnd = (
-  profiles: EdgeProfiles,
-  { edges, edgeStartsM }: TracedPath,
-  startIndex: number,
-): number | null => {
-  let index = startIndex
-  while (index < edges.length && profiles.getProfile(edges[index]).isLink) {
-    index++
-  }
-  const isShort = edgeStartsM[index] - edgeStartsM[startIndex] <= MAX_SLIP_LANE_LENGTH_M
-  return index > startIndex && index < edges.length && isShort ? index : null
+const haveOppositeSides = (first: Movement, second: Movement): boolean => {
+  const sides = [SIDES[first.direction], SIDES[second.direction]]
+  return sides.includes('left') && sides.includes('right')
 }
 
-/** Returns `movement`, or a wider one that ends at or before `next`. */
-const extendMovement = (profiles: EdgeProfiles, path: TracedPath, movement: Movement, next?: Movement): Movement => {
-  const { edges, edgeStartsM } = path
-  const { startIndex } = movement
-  const nextIndex = next?.startIndex ?? edges.length
-  const maxEndIndex = next && isCombinable(next) ? nextIndex : nextIndex - 1
-  const slipLaneEnd = findSlipLaneEnd(profiles, path, startIndex)
-  const getLengthM = (endIndex: number): number => edgeStartsM[endIndex] - edgeStartsM[startIndex]
-  const getAngleDeg = (endIndex: number): number => getAngleAcrossDeg(path, startIndex, endIndex)
-  const isOneWay = (index: number): boolean => profiles.getProfile(edges[index]).isOneWay
+/** A movement can take in the next one when that is combinable, and otherwise ends before it. */
+const getMaxEndIndex = ({ path, nextMovement }: MovementContext): number => {
+  if (!nextMovement) {
+    return path.edges.length - 1
+  }
+  return isCombinable(nextMovement) ? nextMovement.startIndex : nextMovement.startIndex - 1
+}
 
-  if (isLeftward(movement) && isOneWay(startIndex - 1)) {
-    for (let index = startIndex; index <= maxEndIndex && getLengthM(index) <= MAX_SLIP_LANE_LENGTH_M; index++) {
-      const isAcrossMedian = index === slipLaneEnd || getLengthM(index) <= MAX_MEDIAN_WIDTH_M
-      if (isAcrossMedian && isOneWay(index) && Math.abs(getAngleDeg(index)) >= MIN_U_TURN_DEG) {
-        return { ...movement, type: 'uTurn', direction: 'uTurn', endIndex: index }
-      }
+const getLengthM = ({ path, movement }: MovementContext, endIndex: number): number =>
+  path.edgeStartsM[endIndex] - path.edgeStartsM[movement.startIndex]
+
+const getAngleDeg = ({ path, movement }: MovementContext, endIndex: number): number =>
+  getJunctionAngleDeg(path, movement.startIndex, endIndex)
+
+const createTurn = (context: MovementContext, endIndex: number): Movement => ({
+  ...context.movement,
+  type: 'turn',
+  direction: getTurnDirection(getAngleDeg(context, endIndex)),
+  endIndex,
+})
+
+/** When the movement leads onto a short link, returns the index of the edge that follows the link. */
+const findSlipLaneEnd = (context: MovementContext): number | null => {
+  const { profiles, path, movement } = context
+  let index = movement.startIndex
+  while (index < path.edges.length && profiles.getProfile(path.edges[index]).isLink) {
+    index++
+  }
+  const isWholeLink = index > movement.startIndex && index < path.edges.length
+  return isWholeLink && getLengthM(context, index) <= MAX_SLIP_LANE_LENGTH_M ? index : null
+}
+
+/** Left turns from one carriageway to the other, through a gap or along a slip lane. */
+const findMedianUTurn = (context: MovementContext): Movement | null => {
+  const { profiles, path, movement } = context
+  const isOneWay = (index: number): boolean => profiles.getProfile(path.edges[index]).isOneWay
+  if (SIDES[movement.direction] !== 'left' || !isOneWay(movement.startIndex - 1)) {
+    return null
+  }
+  const slipLaneEnd = findSlipLaneEnd(context)
+  for (let endIndex = movement.startIndex; endIndex <= getMaxEndIndex(context); endIndex++) {
+    const lengthM = getLengthM(context, endIndex)
+    if (lengthM > MAX_SLIP_LANE_LENGTH_M) {
+      break
+    }
+    const isAcrossMedian = endIndex === slipLaneEnd || lengthM <= MAX_MEDIAN_WIDTH_M
+    if (isAcrossMedian && isOneWay(endIndex) && Math.abs(getAngleDeg(context, endIndex)) >= MIN_U_TURN_DEG) {
+      return { ...movement, type: 'uTurn', direction: 'uTurn', endIndex }
     }
   }
+  return null
+}
 
-  const createTurn = (endIndex: number): Movement => ({
-    ...movement,
-    type: 'turn',
-    direction: getTurnDirection(getAngleDeg(endIndex)),
-    endIndex,
-  })
-  if (slipLaneEnd !== null && slipLaneEnd <= maxEndIndex) {
-    const angleDeg = getAngleDeg(slipLaneEnd)
-    if (Math.abs(angleDeg) >= MIN_SLIP_LANE_TURN_DEG && angleDeg < 0 === isLeftward(movement)) {
-      return createTurn(slipLaneEnd)
-    }
+/** A short link that cuts a corner on the side on which it branches off. */
+const findSlipLaneTurn = (context: MovementContext): Movement | null => {
+  const endIndex = findSlipLaneEnd(context)
+  if (endIndex === null || endIndex > getMaxEndIndex(context)) {
+    return null
   }
-  const isSameJunction = nextIndex === maxEndIndex && getLengthM(nextIndex) <= MAX_JUNCTION_LENGTH_M
-  return isSameJunction && Math.abs(getAngleDeg(nextIndex)) < MIN_U_TURN_DEG ? createTurn(nextIndex) : movement
+  const turn = createTurn(context, endIndex)
+  const isCorner = Math.abs(getAngleDeg(context, endIndex)) >= MIN_SLIP_LANE_TURN_DEG
+  return isCorner && !haveOppositeSides(context.movement, turn) ? turn : null
+}
+
+/** Two movements a few metres apart. */
+const findSingleJunctionTurn = (context: MovementContext): Movement | null => {
+  const { movement, nextMovement } = context
+  if (!nextMovement || !isCombinable(nextMovement)) {
+    return null
+  }
+  const { endIndex } = nextMovement
+  if (
+    getLengthM(context, endIndex) > MAX_JUNCTION_LENGTH_M ||
+    Math.abs(getAngleDeg(context, endIndex)) >= MIN_U_TURN_DEG
+  ) {
+    return null
+  }
+  const turn = createTurn(context, endIndex)
+  if (turn.direction !== 'straight' || haveOppositeSides(movement, nextMovement)) {
+    return turn
+  }
+  // Every branch of a fork leads nearly straight on, so the driver still needs its side.
+  const { type, direction } = SIDES[movement.direction] ? movement : nextMovement
+  return { ...turn, type, direction }
+}
+
+const extendMovement = (context: MovementContext): Movement => {
+  if (!isCombinable(context.movement)) {
+    return context.movement
+  }
+  return findMedianUTurn(context) ?? findSlipLaneTurn(context) ?? findSingleJunctionTurn(context) ?? context.movement
 }
 
 export const combineMovements = (profiles: EdgeProfiles, path: TracedPath, movements: Movement[]): Movement[] => {
@@ -70,11 +132,9 @@ export const combineMovements = (profiles: EdgeProfiles, path: TracedPath, movem
   let coveredIndex = -1
   movements.forEach((movement, index) => {
     if (movement.endIndex > coveredIndex) {
-      const combined = isCombinable(movement)
-        ? extendMovement(profiles, path, movement, movements[index + 1])
-        : movement
-      combinedMovements.push(combined)
-      coveredIndex = combined.endIndex
+      const extendedMovement = extendMovement({ profiles, path, movement, nextMovement: movements[index + 1] })
+      combinedMovements.push(extendedMovement)
+      coveredIndex = extendedMovement.endIndex
     }
   })
   return combinedMovements

@@ -1,17 +1,14 @@
 import type { TurnDirection } from '../DrivingRoute'
 import { decodeTurn, NO_INSTRUCTION_CODE } from '../graph/turnCodes'
 import { getTurnDirection } from '../turnDirection'
-import { getAngleAcrossDeg, type Movement } from './Movement'
-import type { TracedPath } from './tracePath'
+import type { Movement } from './Movement'
+import { getRoundaboutAngleDeg } from './pathAngles'
+import { ENDPOINT_TOLERANCE_M, type TracedPath } from './tracePath'
 
-/** Entries and exits flare towards the ring, so their bearings are measured over more than the usual length. */
-export const ROUNDABOUT_SAMPLE_LENGTH_M = 70
 const MIN_ROUNDABOUT_U_TURN_DEG = 155
-/** A route that starts or ends at a junction makes no turn there. */
-export const ENDPOINT_TOLERANCE_M = 1
 
 const getRoundaboutDirection = (path: TracedPath, startIndex: number, endIndex: number): TurnDirection => {
-  const angleDeg = getAngleAcrossDeg(path, startIndex, endIndex, ROUNDABOUT_SAMPLE_LENGTH_M)
+  const angleDeg = getRoundaboutAngleDeg(path, startIndex, endIndex)
   return Math.abs(angleDeg) >= MIN_ROUNDABOUT_U_TURN_DEG ? 'uTurn' : getTurnDirection(angleDeg)
 }
 
@@ -30,7 +27,9 @@ export const findMovements = (path: TracedPath): Movement[] => {
     const turn = decodeTurn(turnCodes[index])
     if ('direction' in turn) {
       const { kind, direction } = turn
-      if (kind !== 'none' && (kind === 'uTurn' || edgeStartsM[index] > ENDPOINT_TOLERANCE_M)) {
+      // A U-turn at the start stays, because a moving car faces the other way.
+      const isDeparture = kind !== 'uTurn' && edgeStartsM[index] <= ENDPOINT_TOLERANCE_M
+      if (kind !== 'none' && !isDeparture) {
         movements.push({ type: kind, direction, startIndex: index, endIndex: index, exitNumber: null })
       }
       continue

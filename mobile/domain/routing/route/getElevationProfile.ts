@@ -7,32 +7,42 @@ import type { TracedPath } from './tracePath'
 const MIN_SAMPLE_SPACING_M = 100
 const MAX_INTERVAL_COUNT = 256
 
-/** Interpolates between the route's junctions, skipping those that have no elevation. */
+/** The junctions that have an elevation, from the one before the route's start to the one after its end. */
+const listJunctions = (startElevationsM: Int16Array, { edges, edgeStartsM }: TracedPath): ElevationSample[] => {
+  const edgesFromJunctions = edges.concat(getOppositeEdge(edges[edges.length - 1]))
+  const junctions: ElevationSample[] = []
+  for (let index = 0; index < edgesFromJunctions.length; index++) {
+    const elevationM = startElevationsM[edgesFromJunctions[index]]
+    if (elevationM !== NO_ELEVATION) {
+      junctions.push({ distanceM: edgeStartsM[index], elevationM })
+    }
+  }
+  return junctions
+}
+
+/** Level beyond `next`. */
+const interpolateElevationM = (previous: ElevationSample, next: ElevationSample, distanceM: number): number => {
+  const lengthM = next.distanceM - previous.distanceM
+  const fraction = lengthM > 0 ? Math.min(1, (distanceM - previous.distanceM) / lengthM) : 0
+  return Math.round(previous.elevationM + (next.elevationM - previous.elevationM) * fraction)
+}
+
 export const getElevationProfile = ({ startElevationsM }: EdgeAnnotations, path: TracedPath): ElevationSample[] => {
-  const { edges, edgeStartsM } = path
-  const junctionEdges = edges.concat(getOppositeEdge(edges[edges.length - 1]))
-  let previousIndex = junctionEdges.findIndex((edge) => startElevationsM[edge] !== NO_ELEVATION)
-  if (startElevationsM.length === 0 || previousIndex === -1) {
+  const junctions = startElevationsM.length > 0 ? listJunctions(startElevationsM, path) : []
+  if (junctions.length === 0) {
     return []
   }
 
   const intervalCount = Math.max(1, Math.min(MAX_INTERVAL_COUNT, Math.floor(path.distanceM / MIN_SAMPLE_SPACING_M)))
   const samples: ElevationSample[] = []
-  let nextIndex = previousIndex
-  let scanIndex = previousIndex + 1
+  let nextIndex = 0
   for (let sampleIndex = 0; sampleIndex <= intervalCount; sampleIndex++) {
     const distanceM = path.distanceM * (sampleIndex / intervalCount)
-    for (; scanIndex < junctionEdges.length && edgeStartsM[nextIndex] < distanceM; scanIndex++) {
-      if (startElevationsM[junctionEdges[scanIndex]] !== NO_ELEVATION) {
-        previousIndex = nextIndex
-        nextIndex = scanIndex
-      }
+    while (nextIndex < junctions.length - 1 && junctions[nextIndex].distanceM < distanceM) {
+      nextIndex++
     }
-    const previousElevationM = startElevationsM[junctionEdges[previousIndex]]
-    const riseM = startElevationsM[junctionEdges[nextIndex]] - previousElevationM
-    const lengthM = edgeStartsM[nextIndex] - edgeStartsM[previousIndex]
-    const fraction = lengthM > 0 ? Math.min(1, (distanceM - edgeStartsM[previousIndex]) / lengthM) : 0
-    samples.push({ distanceM, elevationM: Math.round(previousElevationM + riseM * fraction) })
+    const previous = junctions[Math.max(0, nextIndex - 1)]
+    samples.push({ distanceM, elevationM: interpolateElevationM(previous, junctions[nextIndex], distanceM) })
   }
   return samples
 }

@@ -1,14 +1,16 @@
 import { getBearingDeg, getTurnAngleDeg } from '../../geo/bearing'
 import { getDistanceM } from '../../geo/distance'
 import type { LatLon } from '../../geo/LatLon'
-import type { Maneuver, TurnDirection } from '../DrivingRoute'
+import type { Maneuver, ManeuverType, TurnDirection } from '../DrivingRoute'
 import type { RoutingGraph } from '../graph/openRoutingGraph'
-import { getPointAtDistance } from '../routeGeometry'
+import { getLineBearingDeg, getPointAtDistance } from '../routeGeometry'
+import { BEARING_SAMPLE_LENGTH_M } from '../turnDirection'
 import { combineMovements } from './combineMovements'
-import { ENDPOINT_TOLERANCE_M, findMovements, ROUNDABOUT_SAMPLE_LENGTH_M } from './findMovements'
-import { BEARING_SAMPLE_LENGTH_M, getAngleAcrossDeg, getLineBearingDeg, type Movement } from './Movement'
+import { findMovements } from './findMovements'
+import type { Movement } from './Movement'
+import { getJunctionAngleDeg, getRoundaboutAngleDeg } from './pathAngles'
 import { selectLanes } from './selectLanes'
-import type { TracedPath } from './tracePath'
+import { ENDPOINT_TOLERANCE_M, type TracedPath } from './tracePath'
 
 const MIN_ROADSIDE_DISTANCE_M = 4
 const MIN_ROADSIDE_ANGLE_DEG = 30
@@ -29,12 +31,7 @@ const getDestinationSide = ({ line, distanceM }: TracedPath, destination: LatLon
 export const getManeuvers = (graph: RoutingGraph, path: TracedPath, destination: LatLon): Maneuver[] => {
   const { edges, edgeStartsM, line } = path
 
-  const createManeuver = (
-    type: Maneuver['type'],
-    direction: TurnDirection,
-    distanceM: number,
-    edge: number,
-  ): Maneuver => ({
+  const createManeuver = (type: ManeuverType, direction: TurnDirection, distanceM: number, edge: number): Maneuver => ({
     type,
     direction,
     turnAngleDeg: 0,
@@ -49,11 +46,11 @@ export const getManeuvers = (graph: RoutingGraph, path: TracedPath, destination:
   const describeMovement = ({ type, direction, startIndex, endIndex, exitNumber }: Movement): Maneuver => {
     const maneuver = createManeuver(type, direction, Math.max(0, edgeStartsM[startIndex]), edges[endIndex])
     if (exitNumber === null) {
-      maneuver.turnAngleDeg = type === 'uTurn' ? -180 : getAngleAcrossDeg(path, startIndex, endIndex)
+      maneuver.turnAngleDeg = type === 'uTurn' ? -180 : getJunctionAngleDeg(path, startIndex, endIndex)
       maneuver.lanes = selectLanes(graph.annotations.getLanes(edges[startIndex - 1]), direction)
     } else {
       const distanceM = Math.max(0, edgeStartsM[endIndex])
-      maneuver.turnAngleDeg = getAngleAcrossDeg(path, startIndex, endIndex, ROUNDABOUT_SAMPLE_LENGTH_M)
+      maneuver.turnAngleDeg = getRoundaboutAngleDeg(path, startIndex, endIndex)
       maneuver.roundaboutExit = { exitNumber, distanceM, location: getPointAtDistance(line, distanceM) }
     }
     return maneuver

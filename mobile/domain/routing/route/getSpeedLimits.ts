@@ -1,21 +1,11 @@
 import type { SpeedLimitSpan } from '../DrivingRoute'
+import { joinSpans } from './joinSpans'
 import type { ProfileSpan } from './profileSpans'
 
 const MAX_GAP_LENGTH_M = 500
 
-const joinEqualLimits = (spans: SpeedLimitSpan[]): SpeedLimitSpan[] => {
-  const joinedSpans: SpeedLimitSpan[] = []
-  let previous: SpeedLimitSpan | undefined
-  for (const { startM, endM, limitKmh, isDefault } of spans) {
-    if (previous?.limitKmh === limitKmh && previous.isDefault === isDefault) {
-      previous.endM = endM
-    } else {
-      previous = { startM, endM, limitKmh, isDefault }
-      joinedSpans.push(previous)
-    }
-  }
-  return joinedSpans
-}
+const joinEqualLimits = (spans: SpeedLimitSpan[]): SpeedLimitSpan[] =>
+  joinSpans(spans, (previous, next) => previous.limitKmh === next.limitKmh && previous.isDefault === next.isDefault)
 
 /** A short default between two lower limits is a gap in the data, not permission to speed up. */
 const lowerShortDefault = (span: SpeedLimitSpan, index: number, spans: SpeedLimitSpan[]): SpeedLimitSpan => {

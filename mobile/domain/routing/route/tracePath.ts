@@ -3,6 +3,9 @@ import type { Path } from '../graph/PathFinder'
 import type { RoadGeometry } from '../graph/RoadGeometry'
 import { findSegmentIndex, getPointAtDistance, type MeasuredLine } from '../routeGeometry'
 
+/** A route that starts or ends this close to a junction makes no turn there, and does not drive the edge beyond. */
+export const ENDPOINT_TOLERANCE_M = 1
+
 export interface TracedPath extends EdgeSequence {
   line: MeasuredLine
   distanceM: number

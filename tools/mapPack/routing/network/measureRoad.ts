@@ -1,8 +1,8 @@
 import { getBearingDeg, getTurnAngleDeg } from '../../../../mobile/domain/geo/bearing'
 import { getDistanceM } from '../../../../mobile/domain/geo/distance'
 import type { LatLon } from '../../../../mobile/domain/geo/LatLon'
-import { BEARING_SAMPLE_LENGTH_M, getLineBearingDeg } from '../../../../mobile/domain/routing/route/Movement'
-import { getPointAtDistance } from '../../../../mobile/domain/routing/routeGeometry'
+import { getLineBearingDeg, getPointAtDistance } from '../../../../mobile/domain/routing/routeGeometry'
+import { BEARING_SAMPLE_LENGTH_M } from '../../../../mobile/domain/routing/turnDirection'
 
 export interface RoadMeasures {
   lengthM: number

@@ -105,6 +105,21 @@ describe('forks and ramps', () => {
     expect(map.getInstructions('s', 'r')).toEqual(['fork slightRight'])
   })
 
+  it('keeps the side of two forks that are a few metres apart', () => {
+    const map = new TestMap({ ...POSITIONS, y: [-1, 10] }, { sxyl: {}, yn: {}, xr: {} })
+
+    expect(map.getInstructions('s', 'l')).toEqual(['fork slightLeft'])
+  })
+
+  it('announces a motorway exit that forks at once', () => {
+    const map = new TestMap(
+      { ...POSITIONS, y: [2, 10], m: [70, 500] },
+      { sxn: { highway: 'motorway' }, xyr: RAMP, ym: RAMP, nmrbs: {} },
+    )
+
+    expect(map.getInstructions('s', 'r')).toEqual(['offRamp slightRight'])
+  })
+
   it('announces a ramp to a motorway', () => {
     const map = new TestMap(POSITIONS, { sxn: PRIMARY, xr: RAMP, rbs: { highway: 'motorway' } })
 
