@@ -18,6 +18,10 @@ export const getBearingDeg = (from: LatLon, to: LatLon): number => {
 export const getTurnAngleDeg = (fromBearingDeg: number, toBearingDeg: number): number =>
   normalizeBearingDeg(toBearingDeg - fromBearingDeg + 180) - 180
 
+/** The size of the shorter rotation between two bearings, from 0 to 180. */
+export const getBearingDifferenceDeg = (firstDeg: number, secondDeg: number): number =>
+  Math.abs(getTurnAngleDeg(firstDeg, secondDeg))
+
 /** Moves `point` in a local plane, so `distanceM` should be at most a few kilometres. */
 export const movePoint = (point: LatLon, bearingDeg: number, distanceM: number): LatLon => ({
   lat: point.lat + (distanceM * Math.cos(bearingDeg * RADIANS_PER_DEGREE)) / METERS_PER_LAT_DEGREE,

@@ -28,3 +28,6 @@ export const ROAD_TIERS: Record<RoadClass, RoadTier> = {
   service: 'local',
   track: 'local',
 }
+
+/** Service roads and tracks lead to yards and fields. Any other road is a street, however small. */
+export const isStreet = (roadClass: RoadClass): boolean => roadClass !== 'service' && roadClass !== 'track'

@@ -1,4 +1,4 @@
-import { getTurnAngleDeg } from '../geo/bearing'
+import { getBearingDifferenceDeg } from '../geo/bearing'
 import type { LatLon } from '../geo/LatLon'
 import { type EdgePosition, findEdgePositions } from './graph/findEdgePositions'
 import type { RoutingGraph } from './graph/openRoutingGraph'
@@ -23,7 +23,7 @@ export const snapToRoad = (
     if (headingDeg === undefined) {
       return distanceM + (profiles.getProfile(edge).isTunnel ? TUNNEL_PENALTY_M : 0)
     }
-    return distanceM + Math.abs(getTurnAngleDeg(headingDeg, bearingDeg)) * HEADING_PENALTY_M_PER_DEG
+    return distanceM + getBearingDifferenceDeg(headingDeg, bearingDeg) * HEADING_PENALTY_M_PER_DEG
   }
 
   let bestPositions: EdgePosition[] = []
@@ -31,6 +31,7 @@ export const snapToRoad = (
     const positions = findEdgePositions(geometry, point, radiusM).filter(({ edge }) => profiles.getProfile(edge).isOpen)
     const bestScoreM = positions.reduce((scoreM, position) => Math.min(scoreM, getScoreM(position)), Infinity)
     bestPositions = positions.filter((position) => getScoreM(position) <= bestScoreM + TIE_TOLERANCE_M)
+    // A score is at least the distance, so no position beyond the radius can then be better.
     if (bestScoreM <= radiusM) {
       break
     }

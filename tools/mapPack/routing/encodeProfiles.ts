@@ -4,23 +4,26 @@ import { ROAD_CLASSES } from '../../../mobile/domain/routing/roadClass'
 import type { PROFILE_LAYOUT } from '../../../mobile/domain/routing/routingFormat'
 import { TRAFFIC_ZONES } from '../../../mobile/domain/routing/typicalTraffic'
 import { Interner } from '../Interner'
-import { type EdgeTraits, getCostPerM } from './profiles/costs'
+import { getCostPerM } from './profiles/costs'
+import type { EdgeTraits } from './profiles/getEdgeTraits'
 import { toUint16Indexes } from './toUint16Indexes'
 import type { TurnGraph } from './turns/buildTurnGraph'
+
+const createProfile = (traits: EdgeTraits, isOpen: boolean): EdgeProfile => ({
+  ...traits,
+  isOpen,
+  costPerM: getCostPerM(traits),
+})
 
 const encodeFlags = (profile: EdgeProfile): number =>
   EDGE_FLAGS.reduce((bits, flag, bitIndex) => (profile[flag] ? bits | (1 << bitIndex) : bits), 0)
 
 export const encodeProfiles = ({ edgeTraits, isConnected }: TurnGraph): Sections<typeof PROFILE_LAYOUT> => {
-  // No route uses a closed edge, so all of them share one profile.
-  const closedTraits = { ...edgeTraits[0] }
-  const distinctTraits = new Interner<EdgeTraits>()
-  const indexes = edgeTraits.map((traits, edge) => distinctTraits.intern(isConnected[edge] ? traits : closedTraits))
-  const profiles = distinctTraits.values.map((traits) => ({
-    ...traits,
-    isOpen: traits !== closedTraits,
-    costPerM: getCostPerM(traits),
-  }))
+  const distinctTraits = new Interner<EdgeTraits | null>()
+  const indexes = edgeTraits.map((traits, edge) => distinctTraits.intern(isConnected[edge] ? traits : null))
+  // Only `isOpen` is read of a closed edge, so all of them share one profile whose other values are arbitrary.
+  const closedProfile = createProfile(edgeTraits[0], false)
+  const profiles = distinctTraits.values.map((traits) => (traits ? createProfile(traits, true) : closedProfile))
   return {
     edgeProfileIndexes: toUint16Indexes('edgeProfileIndexes', indexes),
     profileRoadClasses: Uint8Array.from(profiles, ({ roadClass }) => ROAD_CLASSES.indexOf(roadClass)),

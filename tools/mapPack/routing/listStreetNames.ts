@@ -1,5 +1,5 @@
 import type { LocalizedName } from '../../../mobile/domain/mapPack/LocalizedName'
-import { getForwardEdge, getOppositeEdge } from '../../../mobile/domain/routing/graph/edges'
+import { getRoadEdges } from '../../../mobile/domain/routing/graph/edges'
 import { ROAD_CLASSES, type RoadClass } from '../../../mobile/domain/routing/roadClass'
 import { openPackGraph } from './openPackRouter'
 
@@ -18,12 +18,12 @@ export const listStreetNames = (packDirectory: string): NamedStreet[] => {
   const { geometry, profiles, streetNames } = openPackGraph(packDirectory)
   const streets = new Map<string, NamedStreet>()
   for (let road = 0; road < geometry.roadCount; road++) {
-    const edge = getForwardEdge(road)
-    const name = streetNames?.getName(edge)
-    const profile = [profiles.getProfile(edge), profiles.getProfile(getOppositeEdge(edge))].find(({ isOpen }) => isOpen)
+    const edges = getRoadEdges(road)
+    const name = streetNames?.getName(edges[0])
+    const profile = edges.map((edge) => profiles.getProfile(edge)).find(({ isOpen }) => isOpen)
     if (name && profile) {
       const street = streets.get(name.ka) ?? { name, roadClass: profile.roadClass, lengthM: 0 }
-      street.lengthM += geometry.traceEdges([edge]).edgeStartsM[1]
+      street.lengthM += geometry.traceEdges([edges[0]]).edgeStartsM[1]
       if (compareClasses(profile.roadClass, street.roadClass) < 0) {
         street.roadClass = profile.roadClass
       }

@@ -19,6 +19,7 @@ export interface RoundaboutTurn {
 
 export type Turn = JunctionTurn | RoundaboutTurn
 
+/** The codes that the pack format reserves, which are more than those in use. */
 export const TURN_CODE_COUNT = 256
 
 export const encodeTurn = (turn: Turn): number =>
@@ -35,5 +36,6 @@ export const decodeTurn = (code: number): Turn => {
     : { kind: ROUNDABOUT_KINDS[kindIndex - JUNCTION_KINDS.length], passedExitCount: value }
 }
 
+export const U_TURN: JunctionTurn = { kind: 'uTurn', direction: 'uTurn' }
 export const NO_INSTRUCTION: JunctionTurn = { kind: 'none', direction: 'straight' }
 export const NO_INSTRUCTION_CODE = encodeTurn(NO_INSTRUCTION)

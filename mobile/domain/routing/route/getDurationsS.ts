@@ -1,13 +1,14 @@
+import { KMH_PER_MPS } from '../../geo/speed'
 import { getTrafficFactor } from '../typicalTraffic'
 import type { ProfileSpan } from './profileSpans'
 
-const KMH_PER_MPS = 3.6
+/** The traffic factor is looked up again after this much driving. */
 const TRAFFIC_INTERVAL_S = 300
 
 /** The cumulative duration at each of `distancesM`, in the traffic of the time at which the car gets there. */
 export const getDurationsS = (distancesM: number[], spans: ProfileSpan[], departureTimeMs: number): number[] => {
   const pointCount = distancesM.length
-  const durationsS = distancesM.slice()
+  const durationsS = new Array<number>(pointCount).fill(0)
   let pointIndex = 0
   let startM = 0
   let startS = 0

@@ -1,4 +1,4 @@
-import { getTurnAngleDeg } from '../../../../mobile/domain/geo/bearing'
+import { getBearingDifferenceDeg } from '../../../../mobile/domain/geo/bearing'
 import type { LatLon } from '../../../../mobile/domain/geo/LatLon'
 import { type EdgePosition, findEdgePositions } from '../../../../mobile/domain/routing/graph/findEdgePositions'
 import type { RoadGeometry } from '../../../../mobile/domain/routing/graph/RoadGeometry'
@@ -10,9 +10,6 @@ const ON_ROAD_TOLERANCE_M = 0.3
 /** A device between a main road and a lesser one belongs to the main road. */
 const LESSER_ROAD_PENALTY_M = 20
 const MIN_OPPOSITE_ANGLE_DEG = 150
-
-export const getBearingDifferenceDeg = (leftDeg: number, rightDeg: number): number =>
-  Math.abs(getTurnAngleDeg(leftDeg, rightDeg))
 
 /** Ties a node to the road that it is on or stands beside. */
 export class RoadMatcher {

@@ -1,11 +1,11 @@
-import { getBearingDeg } from '../../../../mobile/domain/geo/bearing'
+import { getBearingDeg, getBearingDifferenceDeg } from '../../../../mobile/domain/geo/bearing'
 import type { EdgeHazard } from '../../../../mobile/domain/routing/graph/EdgeAnnotations'
 import { isForwardEdge } from '../../../../mobile/domain/routing/graph/edges'
 import type { EdgePosition } from '../../../../mobile/domain/routing/graph/findEdgePositions'
 import { findMemberNodes } from '../../osm/members'
 import type { OsmData, OsmNode } from '../../osm/OsmData'
 import { parseSpeedLimitKmh } from '../tags/speedLimit'
-import { getBearingDifferenceDeg, type RoadMatcher } from './RoadMatcher'
+import type { RoadMatcher } from './RoadMatcher'
 
 export const CAMERA_RADIUS_M = 40
 const MAX_AIM_ERROR_DEG = 70

@@ -1,6 +1,6 @@
+import type { LatLon } from '../../../../mobile/domain/geo/LatLon'
 import type { HazardType } from '../../../../mobile/domain/routing/DrivingRoute'
 import type { EdgeHazard } from '../../../../mobile/domain/routing/graph/EdgeAnnotations'
-import type { LatLon } from '../../../../mobile/domain/geo/LatLon'
 import type { OsmData } from '../../osm/OsmData'
 import type { OsmTags } from '../../osm/OsmElement'
 import { measureRoad } from '../network/measureRoad'

@@ -66,6 +66,7 @@ const splitAtJunctions = (
 /** Splits the drivable ways in accessible territory at shared nodes and at `barrierNodes`. */
 export const extractRoads = (osm: OsmData, territory: Territory, barrierNodes: Iterable<number>): Road[] => {
   const parts = findAccessibleParts(osm, territory)
+  // A barrier counts as one more use of its node.
   const useCounts = new Uint8ClampedArray(osm.nodeCount)
   for (const nodes of [barrierNodes, ...parts.map(({ nodeIndexes }) => nodeIndexes)]) {
     for (const node of nodes) {

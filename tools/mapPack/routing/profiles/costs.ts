@@ -1,13 +1,10 @@
 // A route minimises cost: free-flow travel time, plus penalties that express preferences and add no duration.
-import type { EdgeProfile } from '../../../../mobile/domain/routing/graph/EdgeProfiles'
+import { KMH_PER_MPS } from '../../../../mobile/domain/geo/speed'
 import type { Turn } from '../../../../mobile/domain/routing/graph/turnCodes'
+import type { EdgeTraits } from './getEdgeTraits'
 
+/** Costs are integers in this unit. */
 const COST_PER_SECOND = 4
-
-/** The builder's view of an edge before its cost and connectivity are known. */
-export interface EdgeTraits extends Omit<EdgeProfile, 'isOpen' | 'costPerM'> {
-  isDestinationOnly: boolean
-}
 
 interface AvoidedRoad {
   matches: (edge: EdgeTraits) => boolean
@@ -35,10 +32,10 @@ const LEFT_TURN_PENALTY_S = 5
 export const getCostPerM = (edge: EdgeTraits): number =>
   AVOIDED_ROADS.reduce(
     (costPerM, { matches, timeFactor }) => (matches(edge) ? costPerM * timeFactor : costPerM),
-    (3.6 / edge.speedKmh) * COST_PER_SECOND,
+    (KMH_PER_MPS / edge.speedKmh) * COST_PER_SECOND,
   )
 
-export interface TurnTraits {
+interface TurnTraits {
   from: EdgeTraits
   to: EdgeTraits
   turn: Turn

@@ -1,11 +1,16 @@
+import type { EdgeProfile } from '../../../../mobile/domain/routing/graph/EdgeProfiles'
 import { Interner } from '../../Interner'
 import type { OsmData } from '../../osm/OsmData'
 import type { Road } from '../network/extractRoads'
 import { getDefaultLimitKmh } from '../tags/speedLimit'
-import type { EdgeTraits } from './costs'
 import { findBuiltUpAreas } from './findBuiltUpAreas'
 import { getFreeFlowSpeedKmh } from './getFreeFlowSpeedKmh'
 import { findCityZone, isOnSeasonalPass } from './knownAreas'
+
+/** The builder's view of an edge before its cost and connectivity are known. */
+export interface EdgeTraits extends Omit<EdgeProfile, 'isOpen' | 'costPerM'> {
+  isDestinationOnly: boolean
+}
 
 /** Returns the traits of each edge. Edges with equal traits share one object. */
 export const getEdgeTraits = (osm: OsmData, roads: Road[]): EdgeTraits[] => {

@@ -1,5 +1,6 @@
 // Every figure here is an assumption about average driving, including ordinary stops at junctions.
 import { RADIANS_PER_DEGREE } from '../../../../mobile/domain/geo/distance'
+import { KMH_PER_MPS } from '../../../../mobile/domain/geo/speed'
 import type { RoadClass } from '../../../../mobile/domain/routing/roadClass'
 import type { Road } from '../network/extractRoads'
 
@@ -30,7 +31,7 @@ const getCurveSpeedKmh = ({ lengthM, totalBendDeg }: Road): number => {
     return Infinity
   }
   const radiusM = lengthM / (totalBendDeg * RADIANS_PER_DEGREE)
-  const speedKmh = Math.sqrt(LATERAL_ACCELERATION_MPS2 * radiusM) * 3.6
+  const speedKmh = Math.sqrt(LATERAL_ACCELERATION_MPS2 * radiusM) * KMH_PER_MPS
   return Math.max(HAIRPIN_SPEED_KMH, Math.round(speedKmh / CURVE_SPEED_STEP_KMH) * CURVE_SPEED_STEP_KMH)
 }
 

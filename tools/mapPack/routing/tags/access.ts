@@ -1,7 +1,9 @@
 import type { OsmTags } from '../../osm/OsmElement'
 
-/** `destination` roads may start or end a route, but carry no through traffic. */
-export type Access = 'open' | 'destination' | 'closed'
+/** From most to least permissive. `destination` roads may start or end a route, but carry no through traffic. */
+const ACCESS_LEVELS = ['open', 'destination', 'closed'] as const
+
+export type Access = (typeof ACCESS_LEVELS)[number]
 
 export type WayDirection = 'forward' | 'backward'
 
@@ -19,13 +21,11 @@ const PASSABLE_BARRIERS = ['no', 'entrance', 'cattle_grid', 'toll_booth', 'heigh
 
 /** The most permissive of the values in a list such as `agricultural;destination`. Undefined for an unknown value. */
 export const parseAccessValue = (value: string | undefined): Access | undefined => {
-  const values = value?.split(';').map((item) => item.trim())
-  return (
-    values &&
-    (['open', 'destination', 'closed'] as const).find((access) =>
-      values.some((item) => ACCESS_VALUES[access].includes(item)),
-    )
-  )
+  if (value === undefined) {
+    return undefined
+  }
+  const values = value.split(';').map((item) => item.trim())
+  return ACCESS_LEVELS.find((access) => values.some((item) => ACCESS_VALUES[access].includes(item)))
 }
 
 const findTaggedAccess = (tags: OsmTags, direction?: WayDirection): Access | undefined => {

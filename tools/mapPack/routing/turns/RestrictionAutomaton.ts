@@ -1,33 +1,26 @@
 import type { TurnRestriction } from './readRestrictions'
 
+const appendEdge = (edgesByKey: Map<string, number[]>, key: string, edge: number): void => {
+  edgesByKey.set(key, [...(edgesByKey.get(key) ?? []), edge])
+}
+
 /**
- * Applies turn restrictions to vertices. A vertex stands for the edges last driven: an edge's own vertex for that edge
- * alone, and a further vertex, a copy of its last edge, for each longer prefix of a via-way restriction.
+ * Applies turn restrictions to vertices. A vertex stands for a history: the edges last driven. An edge's own vertex
+ * stands for that edge alone. Each longer prefix of a via-way restriction gets a further vertex, a copy of its last edge.
  */
 export class RestrictionAutomaton {
   private readonly copyHistories: number[][] = []
+  /** The keys of these maps are histories, joined by commas. */
   private readonly copyVertices = new Map<string, number>()
-  private readonly nextEdges = { no: new Map<string, number[]>(), only: new Map<string, number[]>() }
+  private readonly forbiddenEdges = new Map<string, number[]>()
+  private readonly mandatoryEdges = new Map<string, number[]>()
   private readonly fromEdges = new Set<number>()
 
   constructor(
     private readonly edgeCount: number,
     restrictions: TurnRestriction[],
   ) {
-    for (const { kind, edges } of restrictions) {
-      this.fromEdges.add(edges[0])
-      for (let length = 1; length < edges.length; length++) {
-        const history = edges.slice(0, length)
-        const key = history.join()
-        if (length > 1 && !this.copyVertices.has(key)) {
-          this.copyVertices.set(key, this.vertexCount)
-          this.copyHistories.push(history)
-        }
-        if (kind === 'only' || length === edges.length - 1) {
-          this.nextEdges[kind].set(key, [...(this.nextEdges[kind].get(key) ?? []), edges[length]])
-        }
-      }
-    }
+    restrictions.forEach((restriction) => this.addRestriction(restriction))
   }
 
   get vertexCount(): number {
@@ -46,14 +39,34 @@ export class RestrictionAutomaton {
     }
     // Restrictions can overlap, so every suffix of the history applies. The longest comes first.
     const suffixKeys = this.getHistory(vertex).map((_, index, history) => history.slice(index).join())
-    const isForbidden = suffixKeys.some(
-      (key) =>
-        this.nextEdges.no.get(key)?.includes(nextEdge) || this.nextEdges.only.get(key)?.includes(nextEdge) === false,
-    )
-    if (isForbidden) {
+    if (!suffixKeys.every((key) => this.isPermitted(key, nextEdge))) {
       return null
     }
     return suffixKeys.map((key) => this.copyVertices.get(`${key},${nextEdge}`)).find(Boolean) ?? nextEdge
+  }
+
+  private addRestriction({ kind, edges }: TurnRestriction): void {
+    this.fromEdges.add(edges[0])
+    for (let length = 1; length < edges.length; length++) {
+      const history = edges.slice(0, length)
+      const key = history.join()
+      if (length > 1 && !this.copyVertices.has(key)) {
+        this.copyVertices.set(key, this.vertexCount)
+        this.copyHistories.push(history)
+      }
+      if (kind === 'only') {
+        appendEdge(this.mandatoryEdges, key, edges[length])
+      } else if (length === edges.length - 1) {
+        appendEdge(this.forbiddenEdges, key, edges[length])
+      }
+    }
+  }
+
+  private isPermitted(key: string, nextEdge: number): boolean {
+    if (this.forbiddenEdges.get(key)?.includes(nextEdge)) {
+      return false
+    }
+    return this.mandatoryEdges.get(key)?.includes(nextEdge) ?? true
   }
 
   private getHistory(vertex: number): number[] {

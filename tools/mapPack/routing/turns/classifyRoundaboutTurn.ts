@@ -1,7 +1,7 @@
 import type { RoundaboutTurn } from '../../../../mobile/domain/routing/graph/turnCodes'
 import type { RoadNetwork } from '../network/RoadNetwork'
 import type { WayAttributes } from '../tags/parseWayAttributes'
-import type { Branch } from './obviousBranch'
+import type { Branch } from './Branch'
 
 const MAX_FORECOURT_ENTRANCE_LENGTH_M = 70
 
@@ -22,8 +22,9 @@ export const classifyRoundaboutTurn = (
   chosen: Branch,
   others: Branch[],
 ): RoundaboutTurn | null => {
-  const skirtsRing = others.some(({ way, angleDeg }) => way.isRoundabout && angleDeg < chosen.angleDeg)
-  if (!from.isRoundabout && !chosen.way.isRoundabout && !skirtsRing) {
+  // An entry and the next exit can share one node, so that the car turns off without driving on the ring.
+  const isRightOfRing = others.some(({ way, angleDeg }) => way.isRoundabout && angleDeg < chosen.angleDeg)
+  if (!from.isRoundabout && !chosen.way.isRoundabout && !isRightOfRing) {
     return null
   }
 

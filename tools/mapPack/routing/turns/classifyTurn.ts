@@ -1,14 +1,14 @@
 // Decides, once for every turn in the country, what a driver who takes it needs to be told.
 import type { TurnDirection } from '../../../../mobile/domain/routing/DrivingRoute'
-import { NO_INSTRUCTION, type JunctionTurn } from '../../../../mobile/domain/routing/graph/turnCodes'
+import { type JunctionTurn, NO_INSTRUCTION, U_TURN } from '../../../../mobile/domain/routing/graph/turnCodes'
 import { ROAD_TIERS } from '../../../../mobile/domain/routing/roadClass'
-import { getTurnDirection } from '../../../../mobile/domain/routing/turnDirection'
+import { getTurnDirection, MIN_U_TURN_DEG } from '../../../../mobile/domain/routing/turnDirection'
 import type { WayAttributes } from '../tags/parseWayAttributes'
-import { type Branch, findRivals, isObviousBranch } from './obviousBranch'
+import type { Branch } from './Branch'
+import { findAlternatives, isObviousBranch } from './obviousBranch'
 
 const MAX_FORK_ANGLE_DEG = 50
 const MAX_FORK_SPREAD_DEG = 65
-const MIN_U_TURN_DEG = 150
 
 /** The side of `chosen` among the branches that also lead ahead, or null when it forms no fork with any. */
 const findForkSide = (chosen: Branch, branches: Branch[]): TurnDirection | null => {
@@ -41,13 +41,13 @@ export const classifyTurn = (from: WayAttributes, chosen: Branch, others: Branch
     return NO_INSTRUCTION
   }
   if (from.isOneWay && chosen.way.isOneWay && chosen.angleDeg <= -MIN_U_TURN_DEG) {
-    return { kind: 'uTurn', direction: 'uTurn' }
+    return U_TURN
   }
   if (isObviousBranch(from, chosen, others)) {
     return NO_INSTRUCTION
   }
 
-  const forkSide = findForkSide(chosen, findRivals(from, chosen, others))
+  const forkSide = findForkSide(chosen, findAlternatives(from, chosen, others))
   const direction = forkSide ?? getTurnDirection(chosen.angleDeg)
   const rampKind = direction === 'straight' ? null : findRampKind(from, chosen.way)
   return { kind: rampKind ?? (forkSide ? 'fork' : 'turn'), direction }

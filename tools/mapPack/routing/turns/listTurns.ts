@@ -1,20 +1,20 @@
 import { getOppositeEdge } from '../../../../mobile/domain/routing/graph/edges'
-import type { Turn } from '../../../../mobile/domain/routing/graph/turnCodes'
+import { type Turn, U_TURN } from '../../../../mobile/domain/routing/graph/turnCodes'
 import { ROAD_TIERS } from '../../../../mobile/domain/routing/roadClass'
 import type { RoadNetwork } from '../network/RoadNetwork'
 import type { WayAttributes } from '../tags/parseWayAttributes'
+import type { Branch } from './Branch'
 import { classifyRoundaboutTurn } from './classifyRoundaboutTurn'
 import { classifyTurn } from './classifyTurn'
-import type { Branch } from './obviousBranch'
 import type { RestrictionAutomaton } from './RestrictionAutomaton'
 
-export interface PermittedTurn {
+interface PermittedTurn {
   nextVertex: number
   turn: Turn
   angleDeg: number
 }
 
-/** A main road can be turned on where it meets a street. On a local road the route goes round the block instead. */
+/** A car can turn round where a main road meets a street. On a local road the route goes round the block instead. */
 const hasRoomForUTurn = (way: WayAttributes, branches: Branch[]): boolean =>
   ROAD_TIERS[way.roadClass] !== 'local' &&
   way.roadClass !== 'motorway' &&
@@ -52,7 +52,7 @@ export const listTurns = (network: RoadNetwork, automaton: RestrictionAutomaton,
 
   const uTurnVertex = way.isOneWay ? null : automaton.findNextVertex(vertex, getOppositeEdge(edge))
   if (uTurnVertex !== null && (turns.length === 0 || hasRoomForUTurn(way, branches))) {
-    turns.push({ nextVertex: uTurnVertex, angleDeg: -180, turn: { kind: 'uTurn', direction: 'uTurn' } })
+    turns.push({ nextVertex: uTurnVertex, angleDeg: -180, turn: U_TURN })
   }
   return turns
 }

@@ -1,15 +1,6 @@
-import { ROAD_TIERS, type RoadClass } from '../../../../mobile/domain/routing/roadClass'
+import { isStreet, ROAD_TIERS, type RoadClass } from '../../../../mobile/domain/routing/roadClass'
 import type { WayAttributes } from '../tags/parseWayAttributes'
-
-/** A road that meets a junction, as seen by a car that arrives there. */
-export interface Branch {
-  edge: number
-  way: WayAttributes
-  /** Positive to the right. */
-  angleDeg: number
-  /** False for a one-way road that only leads into the junction. */
-  isDrivable: boolean
-}
+import type { Branch } from './Branch'
 
 /** How large a road looks. Drivers tell roads apart by a difference of 2, or of 1 while they stay on their own. */
 const PROMINENCE: Record<RoadClass, number> = {
@@ -25,16 +16,18 @@ const PROMINENCE: Record<RoadClass, number> = {
   track: 0,
 }
 
+const MIN_SIDE_STREET_PROMINENCE_DROP = 2
 const MAX_AHEAD_DEG = 25
 const MAX_BEND_DEG = 50
 /** Rather than go straight into a side street, a driver follows a main road round a corner this sharp. */
 const MAX_MAIN_ROAD_CORNER_DEG = 100
-/** How much straighter than each rival a branch must be for a driver to follow it unprompted. */
+/** How much straighter than each alternative a branch must be for a driver to follow it unprompted. */
 const STRAIGHTNESS_MARGIN_DEG = 30
 const SAME_ROAD_STRAIGHTNESS_MARGIN_DEG = 15
 
 const getProminence = (way: WayAttributes): number => PROMINENCE[way.roadClass]
 
+/** A label is a street name or a road number. */
 const hasSameLabel = (left: WayAttributes, right: WayAttributes): boolean =>
   (left.streetName !== null && left.streetName.ka === right.streetName?.ka) ||
   (left.roadNumber !== null && left.roadNumber.ka === right.roadNumber?.ka)
@@ -57,34 +50,34 @@ const findComparableBranches = (from: WayAttributes, chosen: Branch, others: Bra
 }
 
 /** The branches that a driver could take for the way ahead. */
-export const findRivals = (from: WayAttributes, chosen: Branch, others: Branch[]): Branch[] =>
+export const findAlternatives = (from: WayAttributes, chosen: Branch, others: Branch[]): Branch[] =>
   findComparableBranches(from, chosen, others).filter(({ isDrivable }) => isDrivable)
 
 /** A sharp change of direction is a mere bend when only lesser roads join, and no street goes straight on. */
 const isBendOfRoad = (from: WayAttributes, chosen: Branch, others: Branch[]): boolean =>
   findComparableBranches(from, chosen, others).length === 0 &&
   !others.some(
-    ({ way, isDrivable, angleDeg }) => isDrivable && getProminence(way) > 0 && Math.abs(angleDeg) <= MAX_AHEAD_DEG,
+    ({ way, isDrivable, angleDeg }) => isDrivable && isStreet(way.roadClass) && Math.abs(angleDeg) <= MAX_AHEAD_DEG,
   )
 
-/** True when a driver who is told nothing takes `chosen`. */
-export const isObviousBranch = (from: WayAttributes, chosen: Branch, others: Branch[]): boolean => {
-  const deviationDeg = Math.abs(chosen.angleDeg)
-  if (deviationDeg > MAX_BEND_DEG) {
-    return isBendOfRoad(from, chosen, others)
-  }
-
-  const keepsLabel = hasSameLabel(from, chosen.way)
-  const isLesserRoad = getProminence(chosen.way) < getProminence(from) || (chosen.way.isLink && !from.isLink)
-  const isSideStreet = getProminence(from) - getProminence(chosen.way) >= 2
-  const maxMainRoadBendDeg = isSideStreet ? MAX_MAIN_ROAD_CORNER_DEG : MAX_BEND_DEG
-  return findRivals(from, chosen, others).every((rival) => {
-    const rivalDeviationDeg = Math.abs(rival.angleDeg)
-    const rivalKeepsLabel = hasSameLabel(from, rival.way)
-    const isOnlyContinuation = keepsLabel && !rivalKeepsLabel
-    const continuesMainRoad = hasSameClass(from, rival.way) && rivalDeviationDeg <= maxMainRoadBendDeg
-    const leavesMainRoad = isLesserRoad && continuesMainRoad && !isOnlyContinuation
-    const marginDeg = isOnlyContinuation ? SAME_ROAD_STRAIGHTNESS_MARGIN_DEG : STRAIGHTNESS_MARGIN_DEG
-    return rivalDeviationDeg >= deviationDeg + marginDeg && !leavesMainRoad
-  })
+/** True when `alternative` carries on the road that the car is on, and `chosen` is a lesser road or a link. */
+const leavesMainRoad = (from: WayAttributes, chosen: Branch, alternative: Branch): boolean => {
+  const prominenceDrop = getProminence(from) - getProminence(chosen.way)
+  const isLesserRoad = prominenceDrop > 0 || (chosen.way.isLink && !from.isLink)
+  const maxBendDeg = prominenceDrop >= MIN_SIDE_STREET_PROMINENCE_DROP ? MAX_MAIN_ROAD_CORNER_DEG : MAX_BEND_DEG
+  return isLesserRoad && hasSameClass(from, alternative.way) && Math.abs(alternative.angleDeg) <= maxBendDeg
 }
+
+const isMoreObvious = (from: WayAttributes, chosen: Branch, alternative: Branch): boolean => {
+  const marginDeg = Math.abs(alternative.angleDeg) - Math.abs(chosen.angleDeg)
+  if (hasSameLabel(from, chosen.way) && !hasSameLabel(from, alternative.way)) {
+    return marginDeg >= SAME_ROAD_STRAIGHTNESS_MARGIN_DEG
+  }
+  return marginDeg >= STRAIGHTNESS_MARGIN_DEG && !leavesMainRoad(from, chosen, alternative)
+}
+
+/** True when a driver who is told nothing takes `chosen`. */
+export const isObviousBranch = (from: WayAttributes, chosen: Branch, others: Branch[]): boolean =>
+  Math.abs(chosen.angleDeg) > MAX_BEND_DEG
+    ? isBendOfRoad(from, chosen, others)
+    : findAlternatives(from, chosen, others).every((alternative) => isMoreObvious(from, chosen, alternative))

@@ -1,4 +1,4 @@
-import { getTurnAngleDeg } from '../../../../mobile/domain/geo/bearing'
+import { getBearingDifferenceDeg } from '../../../../mobile/domain/geo/bearing'
 import { getOppositeEdge } from '../../../../mobile/domain/routing/graph/edges'
 import type { OsmData, OsmRelation } from '../../osm/OsmData'
 import type { OsmTags } from '../../osm/OsmElement'
@@ -15,6 +15,7 @@ export interface TurnRestriction {
 const RESTRICTION_KEYS = ['restriction:motorcar', 'restriction:motor_vehicle', 'restriction', 'restriction:conditional']
 const RESTRICTION_VALUE = /^(no|only)_(left_turn|right_turn|straight_on|u_turn|entry|exit)\b/
 const NOMINAL_ANGLES_DEG: Record<string, number | undefined> = { left_turn: -90, right_turn: 90, u_turn: 180 }
+const TIE_TOLERANCE_DEG = 1
 
 /** A restriction that applies only at certain hours counts as permanent. Null when it does not apply to cars. */
 export const parseRestrictionTags = (tags: OsmTags): { kind: TurnRestriction['kind']; angleDeg: number } | null => {
@@ -64,9 +65,9 @@ const findEdgeSequences = (
 /** Where a member way runs through the junction, several sequences fit. The one with the named angle is meant. */
 const selectByAngle = (network: RoadNetwork, sequences: number[][], nominalAngleDeg: number): number[][] => {
   const getErrorDeg = (edges: number[]): number =>
-    Math.abs(getTurnAngleDeg(nominalAngleDeg, network.getTurnAngleDeg(edges[0], edges[edges.length - 1])))
+    getBearingDifferenceDeg(nominalAngleDeg, network.getTurnAngleDeg(edges[0], edges[edges.length - 1]))
   const minErrorDeg = Math.min(...sequences.map(getErrorDeg))
-  return sequences.filter((edges) => getErrorDeg(edges) < minErrorDeg + 1)
+  return sequences.filter((edges) => getErrorDeg(edges) < minErrorDeg + TIE_TOLERANCE_DEG)
 }
 
 /** Leaves out a restriction whose members are missing, do not connect or contradict a one-way road. */
