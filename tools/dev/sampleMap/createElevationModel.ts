@@ -1,7 +1,7 @@
 import { getDistanceM } from '../../../mobile/domain/geo/distance'
 import type { LatLon } from '../../../mobile/domain/geo/LatLon'
 import type { ElevationModel } from '../../mapPack/BuildStep'
-import { interpolateGrid } from '../../mapPack/readElevationModel'
+import { interpolateGrid } from '../../mapPack/interpolateGrid'
 import { parsePoint } from './geometry'
 import { PASSES } from './highways'
 import { PEAKS } from './landscape'
