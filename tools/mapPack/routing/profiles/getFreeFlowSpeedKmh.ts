@@ -2,7 +2,7 @@
 import { RADIANS_PER_DEGREE } from '../../../../mobile/domain/geo/distance'
 import { KMH_PER_MPS } from '../../../../mobile/domain/geo/speed'
 import type { RoadClass } from '../../../../mobile/domain/routing/roadClass'
-import type { Road } from '../network/extractRoads'
+import type { Road, RoadWay } from '../network/extractRoads'
 
 const CLASS_SPEEDS_KMH: Record<RoadClass, { rural: number; builtUp: number }> = {
   motorway: { rural: 100, builtUp: 100 },
@@ -19,11 +19,19 @@ const CLASS_SPEEDS_KMH: Record<RoadClass, { rural: number; builtUp: number }> = 
 
 const AVERAGE_SHARE_OF_LIMIT = 0.85
 const LINK_SPEED_FACTOR = 0.6
+const SINGLE_LANE_SPEED_FACTOR = 0.6
+const ROUGH_SPEED_FACTOR = 0.7
 const UNPAVED_SPEED_KMH = 30
 const FOUR_WHEEL_DRIVE_SPEED_KMH = 15
 const LATERAL_ACCELERATION_MPS2 = 2.5
 const HAIRPIN_SPEED_KMH = 30
 const CURVE_SPEED_STEP_KMH = 5
+
+const getWaySpeedKmh = ({ roadClass, isLink, isSingleLane, isRough }: RoadWay, isBuiltUp: boolean): number =>
+  CLASS_SPEEDS_KMH[roadClass][isBuiltUp ? 'builtUp' : 'rural'] *
+  (isLink ? LINK_SPEED_FACTOR : 1) *
+  (isSingleLane ? SINGLE_LANE_SPEED_FACTOR : 1) *
+  (isRough ? ROUGH_SPEED_FACTOR : 1)
 
 /** The speed at the road's mean curve radius, rounded so that roads share profiles. */
 const getCurveSpeedKmh = ({ lengthM, totalBendDeg }: Road): number => {
@@ -37,11 +45,10 @@ const getCurveSpeedKmh = ({ lengthM, totalBendDeg }: Road): number => {
 
 /** The class speeds already allow for the default limits, so only `signedLimitKmh` lowers them. */
 export const getFreeFlowSpeedKmh = (road: Road, signedLimitKmh: number | null, isBuiltUp: boolean): number => {
-  const { roadClass, isLink, isUnpaved, isFourWheelDrive } = road.way
-  const classSpeedKmh = CLASS_SPEEDS_KMH[roadClass][isBuiltUp ? 'builtUp' : 'rural']
+  const { isUnpaved, isFourWheelDrive } = road.way
   return Math.ceil(
     Math.min(
-      classSpeedKmh * (isLink ? LINK_SPEED_FACTOR : 1),
+      getWaySpeedKmh(road.way, isBuiltUp),
       (signedLimitKmh ?? Infinity) * AVERAGE_SHARE_OF_LIMIT,
       getCurveSpeedKmh(road),
       isUnpaved ? UNPAVED_SPEED_KMH : Infinity,

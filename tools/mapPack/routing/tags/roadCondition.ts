@@ -3,6 +3,8 @@ import { CAR_ACCESS_KEYS } from './access'
 
 const UNPAVED_SURFACE =
   /^(unpaved|compacted|(fine_)?gravel|pebblestone|rock|ground|dirt|earth|soil|clay|grass|mud|sand)\b/
+const ROUGH_SURFACES = ['sett', 'cobblestone', 'unhewn_cobblestone']
+const ROUGH_SMOOTHNESS = ['bad', 'very_bad']
 const FOUR_WHEEL_DRIVE_SMOOTHNESS = ['horrible', 'very_horrible']
 const FOUR_WHEEL_DRIVE_TRACK_TYPES = ['grade4', 'grade5']
 
@@ -15,6 +17,9 @@ export const isUnpaved = ({ surface, highway, tracktype }: OsmTags): boolean => 
   }
   return tracktype === undefined ? highway === 'track' : tracktype !== 'grade1'
 }
+
+export const isRough = ({ surface = '', smoothness = '' }: OsmTags): boolean =>
+  ROUGH_SURFACES.includes(surface) || ROUGH_SMOOTHNESS.includes(smoothness)
 
 export const needsFourWheelDrive = (tags: OsmTags): boolean =>
   (tags['4wd_only'] ?? 'no') !== 'no' ||

@@ -9,11 +9,19 @@ const MAX_FORECOURT_ENTRANCE_LENGTH_M = 70
  * A service road is an exit like any other, but the entrance of a petrol station, car park or yard is not. Such an
  * entrance is tagged as one, soon ends or branches, or returns to the ring.
  */
-const isForecourtEntrance = (network: RoadNetwork, { edge, way }: Branch): boolean =>
-  way.roadClass === 'service' &&
-  (way.isPropertyAccess ||
-    network.getRoad(edge).lengthM < MAX_FORECOURT_ENTRANCE_LENGTH_M ||
-    network.getNextEdges(edge).some((nextEdge) => network.getWay(nextEdge).isRoundabout))
+const isForecourtEntrance = (network: RoadNetwork, { edge, way }: Branch): boolean => {
+  if (way.roadClass !== 'service') {
+    return false
+  }
+  let { lengthM } = network.getRoad(edge)
+  let nextEdges = network.getNextEdges(edge)
+  while (lengthM < MAX_FORECOURT_ENTRANCE_LENGTH_M && nextEdges.length === 1) {
+    lengthM += network.getRoad(nextEdges[0]).lengthM
+    nextEdges = network.getNextEdges(nextEdges[0])
+  }
+  const returnsToRing = nextEdges.some((nextEdge) => network.getWay(nextEdge).isRoundabout)
+  return way.isPropertyAccess || lengthM < MAX_FORECOURT_ENTRANCE_LENGTH_M || returnsToRing
+}
 
 /** Returns null for a turn that does not touch a roundabout. */
 export const classifyRoundaboutTurn = (

@@ -1,8 +1,8 @@
 import { getOppositeEdge } from '../../../../mobile/domain/routing/graph/edges'
 import { type Turn, U_TURN } from '../../../../mobile/domain/routing/graph/turnCodes'
-import { ROAD_TIERS } from '../../../../mobile/domain/routing/roadClass'
+import { ROAD_TIERS, type RoadClass } from '../../../../mobile/domain/routing/roadClass'
+import type { Road } from '../network/extractRoads'
 import type { RoadNetwork } from '../network/RoadNetwork'
-import type { WayAttributes } from '../tags/parseWayAttributes'
 import type { Branch } from './Branch'
 import { classifyRoundaboutTurn } from './classifyRoundaboutTurn'
 import { classifyTurn } from './classifyTurn'
@@ -14,15 +14,23 @@ interface PermittedTurn {
   angleDeg: number
 }
 
-/** A car can turn round where a main road meets a street. On a local road the route goes round the block instead. */
-const hasRoomForUTurn = (way: WayAttributes, branches: Branch[]): boolean =>
-  ROAD_TIERS[way.roadClass] !== 'local' &&
-  way.roadClass !== 'motorway' &&
-  !way.isLink &&
-  !way.isTunnel &&
-  !way.isBridge &&
-  branches.filter((branch) => branch.way.roadClass !== 'service').length >= 2 &&
-  !branches.some((branch) => branch.way.isRoundabout || branch.way.isLink)
+const MIN_LONG_ROAD_LENGTH_M = 500
+const BUSY_ROAD_CLASSES: RoadClass[] = ['motorway', 'trunk', 'primary']
+
+/**
+ * A car can turn round where a main road meets any but a service road; on a local road it goes round the block.
+ * It can also turn round after a long stretch of a quiet road, whose next junction may be an hour away.
+ */
+const hasRoomForUTurn = ({ way, lengthM }: Road, branches: Branch[]): boolean => {
+  const isBanned = way.roadClass === 'motorway' || way.isLink || way.isTunnel || way.isBridge
+  if (isBanned || branches.some((branch) => branch.way.isRoundabout || branch.way.isLink)) {
+    return false
+  }
+  const isJunction = branches.filter((branch) => branch.way.roadClass !== 'service').length >= 2
+  const isMainRoad = ROAD_TIERS[way.roadClass] !== 'local'
+  const isLongQuietRoad = lengthM >= MIN_LONG_ROAD_LENGTH_M && !BUSY_ROAD_CLASSES.includes(way.roadClass)
+  return (isJunction && isMainRoad) || isLongQuietRoad
+}
 
 /** The turns that a car may take at the end of the edge of `vertex`. */
 export const listTurns = (network: RoadNetwork, automaton: RestrictionAutomaton, vertex: number): PermittedTurn[] => {
@@ -51,7 +59,7 @@ export const listTurns = (network: RoadNetwork, automaton: RestrictionAutomaton,
   }
 
   const uTurnVertex = way.isOneWay ? null : automaton.findNextVertex(vertex, getOppositeEdge(edge))
-  if (uTurnVertex !== null && (turns.length === 0 || hasRoomForUTurn(way, branches))) {
+  if (uTurnVertex !== null && (turns.length === 0 || hasRoomForUTurn(network.getRoad(edge), branches))) {
     turns.push({ nextVertex: uTurnVertex, angleDeg: -180, turn: U_TURN })
   }
   return turns

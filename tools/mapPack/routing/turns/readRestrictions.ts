@@ -17,10 +17,14 @@ const RESTRICTION_VALUE = /^(no|only)_(left_turn|right_turn|straight_on|u_turn|e
 const NOMINAL_ANGLES_DEG: Record<string, number | undefined> = { left_turn: -90, right_turn: 90, u_turn: 180 }
 const TIE_TOLERANCE_DEG = 1
 
+/** An older form of tagging names the vehicle in the relation's type, as in `type=restriction:hgv`. */
+const appliesToCars = ({ type = '', except = '' }: OsmTags): boolean =>
+  (!type.startsWith('restriction:') || RESTRICTION_KEYS.includes(type)) && !/\b(motorcar|motor_vehicle)\b/.test(except)
+
 /** A restriction that applies only at certain hours counts as permanent. Null when it does not apply to cars. */
 export const parseRestrictionTags = (tags: OsmTags): { kind: TurnRestriction['kind']; angleDeg: number } | null => {
   const match = RESTRICTION_VALUE.exec(RESTRICTION_KEYS.map((key) => tags[key]).find(Boolean) ?? '')
-  if (!match || /\b(motorcar|motor_vehicle)\b/.test(tags.except ?? '')) {
+  if (!match || !appliesToCars(tags)) {
     return null
   }
   return { kind: match[1] === 'no' ? 'no' : 'only', angleDeg: NOMINAL_ANGLES_DEG[match[2]] ?? 0 }

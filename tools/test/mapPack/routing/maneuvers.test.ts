@@ -28,6 +28,12 @@ describe('turns', () => {
     expect(new TestMap(CROSSROADS, { sxe: PRIMARY, xn: {} }).getInstructions('s', 'n')).toEqual(['turn straight'])
   })
 
+  it('announces a corner where a closed street goes straight on', () => {
+    const map = new TestMap(CROSSROADS, { sxe: {}, xn: { motor_vehicle: 'no', psv: 'yes' } })
+
+    expect(map.getInstructions('s', 'e')).toEqual(['turn right'])
+  })
+
   it('announces the only possible turn onto a one-way street', () => {
     const map = new TestMap(CROSSROADS, { sx: {}, wxe: { oneway: 'yes' }, enw: {} })
 
@@ -145,8 +151,12 @@ describe('lanes', () => {
     expect(getActiveArrows(ways, 'w')).toEqual(['left', null])
   })
 
-  it('never marks a bus lane', () => {
-    const ways = { sx: { 'turn:lanes:forward': 'right|right', 'access:lanes:forward': 'yes|no' } }
+  it.each([
+    { 'access:lanes:forward': 'yes|no' },
+    { 'bus:lanes:forward': '|designated' },
+    { 'psv:lanes:forward': 'yes|designated' },
+  ])('never marks the bus lane of %j', (tags) => {
+    const ways = { sx: { 'turn:lanes:forward': 'right|right', ...tags } }
 
     expect(getActiveArrows(ways, 'e')).toEqual(['right', null])
   })

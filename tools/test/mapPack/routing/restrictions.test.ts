@@ -20,6 +20,7 @@ const U_TURN_VIA_BG = { from: 'ab', via: 'bg', to: 'gha' }
 describe('via-node restrictions', () => {
   it.each([
     { restriction: 'no_left_turn' },
+    { type: 'restriction:motorcar', restriction: 'no_left_turn' },
     { 'restriction:motorcar': 'no_left_turn' },
     { restriction: 'no_left_turn', except: 'psv' },
     { 'restriction:conditional': 'no_left_turn @ (07:00-19:00)' },
@@ -27,12 +28,13 @@ describe('via-node restrictions', () => {
     expect(createMap().addRelation(tags, LEFT_TURN_AT_B).getRouteNodes('a', 'h')).toBe('abcfgh')
   })
 
-  it.each([{ 'restriction:hgv': 'no_left_turn' }, { restriction: 'no_left_turn', except: 'psv;motorcar' }])(
-    'ignores %j',
-    (tags) => {
-      expect(createMap().addRelation(tags, LEFT_TURN_AT_B).getRouteNodes('a', 'h')).toBe('abgh')
-    },
-  )
+  it.each([
+    { 'restriction:hgv': 'no_left_turn' },
+    { type: 'restriction:hgv', restriction: 'no_left_turn' },
+    { restriction: 'no_left_turn', except: 'psv;motorcar' },
+  ])('ignores %j', (tags) => {
+    expect(createMap().addRelation(tags, LEFT_TURN_AT_B).getRouteNodes('a', 'h')).toBe('abgh')
+  })
 
   it('obeys a mandatory direction', () => {
     const map = createMap().addRelation({ restriction: 'only_straight_on' }, { from: 'ab', via: 'b', to: 'bc' })

@@ -25,6 +25,12 @@ describe('roundabouts', () => {
     expect(createMap({ be: { highway: 'service' } }).getInstructions('s', 'w')).toEqual(['roundabout 3'])
   })
 
+  it('counts a long service road that is drawn as several ways', () => {
+    const map = createMap({ bf: { highway: 'service' }, fe: { highway: 'service', bridge: 'yes' } })
+
+    expect(map.getInstructions('s', 'w')).toEqual(['roundabout 3'])
+  })
+
   it('counts a short service road that leaves at the entry', () => {
     expect(createMap({ af: { highway: 'service' } }).getInstructions('s', 'w')).toEqual(['roundabout 3'])
   })
@@ -37,7 +43,9 @@ describe('roundabouts', () => {
     ['a one-way entrance', { szeb: { oneway: 'yes' } }],
     ['a footpath', { be: { highway: 'footway' } }],
     ['a private road', { be: { access: 'private' } }],
-    ['a forecourt entrance', { bf: { highway: 'service' } }],
+    ['a short service road', { bf: { highway: 'service' } }],
+    ['a driveway', { be: { highway: 'service', service: 'driveway' } }],
+    ['a service road that returns to the ring', { bec: { highway: 'service', oneway: 'yes' } }],
   ])('does not count %s', (_, eastWays) => {
     expect(createMap(eastWays).getInstructions('s', 'w')).toEqual(['roundabout 2'])
   })
