@@ -39,6 +39,18 @@ export class SampleOsm {
     this.elements.push({ type: 'relation', id, members, tags })
   }
 
+  /** The id of the first way that passes through all of `points`. */
+  getWayId(points: LatLon[]): number {
+    const nodeIds = points.map((point) => this.addNode(point))
+    const way = this.elements.find(
+      (element) => element.type === 'way' && nodeIds.every((id) => element.refs.includes(id)),
+    )
+    if (!way) {
+      throw new Error(`No way passes through the points ${JSON.stringify(points)}`)
+    }
+    return way.id
+  }
+
   /** Starts above the ids of the boundary relations. */
   private getNextId(): number {
     return 10_000_000 + this.elements.length

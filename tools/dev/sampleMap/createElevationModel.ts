@@ -3,7 +3,7 @@ import type { LatLon } from '../../../mobile/domain/geo/LatLon'
 import type { ElevationModel } from '../../mapPack/BuildStep'
 import { interpolateGrid } from '../../mapPack/interpolateGrid'
 import { parsePoint } from './geometry'
-import { PASSES } from './highways'
+import { PASSES } from './hazards'
 import { PEAKS } from './landscape'
 import { TOWNS } from './towns'
 

@@ -1,8 +1,10 @@
 import type { MapSource } from '../../mapPack/buildMapPacks'
 import { OsmData } from '../../mapPack/osm/OsmData'
 import { createElevationModel } from './createElevationModel'
+import { addHazards } from './hazards'
 import { addHighways } from './highways'
 import { addLandscape } from './landscape'
+import { addPlaces } from './places'
 import { SampleOsm } from './SampleOsm'
 import { addTbilisi } from './tbilisi/addTbilisi'
 import { addTerritory } from './territory'
@@ -15,6 +17,8 @@ export const createSampleSource = (): MapSource => {
   addLandscape(osm)
   addTowns(osm)
   addHighways(osm)
+  addHazards(osm)
+  addPlaces(osm)
   addTbilisi(osm)
   return {
     name: 'Sample map',

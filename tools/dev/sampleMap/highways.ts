@@ -5,15 +5,9 @@ import { JUNCTIONS } from './tbilisi/junctions'
 import { TOWN_POINTS } from './towns'
 
 const POINT_SPACING_M = 250
+const RAMP_POINT_SPACING_M = POINT_SPACING_M / 8
 
-export const PASSES: [names: string, point: string, elevationM: number][] = [
-  ['ჯვრის უღელტეხილი|Jvari Pass|Крестовый перевал', '42.5043,44.4538', 2379],
-  ['აბანოს უღელტეხილი|Abano Pass|перевал Абано', '42.2781,45.5086', 2826],
-  ['გოდერძის უღელტეხილი|Goderdzi Pass|Годердзский перевал', '41.6333,42.5167', 2025],
-  ['რიკოთის უღელტეხილი|Rikoti Pass|Рикотский перевал', '42.047,43.505', 996],
-]
-
-const POINTS = {
+export const HIGHWAY_POINTS = {
   ...TOWN_POINTS,
   ...JUNCTIONS,
   motorwayStart: parsePoint('41.796,44.771'),
@@ -83,28 +77,9 @@ const HIGHWAYS: [tags: OsmTags, points: string][] = [
   ],
 ]
 
-const addHazards = (osm: SampleOsm): void => {
-  for (const [names, point, elevationM] of PASSES) {
-    osm.addNode(parsePoint(point), { ...toNameTags(names), mountain_pass: 'yes', ele: String(elevationM) })
-  }
-  osm.addNode(parsePoint('42.045,43.95'), { highway: 'speed_camera', maxspeed: '110', direction: 'forward' })
-  osm.addRelation(
-    [
-      { type: 'node', role: 'from', ref: osm.addNode(POINTS.igoeti) },
-      { type: 'node', role: 'to', ref: osm.addNode(POINTS.khurvaleti) },
-    ],
-    { type: 'enforcement', enforcement: 'average_speed', maxspeed: '110' },
-  )
-  osm.addWay(smoothLine(parsePoints('42.03,41.83 41.95,41.8 41.9,41.785 41.85,41.774'), POINT_SPACING_M), {
-    railway: 'rail',
-  })
-  osm.addNode(parsePoint('41.9,41.785'), { railway: 'level_crossing' })
-  osm.addNode(parsePoint('41.649,41.644'), { traffic_calming: 'bump' })
-}
-
 export const addHighways = (osm: SampleOsm): void => {
   for (const [tags, points] of HIGHWAYS) {
-    osm.addWay(smoothLine(parsePoints(points, POINTS), tags === RAMP ? POINT_SPACING_M / 8 : POINT_SPACING_M), tags)
+    const spacingM = tags.highway === RAMP.highway ? RAMP_POINT_SPACING_M : POINT_SPACING_M
+    osm.addWay(smoothLine(parsePoints(points, HIGHWAY_POINTS), spacingM), tags)
   }
-  addHazards(osm)
 }

@@ -1,7 +1,7 @@
 import { createStrip, parsePoint, parsePoints, smoothLine } from './geometry'
 import { type SampleOsm, toNameTags } from './SampleOsm'
 
-type Summit = [names: string, point: string, elevationM: number]
+export type Summit = [names: string, point: string, elevationM: number]
 
 export const PEAKS: Summit[] = [
   ['შხარა|Shkhara|Шхара', '42.9998,43.1122', 5193],

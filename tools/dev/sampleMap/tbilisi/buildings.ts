@@ -44,8 +44,11 @@ export const addBuildings = (osm: SampleOsm, streets: Street[], openAreas: LatLo
   }
 
   for (const { tags, points } of streets) {
+    if (!tags.name || tags.junction === 'roundabout') {
+      continue
+    }
     const plots = divideLine(points, PLOT_WIDTH_M)
-    for (let index = 1; tags.name && !tags.junction && index < plots.length; index++) {
+    for (let index = 1; index < plots.length; index++) {
       const bearingDeg = getBearingDeg(plots[index - 1], plots[index])
       addHouse(tags.name, movePoint(plots[index], bearingDeg - 90, SETBACK_M), bearingDeg)
       addHouse(tags.name, movePoint(plots[index], bearingDeg + 90, SETBACK_M), bearingDeg)

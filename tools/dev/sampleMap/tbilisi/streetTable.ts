@@ -3,14 +3,15 @@ import type { OsmTags } from '../../../mapPack/osm/OsmElement'
 const PRIMARY = { highway: 'primary', maxspeed: '60' }
 const SECONDARY = { highway: 'secondary', maxspeed: '50' }
 const TERTIARY = { highway: 'tertiary', maxspeed: '40' }
+const ONE_WAY = { ...SECONDARY, oneway: 'yes' }
 const BRIDGE = { ...SECONDARY, bridge: 'yes' }
 const TURN_LANES = { 'lanes:forward': '3', 'turn:lanes:forward': 'left|through|through;right' }
 
 export const EMBANKMENT_TAGS = { highway: 'secondary', maxspeed: '40' }
 
-export const ROUNDABOUTS: [names: string, junction: string, radiusM: number][] = [
-  ['თავისუფლების მოედანი|Freedom Square|площадь Свободы', 'freedomSquare', 40],
-  ['გმირთა მოედანი|Heroes Square|площадь Героев', 'heroesSquare', 55],
+export const ROUNDABOUTS: { names: string; junction: string; radiusM: number }[] = [
+  { names: 'თავისუფლების მოედანი|Freedom Square|площадь Свободы', junction: 'freedomSquare', radiusM: 40 },
+  { names: 'გმირთა მოედანი|Heroes Square|площадь Героев', junction: 'heroesSquare', radiusM: 55 },
 ]
 
 export const STREETS: [names: string, tags: OsmTags, points: string][] = [
@@ -24,10 +25,10 @@ export const STREETS: [names: string, tags: OsmTags, points: string][] = [
   ['დავით აღმაშენებლის ხეივანი', { ...PRIMARY, maxspeed: '80' }, '41.742,44.7745 41.756,44.7735 dighomi 41.797,44.764'],
   ['მელიქიშვილის გამზირი', SECONDARY, 'philharmonia university'],
   ['ჭავჭავაძის გამზირი', SECONDARY, 'university vakePark'],
-  ['ვარაზისხევის ქუჩა', SECONDARY, 'university heroesSquare'],
+  ['ვარაზისხევის ქუჩა', SECONDARY, 'university varaziskhevi heroesSquare'],
   ['თამარაშვილის ქუჩა', SECONDARY, 'vakePark kazbegiWest vazhaWest'],
-  ['ვაჟა-ფშაველას გამზირი', { ...SECONDARY, oneway: 'yes' }, 'vazha vazhaWest'],
-  ['ყაზბეგის გამზირი|Kazbegi Avenue', { ...SECONDARY, oneway: 'yes' }, 'kazbegiWest kazbegi'],
+  ['ვაჟა-ფშაველას გამზირი', ONE_WAY, 'vazha vazhaWest'],
+  ['ყაზბეგის გამზირი|Kazbegi Avenue', ONE_WAY, 'kazbegiWest kazbegi'],
   ['ლეონიძის ქუჩა', TERTIARY, 'freedomSquare sololaki'],
   ['კოტე აფხაზის ქუჩა', { ...TERTIARY, oneway: 'yes' }, 'freedomSquare 41.6922,44.806 metekhi'],
   ['ბარათაშვილის ქუჩა', SECONDARY, 'freedomSquare 41.6957,44.8035 baratashvili'],
@@ -45,18 +46,14 @@ export const STREETS: [names: string, tags: OsmTags, points: string][] = [
   ['მშრალი ხიდი|Dry Bridge|Сухой мост', BRIDGE, 'dryBridge dryBridgeLeft'],
   ['ბარათაშვილის ხიდი', BRIDGE, 'baratashvili baratashviliLeft'],
   ['მეტეხის ხიდი', BRIDGE, 'metekhi metekhiLeft'],
-  // A dual carriageway with a gap for U-turns.
-  [
-    'უნივერსიტეტის ქუჩა',
-    { ...SECONDARY, oneway: 'yes' },
-    'kazbegiWest 41.7221,44.746 41.7221,44.741 41.7221,44.736 41.722,44.735',
-  ],
-  [
-    'უნივერსიტეტის ქუჩა',
-    { ...SECONDARY, oneway: 'yes' },
-    '41.722,44.735 41.72195,44.736 41.72195,44.741 41.72195,44.746 kazbegiWest',
-  ],
-  ['უნივერსიტეტის ქუჩა', { ...SECONDARY, oneway: 'yes' }, '41.7221,44.741 41.72195,44.741'],
+  ['ასათიანის ქუჩა', { highway: 'residential' }, 'sololaki asatianiBollard 41.6922,44.806'],
+  // A dual carriageway, westbound and then eastbound, and the two gaps in its median.
+  ['უნივერსიტეტის ქუჩა', ONE_WAY, 'kazbegiWest 41.7221,44.746 firstGapNorth secondGapNorth'],
+  ['უნივერსიტეტის ქუჩა', ONE_WAY, 'secondGapNorth 41.7221,44.736 41.722,44.735'],
+  ['უნივერსიტეტის ქუჩა', ONE_WAY, '41.722,44.735 41.72195,44.736 secondGapSouth'],
+  ['უნივერსიტეტის ქუჩა', ONE_WAY, 'secondGapSouth firstGapSouth 41.72195,44.746 kazbegiWest'],
+  ['უნივერსიტეტის ქუჩა', ONE_WAY, 'firstGapNorth firstGapSouth'],
+  ['უნივერსიტეტის ქუჩა', ONE_WAY, 'secondGapNorth secondGapSouth'],
 ]
 
 /** Each is a grid to the right of a straight piece of a street, with the names of the streets parallel to it. */

@@ -1,8 +1,8 @@
 import { getBearingDeg, movePoint } from '../../../../mobile/domain/geo/bearing'
 import type { LatLon } from '../../../../mobile/domain/geo/LatLon'
-import type { OsmMember, OsmTags } from '../../../mapPack/osm/OsmElement'
+import type { OsmTags } from '../../../mapPack/osm/OsmElement'
 import { divideLine, parsePoints, smoothLine } from '../geometry'
-import { type SampleOsm, toNameTags } from '../SampleOsm'
+import { toNameTags } from '../SampleOsm'
 import { JUNCTIONS, LEFT_BANK, RIGHT_BANK } from './junctions'
 import { EMBANKMENT_TAGS, RESIDENTIAL_GRIDS, ROUNDABOUTS, STREETS } from './streetTable'
 
@@ -16,7 +16,7 @@ const BLOCK_DEPTH_M = 120
 const RING_STEP_DEG = 15
 
 const createRoundabouts = (): Street[] =>
-  ROUNDABOUTS.map(([names, junction, radiusM]) => ({
+  ROUNDABOUTS.map(({ names, junction, radiusM }) => ({
     tags: { ...toNameTags(names), highway: 'primary', junction: 'roundabout' },
     points: Array.from({ length: 360 / RING_STEP_DEG + 1 }, (_, step) =>
       movePoint(JUNCTIONS[junction], 360 - step * RING_STEP_DEG, radiusM),
@@ -26,9 +26,12 @@ const createRoundabouts = (): Street[] =>
 /** Moves an end of a street from a roundabout's centre to its ring. */
 const connectToRoundabouts = (points: LatLon[]): LatLon[] =>
   points.map((point, index) => {
-    const [, , radiusM] = ROUNDABOUTS.find(([, junction]) => JUNCTIONS[junction] === point) ?? []
+    const roundabout = ROUNDABOUTS.find(({ junction }) => JUNCTIONS[junction] === point)
+    if (!roundabout) {
+      return point
+    }
     const bearingDeg = getBearingDeg(point, points[index + 1] ?? points[index - 1])
-    return radiusM ? movePoint(point, Math.round(bearingDeg / RING_STEP_DEG) * RING_STEP_DEG, radiusM) : point
+    return movePoint(point, Math.round(bearingDeg / RING_STEP_DEG) * RING_STEP_DEG, roundabout.radiusM)
   })
 
 const createGrid = (junctions: string, streetNames: string[]): Street[] => {
@@ -62,23 +65,3 @@ export const createStreets = (): Street[] => [
   },
   ...RESIDENTIAL_GRIDS.flatMap(([junctions, streetNames]) => createGrid(junctions, streetNames)),
 ]
-
-export const addStreets = (osm: SampleOsm, streets: Street[]): void => {
-  const wayIds = streets.map(({ tags, points }) => osm.addWay(points, tags))
-  const toMember = (role: string, name: string): OsmMember => ({
-    type: 'way',
-    role,
-    ref: wayIds[streets.findIndex(({ tags }) => tags.name === name)],
-  })
-
-  osm.addRelation(
-    [
-      toMember('from', 'ვარაზისხევის ქუჩა'),
-      { type: 'node', role: 'via', ref: osm.addNode(JUNCTIONS.university) },
-      toMember('to', 'მელიქიშვილის გამზირი'),
-    ],
-    { type: 'restriction', restriction: 'no_left_turn' },
-  )
-  osm.addNode(JUNCTIONS.opera, { highway: 'speed_camera', maxspeed: '60' })
-  osm.addNode(JUNCTIONS.saarbrucken, { traffic_calming: 'bump' })
-}
