@@ -1,12 +1,12 @@
 import { getPackDirectory } from '../../mapPack/packDirectory'
 import { openPackRouter } from '../../mapPack/routing/openPackRouter'
 import { type EvaluationSuite, printCaseResults } from '../evaluation'
-import { noRouteCaseSchema, readCases, toRouteRequest } from '../routing/routeCases'
+import { readNoRouteCases, toRouteRequest } from '../routing/routeCases'
 import { scoreNoRouteCase } from '../routing/scoreRouteCase'
 
 const evaluateRefusals: EvaluationSuite = (casesPath) => {
   const router = openPackRouter(getPackDirectory())
-  const cases = readCases(casesPath, noRouteCaseSchema)
+  const cases = readNoRouteCases(casesPath)
   printCaseResults(cases.map((routeCase) => scoreNoRouteCase(routeCase, router.findRoute(toRouteRequest(routeCase)))))
 }
 

@@ -1,6 +1,6 @@
+import type { RoadGeometry } from '../../../mobile/domain/routing/graph/RoadGeometry'
 import type { RouteRequest } from '../../../mobile/domain/routing/Router'
 import { getPointAtDistance } from '../../../mobile/domain/routing/routeGeometry'
-import type { RoadGeometry } from '../../../mobile/domain/routing/graph/RoadGeometry'
 import { snapToRoad } from '../../../mobile/domain/routing/snapToRoad'
 import { readBoundaries } from '../../mapPack/boundaries'
 import { readOsmPbf } from '../../mapPack/osm/readOsmPbf'
@@ -38,7 +38,9 @@ const evaluateRouteIntegrity: EvaluationSuite = async (extractPath) => {
   const turnGraph = buildTurnGraph(osm, territory)
   const { network } = turnGraph
   if (network.roads.length !== pack.geometry.roadCount) {
-    throw new Error(`The pack in ${getPackDirectory()} was not built from ${extractPath}`)
+    throw new Error(
+      `The pack in ${getPackDirectory()} was not built from ${extractPath} by this version of the builder`,
+    )
   }
   const dijkstra = new DijkstraSearch(turnGraph)
 
