@@ -58,24 +58,27 @@ const breaksRestriction = (osm: OsmData, network: RoadNetwork, relation: OsmRela
   }
   const toWayIds = getMemberIds(relation, 'way', 'to')
   const kind = parseRestrictionTags(relation.tags)?.kind
+  if (toWayIds.includes(toVisit.wayId)) {
+    return kind === 'no'
+  }
   const canBeObeyed = network
     .getEdgesFrom(turnNode)
     .some((edge) => network.isDrivable(edge) && toWayIds.includes(network.getWay(edge).id))
-  return toWayIds.includes(toVisit.wayId) ? kind === 'no' : kind === 'only' && canBeObeyed
+  return kind === 'only' && canBeObeyed
 }
 
 export const findRestrictionViolations = (osm: OsmData, network: RoadNetwork, edges: number[]): string[] => {
   const visits = listWayVisits(network, edges)
   const visitedWayIds = new Set(visits.map(({ wayId }) => wayId))
-  return getRestrictionRelations(osm)
-    .filter((relation) =>
-      getMemberIds(relation, 'way', 'from').some(
-        (fromWayId) =>
-          visitedWayIds.has(fromWayId) &&
-          visits.some(
-            ({ wayId }, index) => wayId === fromWayId && breaksRestriction(osm, network, relation, visits.slice(index)),
-          ),
+  const isBroken = (relation: OsmRelation): boolean => {
+    const fromWayIds = getMemberIds(relation, 'way', 'from').filter((wayId) => visitedWayIds.has(wayId))
+    return fromWayIds.some((fromWayId) =>
+      visits.some(
+        ({ wayId }, index) => wayId === fromWayId && breaksRestriction(osm, network, relation, visits.slice(index)),
       ),
     )
+  }
+  return getRestrictionRelations(osm)
+    .filter(isBroken)
     .map(({ id }) => `breaks restriction ${id}`)
 }

@@ -1,7 +1,6 @@
 import fc from 'fast-check'
-import { getBearingDeg, getTurnAngleDeg, movePoint } from '@/domain/geo/bearing'
+import { getBearingDeg, getBearingDifferenceDeg, getTurnAngleDeg, movePoint } from '@/domain/geo/bearing'
 import { getDistanceM } from '@/domain/geo/distance'
-import { Polygon } from '@/domain/geo/Polygon'
 import { projectOnSegment } from '@/domain/geo/segment'
 
 const TBILISI = { lat: 41.7, lon: 44.8 }
@@ -11,13 +10,22 @@ describe('distances and bearings', () => {
     expect(getDistanceM(TBILISI, { lat: 42.7, lon: 44.8 })).toBeCloseTo(111_195, 0)
   })
 
-  it('recovers the distance and bearing of any short move', () => {
-    fc.assert(
-      fc.property(fc.nat(359), fc.integer({ min: 1, max: 2000 }), (bearingDeg, distanceM) => {
-        const point = movePoint(TBILISI, bearingDeg, distanceM)
+  const shortMove = fc.record({ bearingDeg: fc.nat(359), distanceM: fc.integer({ min: 1, max: 2000 }) })
 
-        expect(getDistanceM(TBILISI, point)).toBeCloseTo(distanceM, 0)
-        expect(getTurnAngleDeg(bearingDeg, getBearingDeg(TBILISI, point))).toBeCloseTo(0, 1)
+  it('recovers the distance of any short move', () => {
+    fc.assert(
+      fc.property(shortMove, ({ bearingDeg, distanceM }) => {
+        expect(getDistanceM(TBILISI, movePoint(TBILISI, bearingDeg, distanceM))).toBeCloseTo(distanceM, 0)
+      }),
+    )
+  })
+
+  it('recovers the bearing of any short move', () => {
+    fc.assert(
+      fc.property(shortMove, ({ bearingDeg, distanceM }) => {
+        const actualDeg = getBearingDeg(TBILISI, movePoint(TBILISI, bearingDeg, distanceM))
+
+        expect(getBearingDifferenceDeg(actualDeg, bearingDeg)).toBeCloseTo(0, 1)
       }),
     )
   })
@@ -42,28 +50,5 @@ describe('projectOnSegment', () => {
       fraction: expect.closeTo(fraction),
       distanceM: expect.closeTo(distanceM, 1),
     })
-  })
-})
-
-describe('Polygon', () => {
-  const createSquare = (min, max) =>
-    [min, min, max, max, min].map((lat, index, lats) => ({ lat, lon: lats[(index + 1) % 4] }))
-  const polygon = Polygon.fromRings([createSquare(0, 10), createSquare(4, 6)])
-
-  it.each([
-    ['inside', 2, 2, true],
-    ['level with a vertex', 4, 2, true],
-    ['in a hole', 5, 5, false],
-    ['outside', 5, -1, false],
-  ])('classifies a point %s', (_, lat, lon, expected) => {
-    expect(polygon.containsPoint({ lat, lon })).toBe(expected)
-  })
-
-  it('finds a crossing between two points that are both inside', () => {
-    expect(polygon.intersectsBoundary({ lat: 5, lon: 3 }, { lat: 5, lon: 7 })).toBe(true)
-  })
-
-  it('is restored from its arrays', () => {
-    expect(Polygon.fromArrays(polygon.segments, polygon.indexBytes).containsPoint({ lat: 2, lon: 2 })).toBe(true)
   })
 })

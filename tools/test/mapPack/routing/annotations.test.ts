@@ -64,7 +64,7 @@ describe('hazards', () => {
     ['90;270', 1, 1],
     ['0', 1, 1],
   ])(
-    'warns of a roadside camera with direction=%s %i time eastbound, %i westbound',
+    'field report 5: warns of a roadside camera with direction=%s %i time eastbound, %i westbound',
     (direction, eastbound, westbound) => {
       const map = createMap().tagNode('k', { highway: 'speed_camera', direction })
 
@@ -75,12 +75,15 @@ describe('hazards', () => {
   it.each([
     [['b'], 1, 0],
     [['b', 'c'], 1, 1],
-  ])('warns once for each direction that the relations from %j enforce', (fromNodes, eastbound, westbound) => {
-    const map = createMap().tagNode('k', { highway: 'speed_camera' })
-    fromNodes.forEach((from) => map.addRelation({ enforcement: 'maxspeed' }, { from, device: 'k' }))
+  ])(
+    'field report 6: warns once for each direction that the relations from %j enforce',
+    (fromNodes, eastbound, westbound) => {
+      const map = createMap().tagNode('k', { highway: 'speed_camera' })
+      fromNodes.forEach((from) => map.addRelation({ enforcement: 'maxspeed' }, { from, device: 'k' }))
 
-    expect(countHazards(map)).toEqual({ eastbound, westbound })
-  })
+      expect(countHazards(map)).toEqual({ eastbound, westbound })
+    },
+  )
 
   it('does not warn on a street beside the road of the camera', () => {
     const map = new TestMap({ ...POSITIONS, p: [1000, 20], q: [2000, 20] }, { abcde: PRIMARY, bpq: {} })

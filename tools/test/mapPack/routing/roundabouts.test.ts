@@ -21,7 +21,7 @@ describe('roundabouts', () => {
     expect(maneuvers.slice(1, -1)).toMatchObject([{ type: 'roundabout', direction, roundaboutExit: { exitNumber } }])
   })
 
-  it('counts a service road', () => {
+  it('field report 2: counts a service road', () => {
     expect(createMap({ be: { highway: 'service' } }).getInstructions('s', 'w')).toEqual(['roundabout 3'])
   })
 

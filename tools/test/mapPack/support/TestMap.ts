@@ -88,7 +88,7 @@ export class TestMap {
       .map(({ type, direction, roundaboutExit }) => `${type} ${roundaboutExit?.exitNumber ?? direction}`)
   }
 
-  private findElement(name) {
+  findElement(name) {
     return this.elements.find(({ id }) => id === this.ids.get(name))
   }
 
