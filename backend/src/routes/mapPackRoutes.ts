@@ -7,3 +7,4 @@ export const createMapPackRoutes = (dependencies: Dependencies): Router =>
   Router()
     .get('/map-packs/manifest.json', mapPackController.getManifest(dependencies))
     .get('/map-packs/:buildId/:fileName', mapPackController.getPackFile(dependencies))
+    .get('/map-packs/:buildId/:fileName/chunks/:chunkIndex', mapPackController.getPackChunk(dependencies))

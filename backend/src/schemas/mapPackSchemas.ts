@@ -8,6 +8,8 @@ export const packFileParametersSchema = z.object({
   fileName: z.string().regex(/^\w[\w.@-]*$/),
 })
 
+export const packChunkParametersSchema = packFileParametersSchema.extend({ chunkIndex: z.string().regex(/^\d{1,6}$/) })
+
 const manifestSchema = z.record(z.string(), z.unknown()).meta({
   id: 'MapPackManifest',
   description: 'Written by the map builder. Its formatVersion determines the other fields.',
@@ -47,6 +49,20 @@ export const mapPackPaths: RouteConfig[] = [
       400: errorResponses[400],
       404: describeJsonResponse('The build or the file is not published.', apiErrorSchema),
       416: { description: 'The range starts after the end of the file.' },
+      429: errorResponses[429],
+    },
+  },
+  {
+    method: 'get',
+    path: '/map-packs/{buildId}/{fileName}/chunks/{chunkIndex}',
+    operationId: 'getMapPackChunk',
+    summary: 'Returns one chunk of a file that has chunkGzipBytes in the manifest',
+    security: [],
+    request: { params: packChunkParametersSchema },
+    responses: {
+      200: describeBinaryResponse('The chunk, always with Content-Encoding: gzip.'),
+      400: errorResponses[400],
+      404: describeJsonResponse('The chunk is not published in compressed form.', apiErrorSchema),
       429: errorResponses[429],
     },
   },

@@ -1,6 +1,7 @@
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
+import { gzipSync } from 'node:zlib'
 
 import supertest from 'supertest'
 
@@ -20,6 +21,7 @@ beforeAll(() => {
   writeFileSync(path.join(parentDirectory, 'outside.txt'), 'outside')
   writeFileSync(path.join(packDirectory, 'manifest.json'), '{"buildId":"build-1"}')
   writeFileSync(path.join(packDirectory, 'build-1/sprite@2x.json'), '1234567890'.repeat(500))
+  writeFileSync(path.join(packDirectory, 'build-1/sprite@2x.json.0.gz'), gzipSync('first chunk'))
 })
 
 afterAll(() => rmSync(parentDirectory, { recursive: true }))
@@ -66,4 +68,22 @@ describe('GET /map-packs/{buildId}/{fileName}', () => {
       await supertest(app).get(`/map-packs/${route}`).expect(400)
     },
   )
+})
+
+describe('GET /map-packs/{buildId}/{fileName}/chunks/{chunkIndex}', () => {
+  it('returns a chunk that an HTTP client inflates', async () => {
+    const response = await supertest(app).get(`${FILE_ROUTE}/chunks/0`).expect('Content-Encoding', 'gzip')
+
+    expect(response.body.toString()).toBe('first chunk')
+  })
+
+  it('answers a readable 404 for a chunk without a gzip copy', async () => {
+    const response = await supertest(app).get(`${FILE_ROUTE}/chunks/1`).expect(404)
+
+    expect(response.text).toContain('not_found')
+  })
+
+  it('refuses a chunkIndex that is not a number', async () => {
+    await supertest(app).get(`${FILE_ROUTE}/chunks/first`).expect(400)
+  })
 })
