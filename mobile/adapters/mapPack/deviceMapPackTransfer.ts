@@ -7,16 +7,16 @@ import type { MapPackTransfer } from './MapPackTransfer'
 const STALL_TIMEOUT_MS = 20_000
 
 export const deviceMapPackTransfer: MapPackTransfer = {
-  fetchRange: async ({ url, byteOffset, byteLength, signal }) => {
+  // A gzip body arrives inflated: OkHttp and URLSession decode it off the JavaScript thread.
+  fetchChunk: async ({ url, headers, expectedStatus, byteLength }, signal) => {
     const controller = new AbortController()
     const abortRequest = (): void => controller.abort()
     signal.addEventListener('abort', abortRequest)
     let stallTimer = setTimeout(abortRequest, STALL_TIMEOUT_MS)
 
     try {
-      const headers = { Range: `bytes=${byteOffset}-${byteOffset + byteLength - 1}` }
       const { status, body } = await fetch(url, { headers, signal: controller.signal })
-      if (status !== 206 || !body) {
+      if (status !== expectedStatus || !body) {
         abortRequest()
         return { status, bytes: new Uint8Array() }
       }

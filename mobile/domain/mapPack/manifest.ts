@@ -8,12 +8,20 @@ export const MAP_PACK_CHUNK_BYTES = 2 * 1024 * 1024
 export const PACK_IDS = ['base', 'streetNames'] as const
 export type PackId = (typeof PACK_IDS)[number]
 
-const packFileSchema = z.object({
-  name: z.string().regex(/^\w[\w.@-]*$/),
-  sizeBytes: z.int().nonnegative(),
-  /** The hexadecimal SHA-256 of each `MAP_PACK_CHUNK_BYTES`, so that a download is verified as it arrives. */
-  chunkSha256: z.array(z.string().regex(/^[\da-f]{64}$/)),
-})
+const getChunkCount = (sizeBytes: number): number => Math.ceil(sizeBytes / MAP_PACK_CHUNK_BYTES)
+
+const packFileSchema = z
+  .object({
+    name: z.string().regex(/^\w[\w.@-]*$/),
+    sizeBytes: z.int().nonnegative(),
+    /** The hexadecimal SHA-256 of each `MAP_PACK_CHUNK_BYTES`, so that a download is verified as it arrives. */
+    chunkSha256: z.array(z.string().regex(/^[\da-f]{64}$/)),
+    /** The size of each chunk's gzip copy. A file without such copies is downloaded by range. */
+    chunkGzipBytes: z.array(z.int().nonnegative()).optional(),
+  })
+  .refine(({ sizeBytes, chunkSha256 }) => chunkSha256.length === getChunkCount(sizeBytes), {
+    error: 'chunkSha256 must have one checksum for each chunk of sizeBytes',
+  })
 
 const packSchema = z.object({ sizeBytes: z.int().nonnegative(), files: z.array(packFileSchema) })
 

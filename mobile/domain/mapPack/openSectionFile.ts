@@ -53,8 +53,11 @@ const readHeader = (reader: ByteRangeReader): number => {
     const code = reader.byteLength < fileByteLength ? 'truncated' : 'corrupt'
     throw new MapPackError(code, `Section file has ${reader.byteLength} bytes; expected ${fileByteLength}`)
   }
-  if (HEADER_BYTE_LENGTH + directoryByteLength > fileByteLength) {
-    throw new MapPackError('corrupt', `Directory of ${directoryByteLength} bytes exceeds the file's ${fileByteLength}`)
+  if (directoryByteLength % SECTION_ALIGNMENT !== 0 || HEADER_BYTE_LENGTH + directoryByteLength > fileByteLength) {
+    throw new MapPackError(
+      'corrupt',
+      `Invalid directory length ${directoryByteLength} in a file of ${fileByteLength} bytes`,
+    )
   }
   return directoryByteLength
 }

@@ -13,7 +13,11 @@ export const directorySchema = z.object({
   buildId: z.string(),
   sections: z.record(
     z.string(),
-    z.object({ type: z.string(), byteOffset: z.int().nonnegative(), length: z.int().nonnegative() }),
+    z.object({
+      type: z.string(),
+      byteOffset: z.int().nonnegative().multipleOf(SECTION_ALIGNMENT),
+      length: z.int().nonnegative(),
+    }),
   ),
 })
 

@@ -1,3 +1,5 @@
+import { getRowOffsets } from './getRowOffsets'
+
 /** Strings as two sections. UTF-16 is smaller than UTF-8 for Georgian and needs no decoder. */
 export interface StringTable {
   /** String `index` occupies `codeUnits` from `offsets[index]` up to `offsets[index + 1]`. */
@@ -6,12 +8,9 @@ export interface StringTable {
 }
 
 export const encodeStringTable = (strings: readonly string[]): StringTable => {
-  const offsets = new Uint32Array(strings.length + 1)
-  strings.forEach((text, index) => {
-    offsets[index + 1] = offsets[index] + text.length
-  })
   const joinedText = strings.join('')
-  return { offsets, codeUnits: new Uint16Array(joinedText.length).map((_, index) => joinedText.charCodeAt(index)) }
+  const codeUnits = new Uint16Array(joinedText.length).map((_, index) => joinedText.charCodeAt(index))
+  return { offsets: getRowOffsets(strings), codeUnits }
 }
 
 /** For short texts: each code unit becomes one call argument. */

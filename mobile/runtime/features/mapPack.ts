@@ -35,7 +35,7 @@ export const mapPackFeature: Feature<MapPackStores> = {
     await mapPack.getState().loadDownload()
   },
 
-  startEffects: ({ stores: { mapPack, device } }) => {
+  startEffects: ({ dependencies: { clock }, stores: { mapPack, device, trip } }) => {
     const resumeDownload = (): void => {
       const { download, startDownload } = mapPack.getState()
       if (download) {
@@ -45,5 +45,12 @@ export const mapPackFeature: Feature<MapPackStores> = {
     runInBackground('Deleting unused map files', mapPack.getState().deleteUnusedFiles())
     resumeDownload()
     subscribeToResume(device, resumeDownload)
+
+    // The first tick comes a minute after startup, so reading every file delays neither Home nor the map.
+    clock.subscribeToTicks(() => {
+      if (device.getState().isForeground && !trip.getState().trip) {
+        runInBackground('Verifying the map files', mapPack.getState().verifyFilesIfDue())
+      }
+    })
   },
 }

@@ -4,6 +4,7 @@ import DetailRow from '@/components/DetailRow'
 import IconButton from '@/components/IconButton'
 import ListCard from '@/components/ListCard'
 import ListRow from '@/components/ListRow'
+import { getDownloadBytes } from '@/domain/mapPack/chunks'
 import type { PackId, MapPackManifest } from '@/domain/mapPack/manifest'
 import { useLocale } from '@/hooks/useLocale'
 import { joinCaption } from '@/lang/locale'
@@ -21,8 +22,15 @@ const PackList = ({ map, manifest }: PackListProps): ReactElement => {
   const { t } = locale
   const [packIdToRemove, setPackIdToRemove] = useState<PackId | null>(null)
 
-  const describePack = (packId: PackId): string =>
-    joinCaption(formatBytes(locale, manifest.packs[packId].sizeBytes), t(`mapPack.${packId}Contents`))
+  // The sizes add up to the screen's main figure: what is stored, or what is to be downloaded.
+  const describePack = (packId: PackId): string => {
+    const { files, sizeBytes } = manifest.packs[packId]
+    const isStored = !map.download && (packId === 'base' ? map.installed !== null : map.hasStreetNames)
+    return joinCaption(
+      formatBytes(locale, isStored ? sizeBytes : getDownloadBytes(files)),
+      t(`mapPack.${packId}Contents`),
+    )
+  }
 
   const streetNamesControl =
     map.status === 'ready' && map.hasStreetNames && !map.download ? (

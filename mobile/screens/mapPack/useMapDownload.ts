@@ -1,5 +1,6 @@
 import { useState } from 'react'
-import { listAddedFiles, sumSizeBytes } from '@/domain/mapPack/installation'
+import { getDownloadBytes } from '@/domain/mapPack/chunks'
+import { listAddedFiles } from '@/domain/mapPack/installation'
 import type { MapPackManifest } from '@/domain/mapPack/manifest'
 import { RESERVED_BYTES } from '@/stores/mapPack/downloadSlice'
 import { usePublishedMap, type PublishedMap } from './usePublishedMap'
@@ -24,9 +25,9 @@ export const useMapDownload = (): MapDownloadModel => {
   const includesStreetNames =
     download?.target.hasStreetNames ?? (usable?.hasStreetNames || (selection ?? installed?.hasStreetNames ?? true))
   const requiredBytes = published
-    ? sumSizeBytes(listAddedFiles({ manifest: published, hasStreetNames: includesStreetNames }, usable))
+    ? getDownloadBytes(listAddedFiles({ manifest: published, hasStreetNames: includesStreetNames }, usable))
     : 0
-  const remainingBytes = download ? download.totalBytes - download.receivedBytes : requiredBytes
+  const requiredSpaceBytes = (download?.remainingSpaceBytes ?? 0) + RESERVED_BYTES
 
   return {
     ...map,
@@ -34,6 +35,6 @@ export const useMapDownload = (): MapDownloadModel => {
     includesStreetNames,
     setIncludesStreetNames,
     requiredBytes,
-    missingSpaceBytes: Math.max(0, remainingBytes + RESERVED_BYTES - (freeBytes ?? Infinity)),
+    missingSpaceBytes: Math.max(0, requiredSpaceBytes - (freeBytes ?? Infinity)),
   }
 }

@@ -1,9 +1,10 @@
 import { createStoredValue } from '@/database/storedValue'
+import { listChunks } from '@/domain/mapPack/chunks'
+import { getDownloadProgress, type DownloadProgress } from '@/domain/mapPack/downloadProgress'
 import {
   installationSchema,
   listAddedFiles,
   listInstallationFiles,
-  sumSizeBytes,
   type InstallationFile,
   type MapInstallation,
 } from '@/domain/mapPack/installation'
@@ -12,10 +13,12 @@ import { MapPackError } from '@/domain/mapPack/MapPackError'
 import type { StoreDependencies } from '@/runtime/dependencies'
 import { ApiError } from '@/services/ApiError'
 import * as MapPackService from '@/services/MapPackService'
-import { createSerialQueue } from '@/utils/createSerialQueue'
 import { toFailureStatus, type FailureStatus } from '../requestStatus'
-import { downloadFiles, sumStoredBytes } from './downloadFiles'
+import { downloadFiles } from './downloadFiles'
+import type { FileQueue } from './fileQueue'
+import { BACKUP_FILE_NAME } from './installationBackup'
 import type { MapPackStore } from './mapPackStore'
+import { isChunkStored } from './storedChunks'
 
 /** A download leaves this much free, so that the app can still save the user's data. */
 export const RESERVED_BYTES = 20_000_000
@@ -24,11 +27,9 @@ export const RESERVED_BYTES = 20_000_000
 export type ManifestFailure = FailureStatus | 'unpublished' | 'appOutdated'
 export type DownloadFailure = ManifestFailure | 'noSpace'
 
-export interface MapDownload {
+export interface MapDownload extends DownloadProgress {
   target: MapInstallation
   status: 'running' | DownloadFailure
-  receivedBytes: number
-  totalBytes: number
 }
 
 export interface DownloadSlice {
@@ -61,11 +62,10 @@ const toManifestFailure = (error: unknown): ManifestFailure => {
 export const createDownloadSlice = (
   dependencies: StoreDependencies,
   { setState, getState }: MapPackStore,
+  fileQueue: FileQueue,
 ): DownloadSlice => {
   const { apiClient, preferenceStorage, mapPackFiles } = dependencies
   const storedTarget = createStoredValue(preferenceStorage, 'mapPack.downloadTarget', installationSchema.nullable())
-  const enqueueTask = createSerialQueue()
-  let abortController = new AbortController()
 
   const listFilesToDownload = (target: MapInstallation): InstallationFile[] =>
     listAddedFiles(target, getState().status === 'ready' ? getState().installed : null)
@@ -79,20 +79,17 @@ export const createDownloadSlice = (
     return freeBytes
   }
 
-  const measureProgress = async (target: MapInstallation): Promise<Omit<MapDownload, 'status'>> => {
-    const files = listFilesToDownload(target)
-    return {
-      target,
-      receivedBytes: sumStoredBytes(files, await mapPackFiles.listFileSizes()),
-      totalBytes: sumSizeBytes(files),
-    }
+  const measureProgress = async (files: InstallationFile[]): Promise<DownloadProgress> => {
+    const fileSizes = await mapPackFiles.listFileSizes()
+    const missingChunks = listChunks(files).filter((chunk) => !isChunkStored(chunk, fileSizes))
+    return getDownloadProgress(files, missingChunks)
   }
 
   const deleteUnusedFiles = async (): Promise<void> => {
     const { installed, download } = getState()
     const usedFiles = [...listInstallationFiles(installed), ...listInstallationFiles(download?.target ?? null)]
     for (const name of (await mapPackFiles.listFileSizes()).keys()) {
-      if (!usedFiles.some(({ storedName }) => storedName === name)) {
+      if (name !== BACKUP_FILE_NAME && !usedFiles.some(({ storedName }) => storedName === name)) {
         await mapPackFiles.deleteFile(name)
       }
     }
@@ -111,26 +108,32 @@ export const createDownloadSlice = (
     setState({ published: manifest, publishedStatus: 'ready' })
     const target = { manifest, hasStreetNames }
     await storedTarget.writeValue(target)
-    const progress = await measureProgress(target)
-    updateDownload(progress)
+    const files = listFilesToDownload(target)
+    const progress = await measureProgress(files)
+    updateDownload({ target, ...progress })
     await deleteUnusedFiles()
-    if ((await refreshFreeBytes()) < progress.totalBytes - progress.receivedBytes + RESERVED_BYTES) {
+    if ((await refreshFreeBytes()) < progress.remainingSpaceBytes + RESERVED_BYTES) {
       updateDownload({ status: 'noSpace' })
       return
     }
     await downloadFiles(dependencies, {
       buildId: manifest.buildId,
-      files: listFilesToDownload(target),
+      files,
       signal,
-      onProgress: (verifiedBytes) => updateDownload({ receivedBytes: Math.max(verifiedBytes, progress.receivedBytes) }),
+      onProgress: (remainingChunks) => updateDownload(getDownloadProgress(files, remainingChunks)),
     })
     await getState().replaceInstallation(target)
     await endDownload()
   }
 
+  const reportDownloadFailure = async (error: unknown): Promise<void> => {
+    const isDiskFull = !(error instanceof ApiError) && (await refreshFreeBytes().catch(() => Infinity)) < RESERVED_BYTES
+    updateDownload({ status: isDiskFull ? 'noSpace' : toManifestFailure(error) })
+  }
+
   const abortAndEnqueue = (task: () => Promise<void>): Promise<void> => {
-    abortController.abort()
-    return enqueueTask(task)
+    fileQueue.abortTasks()
+    return fileQueue.enqueueTask(task)
   }
 
   return {
@@ -142,7 +145,7 @@ export const createDownloadSlice = (
     loadDownload: async () => {
       const target = await storedTarget.readValue()
       if (target) {
-        setState({ download: { ...(await measureProgress(target)), status: 'offline' } })
+        setState({ download: { target, status: 'offline', ...(await measureProgress(listFilesToDownload(target))) } })
       }
     },
 
@@ -163,18 +166,15 @@ export const createDownloadSlice = (
         return
       }
       const target = { manifest, hasStreetNames }
-      const totalBytes = sumSizeBytes(listFilesToDownload(target))
-      setState({ download: { receivedBytes: 0, totalBytes, target, ...download, status: 'running' } })
+      const files = listFilesToDownload(target)
+      const initialDownload = download ?? { target, ...getDownloadProgress(files, listChunks(files)) }
+      setState({ download: { ...initialDownload, status: 'running' } })
 
-      abortController = new AbortController()
-      const { signal } = abortController
-      await enqueueTask(() => runDownload(hasStreetNames, signal)).catch(async (error: unknown) => {
-        if (!signal.aborted) {
-          const isDiskFull =
-            !(error instanceof ApiError) && (await refreshFreeBytes().catch(() => Infinity)) < RESERVED_BYTES
-          updateDownload({ status: isDiskFull ? 'noSpace' : toManifestFailure(error) })
-        }
-      })
+      await fileQueue.enqueueTask((signal) =>
+        runDownload(hasStreetNames, signal).catch((error) =>
+          signal.aborted ? undefined : reportDownloadFailure(error),
+        ),
+      )
     },
 
     cancelDownload: () => abortAndEnqueue(endDownload),
@@ -192,6 +192,6 @@ export const createDownloadSlice = (
         await endDownload()
       }),
 
-    deleteUnusedFiles: () => enqueueTask(deleteUnusedFiles),
+    deleteUnusedFiles: () => fileQueue.enqueueTask(deleteUnusedFiles),
   }
 }

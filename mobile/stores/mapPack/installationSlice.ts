@@ -1,38 +1,64 @@
-import { createStoredValue } from '@/database/storedValue'
-import { MAP_PACK_FORMAT_VERSION } from '@/domain/mapPack/compatibility'
-import { installationSchema, listInstallationFiles, type MapInstallation } from '@/domain/mapPack/installation'
+import { millisecondsInDay } from 'date-fns/constants'
+import type { MapInstallation } from '@/domain/mapPack/installation'
 import { MapPackError } from '@/domain/mapPack/MapPackError'
 import type { StoreDependencies } from '@/runtime/dependencies'
 import { logError } from '@/utils/logError'
+import type { FileQueue } from './fileQueue'
+import { createInstallationRecord, NO_INSTALLATION, type InstallationState } from './installationRecord'
 import type { MapPackStore } from './mapPackStore'
 import { openInstallation, type OpenInstallation } from './openInstallation'
+import { verifyInstallation } from './verifyInstallation'
 
-export type MapPackStatus = 'missing' | 'ready' | 'damaged'
+const VERIFICATION_INTERVAL_MS = millisecondsInDay
+
+export type MapPackStatus = InstallationState['status']
 
 /** The getters reject with MapPackError without a usable pack. An update closes what they returned, so call them for each use. */
-export interface InstallationSlice extends Omit<OpenInstallation, 'closeFiles'> {
-  status: MapPackStatus
-  installed: MapInstallation | null
+export interface InstallationSlice extends InstallationState, Omit<OpenInstallation, 'closeFiles'> {
   hasStreetNames: boolean
   loadInstallation(): Promise<void>
   /** The files of `installation` must be whole. */
   replaceInstallation(installation: MapInstallation | null): Promise<void>
-  /** Logs an error of the router or the search. A MapPackError marks the pack as damaged. */
+  /** Once a day, compares the files with their checksums and repairs them. */
+  verifyFilesIfDue(): Promise<void>
+  /** Logs an error of the router or the search. A MapPackError marks the pack as damaged until the app restarts. */
   reportFailure(error: unknown): void
 }
 
 export const createInstallationSlice = (
   dependencies: StoreDependencies,
   { setState, getState }: MapPackStore,
+  fileQueue: FileQueue,
 ): InstallationSlice => {
-  const { preferenceStorage, mapPackFiles } = dependencies
-  const storedInstallation = createStoredValue(preferenceStorage, 'mapPack.installation', installationSchema.nullable())
+  const record = createInstallationRecord(dependencies)
   let opened = openInstallation(dependencies, null)
 
-  const activateInstallation = (installed: MapInstallation | null, status: MapPackStatus): void => {
+  const activateState = ({ installed, status, verifiedAtMs }: InstallationState): void => {
     opened.closeFiles()
     opened = openInstallation(dependencies, status === 'ready' ? installed : null)
-    setState({ installed, status, hasStreetNames: installed?.hasStreetNames ?? false })
+    setState({ installed, status, verifiedAtMs, hasStreetNames: installed?.hasStreetNames ?? false })
+  }
+
+  const verifyFilesIfDue = async (signal: AbortSignal): Promise<void> => {
+    const { installed, status, verifiedAtMs } = getState()
+    const nowMs = dependencies.clock.getNow().getTime()
+    // The absolute value covers a clock that was set back.
+    if (!installed || status !== 'ready' || Math.abs(nowMs - verifiedAtMs) < VERIFICATION_INTERVAL_MS) {
+      return
+    }
+    // First, so that a failing read is not repeated each minute.
+    setState({ verifiedAtMs: nowMs })
+    const result = await verifyInstallation(dependencies, installed, signal)
+    const state: InstallationState = {
+      installed,
+      status: result === 'damaged' ? 'damaged' : 'ready',
+      verifiedAtMs: nowMs,
+    }
+    // The router and the search keep what they have read in memory.
+    if (result !== 'intact') {
+      activateState(state)
+    }
+    await record.writeState(state)
   }
 
   const openPart = <Part>(getPart: (source: OpenInstallation) => Promise<Part>): Promise<Part> => {
@@ -47,36 +73,19 @@ export const createInstallationSlice = (
   }
 
   return {
-    status: 'missing',
-    installed: null,
+    ...NO_INSTALLATION,
     hasStreetNames: false,
 
-    loadInstallation: async () => {
-      const installed = await storedInstallation.readValue()
-      if (!installed) {
-        return
-      }
-      const files = listInstallationFiles(installed)
-      const fileSizes = await mapPackFiles.listFileSizes()
-      // A phone that was restored from a backup has the record but none of the files.
-      if (files.some(({ storedName }) => fileSizes.has(storedName))) {
-        const isUsable =
-          installed.manifest.formatVersion === MAP_PACK_FORMAT_VERSION &&
-          files.every(({ storedName, sizeBytes }) => (fileSizes.get(storedName) ?? 0) === sizeBytes)
-        activateInstallation(installed, isUsable ? 'ready' : 'damaged')
-      }
+    loadInstallation: async () => activateState(await record.readState()),
+
+    replaceInstallation: async (installed) => {
+      const verifiedAtMs = dependencies.clock.getNow().getTime()
+      const state: InstallationState = installed ? { installed, status: 'ready', verifiedAtMs } : NO_INSTALLATION
+      await record.writeState(state)
+      activateState(state)
     },
 
-    replaceInstallation: async (installation) => {
-      if (installation) {
-        await storedInstallation.writeValue(installation)
-        activateInstallation(installation, 'ready')
-      } else {
-        // Removal must work on a full disk, and a record without files loads as `missing`.
-        await storedInstallation.writeValue(null).catch((error) => logError('Clearing the map installation', error))
-        activateInstallation(null, 'missing')
-      }
-    },
+    verifyFilesIfDue: () => fileQueue.enqueueTask(verifyFilesIfDue),
 
     getRouter: () => openPart((source) => source.getRouter()),
     getSearch: () => openPart((source) => source.getSearch()),
@@ -86,7 +95,7 @@ export const createInstallationSlice = (
       if (getState().status === 'ready') {
         logError('Reading the map pack', error)
         if (error instanceof MapPackError) {
-          activateInstallation(getState().installed, 'damaged')
+          activateState({ ...getState(), status: 'damaged' })
         }
       }
     },

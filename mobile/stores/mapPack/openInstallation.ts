@@ -22,11 +22,16 @@ export const openInstallation = (
   installation: MapInstallation | null,
 ): OpenInstallation => {
   const openFiles: OpenPackFile[] = []
+  let isClosed = false
 
   const openFile = async (storedName: string): Promise<ByteRangeReader> => {
     const file = await mapPackFiles.openFile(storedName).catch((error: unknown) => {
       throw new MapPackError('truncated', `Cannot open ${storedName}: ${String(error)}`)
     })
+    if (isClosed) {
+      file.close()
+      throw new Error(`${storedName} was replaced or removed while it was opening`)
+    }
     openFiles.push(file)
     return file
   }
@@ -49,6 +54,9 @@ export const openInstallation = (
     getRouter: cacheSuccess(() => openPart(mapPackOpeners.router)),
     getSearch: cacheSuccess(() => openPart(mapPackOpeners.search)),
     getFileReader,
-    closeFiles: () => openFiles.forEach((file) => file.close()),
+    closeFiles: () => {
+      isClosed = true
+      openFiles.forEach((file) => file.close())
+    },
   }
 }

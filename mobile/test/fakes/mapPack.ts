@@ -3,6 +3,7 @@ import { createElement } from 'react'
 import { View } from 'react-native'
 import { GEORGIA_BOUNDS } from '@/adapters/mapView/MapView'
 import { createMemoryReader } from '@/domain/mapPack/ByteRangeReader'
+import { listChunks } from '@/domain/mapPack/chunks'
 import { MAP_PACK_FORMAT_VERSION } from '@/domain/mapPack/compatibility'
 import { listInstallationFiles } from '@/domain/mapPack/installation'
 import { MAP_PACK_CHUNK_BYTES } from '@/domain/mapPack/manifest'
@@ -40,13 +41,30 @@ export const createMapBuild = ({ buildId = 'build-1', base = {}, streetNames = {
   return { manifest, contents: { ...baseFiles, ...streetFiles } }
 }
 
+/** Lists a gzip copy of a tenth of the size for every chunk of `build`. */
+export const addGzipCopies = (build) => {
+  const manifest = structuredClone(build.manifest)
+  for (const file of Object.values(manifest.packs).flatMap(({ files }) => files)) {
+    file.chunkGzipBytes = listChunks([file]).map(({ byteLength }) => Math.floor(byteLength / 10))
+  }
+  return { ...build, manifest }
+}
+
+/** Returns the file and the position in it that a request for a range or a gzip copy asks for. */
+export const parseChunkRequest = ({ url, headers }) => {
+  const [, fileName, chunkIndex] = /map-packs\/[^/]+\/([^/]+)(?:\/chunks\/(\d+))?$/.exec(url)
+  return chunkIndex
+    ? { fileName, byteOffset: chunkIndex * MAP_PACK_CHUNK_BYTES, status: 200 }
+    : { fileName, byteOffset: Number(/\d+/.exec(headers.Range)[0]), status: 206 }
+}
+
 /** Makes the fake server offer `build`. */
 export const publishMapPack = ({ server, mapPackTransfer }, build = createMapBuild()) => {
   server.setHandler('GET /map-packs/manifest.json', () => ({ body: build.manifest }))
-  mapPackTransfer.fetchRange.mockImplementation(async ({ url, byteOffset, byteLength }) => ({
-    status: 206,
-    bytes: build.contents[url.split('/').at(-1)].subarray(byteOffset, byteOffset + byteLength),
-  }))
+  mapPackTransfer.fetchChunk.mockImplementation(async (request) => {
+    const { fileName, byteOffset, status } = parseChunkRequest(request)
+    return { status, bytes: build.contents[fileName].subarray(byteOffset, byteOffset + request.byteLength) }
+  })
 }
 
 /** Stores a downloaded map. Call it before the runtime starts. */
@@ -87,7 +105,7 @@ export const createMapPackFakes = () => {
     mapSearch,
     MapView: (props) => createElement(View, { testID: 'map', ...props }),
     mapPackFiles: createMemoryPackFiles(),
-    mapPackTransfer: { fetchRange: jest.fn(), computeSha256: async (bytes) => computeSha256(bytes) },
+    mapPackTransfer: { fetchChunk: jest.fn(), computeSha256: async (bytes) => computeSha256(bytes) },
     mapPackOpeners: {
       router: { fileNames: { base: 'routing.bin', streetNames: 'road-names.bin' }, open: jest.fn(() => router) },
       search: { fileNames: { base: 'search.bin', streetNames: 'street-search.bin' }, open: jest.fn(() => mapSearch) },

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { MapPackError } from '@/domain/mapPack/MapPackError'
 import { createFakes } from '../fakes'
-import { createMapBuild, installMapPack, publishMapPack } from '../fakes/mapPack'
+import { addGzipCopies, createMapBuild, installMapPack, publishMapPack } from '../fakes/mapPack'
 import { actAndFlush, openScreen, pressButton, renderApp } from '../support/renderApp'
 
 const BUILD = createMapBuild({
@@ -27,6 +27,12 @@ describe('download screen', () => {
 
     expect(screen.getByText('Download 2.0 MB')).toBeOnTheScreen()
     expect(screen.getByText('12.4 GB')).toBeOnTheScreen()
+  })
+
+  it('offers a compressed map at the size that is downloaded', async () => {
+    await openMapScreen('MapDownload', { build: addGzipCopies(BUILD) })
+
+    expect(screen.getByText('Download 0.2 MB')).toBeOnTheScreen()
   })
 
   it('downloads the base pack alone when street names are switched off', async () => {

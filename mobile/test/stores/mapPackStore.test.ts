@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto'
 import { MAP_PACK_CHUNK_BYTES } from '@/domain/mapPack/manifest'
 import { MapPackError } from '@/domain/mapPack/MapPackError'
 import { createFakes } from '../fakes'
-import { createMapBuild, installMapPack, publishMapPack } from '../fakes/mapPack'
+import { addGzipCopies, createMapBuild, installMapPack, parseChunkRequest, publishMapPack } from '../fakes/mapPack'
 import { flushPromises, startRuntime } from '../support/startRuntime'
 
 const ROUTING_BYTES = randomBytes(2 * MAP_PACK_CHUNK_BYTES + 10)
@@ -28,16 +28,19 @@ const downloadMap = async (hasStreetNames = true) => {
 
 /** Serves the first chunk, and passes every later request to `handleRequest`. */
 const interceptAfterFirstChunk = (handleRequest) => {
-  const { fetchRange } = fakes.mapPackTransfer
-  fetchRange.mockImplementationOnce(fetchRange.getMockImplementation()).mockImplementation(handleRequest)
+  const { fetchChunk } = fakes.mapPackTransfer
+  fetchChunk.mockImplementationOnce(fetchChunk.getMockImplementation()).mockImplementation(handleRequest)
 }
 
 const rejectRequest = () => Promise.reject(new Error('Connection reset'))
 
 const listRequests = () =>
-  fakes.mapPackTransfer.fetchRange.mock.calls.map(([{ url, byteOffset }]) => `${url.split('/').at(-1)} ${byteOffset}`)
+  fakes.mapPackTransfer.fetchChunk.mock.calls
+    .map(([request]) => parseChunkRequest(request))
+    .map(({ fileName, byteOffset }) => `${fileName} ${byteOffset}`)
 
 const listStoredNames = () => [...fakes.mapPackFiles.contents.keys()]
+const listPackFileNames = () => listStoredNames().filter((name) => name.startsWith('build-'))
 const findStoredName = (fileName) => listStoredNames().find((name) => name.endsWith(fileName))
 
 beforeEach(() => {
@@ -67,7 +70,7 @@ describe('first download', () => {
     interceptAfterFirstChunk(rejectRequest)
     await downloadMap()
     fakes.connectivity.setOnline(false)
-    fakes.mapPackTransfer.fetchRange.mockClear()
+    fakes.mapPackTransfer.fetchChunk.mockClear()
     publishMapPack(fakes, BUILD)
 
     fakes.connectivity.setOnline(true)
@@ -99,7 +102,7 @@ describe('first download', () => {
   })
 
   it('leaves nothing behind when cancelled', async () => {
-    interceptAfterFirstChunk(({ signal }) => new Promise((_, reject) => signal.addEventListener('abort', reject)))
+    interceptAfterFirstChunk((_request, signal) => new Promise((_, reject) => signal.addEventListener('abort', reject)))
     void downloadMap()
     await flushPromises()
 
@@ -121,7 +124,7 @@ describe('first download', () => {
   })
 
   it('requests a chunk again after a single failure', async () => {
-    fakes.mapPackTransfer.fetchRange.mockImplementationOnce(rejectRequest)
+    fakes.mapPackTransfer.fetchChunk.mockImplementationOnce(rejectRequest)
 
     await downloadMap()
 
@@ -142,6 +145,38 @@ describe('first download', () => {
       fakes.mapPackFiles.getFreeBytes.mockResolvedValue(0)
       throw new Error('ENOSPC')
     })
+
+    await downloadMap()
+
+    expect(getState().download.status).toBe('noSpace')
+  })
+})
+
+describe('compressed download', () => {
+  beforeEach(() => {
+    publishMapPack(fakes, addGzipCopies(BUILD))
+    return restartApp()
+  })
+
+  it('requests the gzip copy of each chunk', async () => {
+    await downloadMap()
+
+    expect(fakes.mapPackTransfer.fetchChunk.mock.calls[1][0].url).toBe(
+      'http://localhost/map-packs/build-1/routing.bin/chunks/1',
+    )
+    expect(getState().status).toBe('ready')
+  })
+
+  it('counts its progress in compressed bytes', async () => {
+    interceptAfterFirstChunk(rejectRequest)
+
+    await downloadMap()
+
+    expect(getState().download).toMatchObject({ receivedBytes: 209_715, totalBytes: 419_442 })
+  })
+
+  it('needs space for the inflated files', async () => {
+    fakes.mapPackFiles.getFreeBytes.mockResolvedValue(22_000_000)
 
     await downloadMap()
 
@@ -175,7 +210,7 @@ describe('update', () => {
 
     await downloadMap()
 
-    expect(listStoredNames().map((name) => name.slice(0, 7))).toEqual(Array(7).fill('build-2'))
+    expect(listPackFileNames().map((name) => name.slice(0, 7))).toEqual(Array(7).fill('build-2'))
   })
 
   it('opens a new router afterwards', async () => {
@@ -237,13 +272,26 @@ describe('installed map', () => {
     expect(getState().status).toBe('ready')
   })
 
+  it('closes a file that finishes opening after the map was removed', async () => {
+    await startWithInstalledMap()
+    const file = { close: jest.fn() }
+    fakes.mapPackFiles.openFile = () =>
+      getState()
+        .removeMap()
+        .then(() => file)
+
+    await expect(getState().getFileReader('routing.bin')).rejects.toThrow('removed')
+
+    expect(file.close).toHaveBeenCalled()
+  })
+
   it('keeps the base pack when the street names are removed', async () => {
     await startWithInstalledMap()
 
     await getState().removeStreetNames()
 
     expect(getState()).toMatchObject({ status: 'ready', hasStreetNames: false })
-    expect(listStoredNames()).toHaveLength(4)
+    expect(listPackFileNames()).toHaveLength(4)
   })
 })
 

@@ -46,6 +46,12 @@ describe('section files', () => {
     expect(() => openFile(encodeFile().with(byteOffset, 99))).toThrow(matchErrorCode(code))
   })
 
+  it('rejects a section that the directory has shifted', () => {
+    const text = Buffer.from(encodeFile()).toString('latin1').replace('"byteOffset":8', '"byteOffset":6')
+
+    expect(() => openFile(Buffer.from(text, 'latin1'))).toThrow(matchErrorCode('corrupt'))
+  })
+
   it('rejects a file of another layout', () => {
     expect(() => openFile(encodeFile(), { names: Uint16Array })).toThrow(matchErrorCode('corrupt'))
   })
