@@ -1,3 +1,4 @@
+import { type Bounds, getBounds } from '../../mobile/domain/geo/bounds'
 import { Polygon } from '../../mobile/domain/geo/Polygon'
 import type { Territory } from '../../mobile/domain/routing/territory'
 import { type AreaRings, assembleRings } from './osm/assembleRings'
@@ -9,6 +10,8 @@ type BoundaryName = keyof typeof BOUNDARY_RELATION_IDS
 
 export interface Boundaries extends Record<BoundaryName, AreaRings> {
   territory: Territory
+  /** Of the whole country. */
+  bounds: Bounds
 }
 
 const readBoundary = (osm: OsmData, name: BoundaryName): AreaRings => {
@@ -33,5 +36,5 @@ export const readBoundaries = (osm: OsmData): Boundaries => {
   const abkhazia = readBoundary(osm, 'abkhazia')
   const tskhinvaliRegion = readBoundary(osm, 'tskhinvaliRegion')
   const territory = { country: createPolygon([georgia]), occupied: createPolygon([abkhazia, tskhinvaliRegion]) }
-  return { georgia, abkhazia, tskhinvaliRegion, territory }
+  return { georgia, abkhazia, tskhinvaliRegion, territory, bounds: getBounds(georgia.outerRings.flat()) }
 }

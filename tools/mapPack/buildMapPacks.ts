@@ -1,13 +1,14 @@
 import { randomBytes } from 'node:crypto'
 import { mkdir, readdir, rm } from 'node:fs/promises'
 import path from 'node:path'
-import { getBounds } from '../../mobile/domain/geo/bounds'
 import { MAP_PACK_FORMAT_VERSION } from '../../mobile/domain/mapPack/compatibility'
 import type { MapPackManifest } from '../../mobile/domain/mapPack/manifest'
 import { readBoundaries } from './boundaries'
-import type { BuildContext, BuildStep, ElevationModel, PackFileNames } from './BuildStep'
+import type { BuildContext, BuildStep, ElevationModel } from './BuildStep'
 import type { OsmData } from './osm/OsmData'
-import { describePack, readManifest, writeManifest } from './packDirectory'
+import { readManifest, writeManifest } from './packDirectory'
+import { describePack, writeGzipChunks } from './packFiles'
+import { runSteps } from './runSteps'
 
 export interface MapSource extends Pick<MapPackManifest, 'name' | 'dataDate' | 'credits'> {
   osm: OsmData
@@ -33,16 +34,16 @@ const findPublishedBuildId = (packDirectory: string): string | null => {
   }
 }
 
-const runSteps = async (steps: BuildStep[], context: BuildContext): Promise<MapPackManifest['packs']> => {
-  const fileNames: PackFileNames = { base: [], streetNames: [] }
-  for (const step of steps) {
-    const { base, streetNames } = await step(context)
-    fileNames.base.push(...base)
-    fileNames.streetNames.push(...streetNames)
+const createPacks = async (steps: BuildStep[], context: BuildContext): Promise<MapPackManifest['packs']> => {
+  const { outputDirectory, reportProgress } = context
+  const { base, streetNames } = await runSteps(steps, context)
+  reportProgress('Compressing the files for the download')
+  for (const fileName of [...base, ...streetNames]) {
+    await writeGzipChunks(path.join(outputDirectory, fileName))
   }
   return {
-    base: await describePack(context.outputDirectory, fileNames.base),
-    streetNames: await describePack(context.outputDirectory, fileNames.streetNames),
+    base: await describePack(outputDirectory, base),
+    streetNames: await describePack(outputDirectory, streetNames),
   }
 }
 
@@ -63,7 +64,7 @@ export const buildMapPacks = async (
   { packDirectory, steps, reportProgress }: BuildOptions,
 ): Promise<MapPackManifest> => {
   const boundaries = readBoundaries(osm)
-  const bounds = getBounds(boundaries.georgia.outerRings.flat())
+  const { bounds } = boundaries
   const previousBuildId = findPublishedBuildId(packDirectory)
   const buildId = createBuildId(dataDate)
   const outputDirectory = path.join(packDirectory, buildId)
@@ -71,7 +72,7 @@ export const buildMapPacks = async (
 
   let manifest: MapPackManifest
   try {
-    const packs = await runSteps(steps, { buildId, osm, boundaries, getElevationM, outputDirectory, reportProgress })
+    const packs = await createPacks(steps, { buildId, osm, boundaries, getElevationM, outputDirectory, reportProgress })
     manifest = { formatVersion: MAP_PACK_FORMAT_VERSION, buildId, name, dataDate, bounds, credits, packs }
     await writeManifest(packDirectory, manifest)
   } catch (error) {

@@ -1,17 +1,9 @@
 // A pack directory holds manifest.json, and the files of each build in a directory named by its buildId.
-import { createHash } from 'node:crypto'
 import { existsSync, fstatSync, openSync, readFileSync, readSync } from 'node:fs'
-import { readFile, rename, writeFile } from 'node:fs/promises'
+import { rename, writeFile } from 'node:fs/promises'
 import path from 'node:path'
 import type { ByteRangeReader } from '../../mobile/domain/mapPack/ByteRangeReader'
-import {
-  MANIFEST_FILE_NAME,
-  MAP_PACK_CHUNK_BYTES,
-  type MapPackManifest,
-  type Pack,
-  type PackFile,
-  parseManifest,
-} from '../../mobile/domain/mapPack/manifest'
+import { MANIFEST_FILE_NAME, type MapPackManifest, parseManifest } from '../../mobile/domain/mapPack/manifest'
 import { resolveArgumentPath, ROOT_DIRECTORY } from '../utils/paths'
 
 /** MAP_PACK_DIR, or else `map-packs/` in the repository's root. */
@@ -31,22 +23,6 @@ export const writeManifest = async (packDirectory: string, manifest: MapPackMani
   const temporaryPath = path.join(packDirectory, manifest.buildId, MANIFEST_FILE_NAME)
   await writeFile(temporaryPath, `${JSON.stringify(parseManifest(manifest), null, 2)}\n`)
   await rename(temporaryPath, path.join(packDirectory, MANIFEST_FILE_NAME))
-}
-
-const describeFile = async (filePath: string): Promise<PackFile> => {
-  const bytes = await readFile(filePath)
-  const chunkSha256: string[] = []
-  for (let byteOffset = 0; byteOffset < bytes.length; byteOffset += MAP_PACK_CHUNK_BYTES) {
-    const chunk = bytes.subarray(byteOffset, byteOffset + MAP_PACK_CHUNK_BYTES)
-    chunkSha256.push(createHash('sha256').update(chunk).digest('hex'))
-  }
-  return { name: path.basename(filePath), sizeBytes: bytes.length, chunkSha256 }
-}
-
-/** The manifest's entry for a pack of `fileNames`. */
-export const describePack = async (buildDirectory: string, fileNames: string[]): Promise<Pack> => {
-  const files = await Promise.all(fileNames.map((fileName) => describeFile(path.join(buildDirectory, fileName))))
-  return { sizeBytes: files.reduce((sum, file) => sum + file.sizeBytes, 0), files }
 }
 
 /** Opens a file of the current build. It stays open until the process ends. */

@@ -1,19 +1,19 @@
 import Flatbush from 'flatbush'
 import { COORDINATE_SCALE, type LatLon } from '../geo/LatLon'
 import type { ByteRangeReader } from '../mapPack/ByteRangeReader'
-import { openSectionFile } from '../mapPack/openSectionFile'
+import { openSectionFile, readSections } from '../mapPack/openSectionFile'
 import type { Sections } from '../mapPack/sectionFormat'
 import { decodeCodeUnits } from '../mapPack/stringTable'
 import { LANGUAGES, type Language } from '../settings/settings'
 import { MAP_CATEGORIES } from './categories'
 import type { SearchResult } from './MapSearch'
-import { SEARCH_LAYOUT } from './searchFormat'
+import { FEATURE_LAYOUT, HOUSE_LAYOUT, SEARCH_LAYOUT, TERM_LAYOUT, TEXT_LAYOUT } from './searchFormat'
 import { TermDictionary } from './TermDictionary'
 
-type LoadedSections = Omit<Sections<typeof SEARCH_LAYOUT>, 'segmentCoordinates'>
+const LOADED_LAYOUT = { ...FEATURE_LAYOUT, ...TEXT_LAYOUT, ...TERM_LAYOUT, ...HOUSE_LAYOUT }
 
 /** One search file. Street geometry stays on disk, and everything else is in memory. */
-export interface SearchIndex extends LoadedSections {
+export interface SearchIndex extends Sections<typeof LOADED_LAYOUT> {
   buildId: string
   dictionary: TermDictionary
   /** Null when the file has no features. */
@@ -23,9 +23,9 @@ export interface SearchIndex extends LoadedSections {
 
 export const openSearchIndex = (reader: ByteRangeReader): SearchIndex => {
   const file = openSectionFile(reader, SEARCH_LAYOUT)
-  const names = Object.keys(SEARCH_LAYOUT).filter((name) => name !== 'segmentCoordinates') as (keyof LoadedSections)[]
-  const sections = Object.fromEntries(names.map((name) => [name, file.readSection(name)])) as LoadedSections
-  const { termOffsets, termCodes, spatialIndex, segmentOffsets } = sections
+  const sections = readSections(file, LOADED_LAYOUT)
+  const { termOffsets, termCodes, spatialIndex } = sections
+  const segmentOffsets = file.readSection('segmentOffsets')
   return {
     ...sections,
     buildId: file.buildId,

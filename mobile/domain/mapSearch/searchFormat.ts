@@ -8,7 +8,7 @@ export const SEARCH_FILE_NAMES: Record<PackId, string> = { base: 'search.bin', s
 /** The share of a term that is a whole name. */
 export const FULL_SHARE = 100
 
-export const SEARCH_LAYOUT = {
+export const FEATURE_LAYOUT = {
   lats: Int32Array,
   lons: Int32Array,
   /** Indexes into `MAP_CATEGORIES`. */
@@ -16,18 +16,24 @@ export const SEARCH_LAYOUT = {
   importances: Uint8Array,
   /** 0 for every feature but a settlement. */
   radiiM: Uint16Array,
-  /** Text indexes. Text 0 is empty. */
+  /** A Flatbush tree of the features' bounds. */
+  spatialIndex: Uint8Array,
+} satisfies SectionLayout
+
+export const TEXT_LAYOUT = {
+  /** Text indexes, by feature or house. Text 0 is empty. */
   names: Uint32Array,
   addresses: Uint32Array,
   areas: Uint32Array,
-  /** A Flatbush tree of the features' bounds. */
-  spatialIndex: Uint8Array,
+  houseTexts: Uint32Array,
 
   /** For each text, one string index for each of `LANGUAGES`. */
   textStrings: Uint32Array,
   stringOffsets: Uint32Array,
   stringCodeUnits: Uint16Array,
+} satisfies SectionLayout
 
+export const TERM_LAYOUT = {
   termOffsets: Uint32Array,
   termCodes: Uint8Array,
 
@@ -44,16 +50,21 @@ export const SEARCH_LAYOUT = {
   namePostings: Uint32Array,
   contextPostingOffsets: Uint32Array,
   contextPostings: Uint32Array,
+} satisfies SectionLayout
 
-  /** By feature: a street's segments, as start latitude, start longitude, end latitude and end longitude. */
-  segmentOffsets: Uint32Array,
-  segmentCoordinates: Int32Array,
-
+export const HOUSE_LAYOUT = {
   /** By feature: a street's houses. The first and last number differ for a house such as `9-11`. */
   houseOffsets: Uint32Array,
   houseFirstNumbers: Uint16Array,
   houseLastNumbers: Uint16Array,
-  houseTexts: Uint32Array,
   houseLats: Int32Array,
   houseLons: Int32Array,
 } satisfies SectionLayout
+
+export const SEGMENT_LAYOUT = {
+  /** By feature: a street's segments, as start latitude, start longitude, end latitude and end longitude. */
+  segmentOffsets: Uint32Array,
+  segmentCoordinates: Int32Array,
+} satisfies SectionLayout
+
+export const SEARCH_LAYOUT = { ...FEATURE_LAYOUT, ...TEXT_LAYOUT, ...TERM_LAYOUT, ...HOUSE_LAYOUT, ...SEGMENT_LAYOUT }

@@ -2,12 +2,12 @@ import { COORDINATE_SCALE, type LatLon } from '../../../mobile/domain/geo/LatLon
 import { GrowableArray } from '../GrowableArray'
 import { ElementTable } from './ElementTable'
 import {
-  ELEMENT_TYPES,
   type OsmElement,
   type OsmMember,
   type OsmNodeElement,
   type OsmTags,
   type OsmWayElement,
+  sortElements,
 } from './OsmElement'
 
 export interface OsmNode extends LatLon {
@@ -50,11 +50,7 @@ export class OsmData {
   /** Accepts `elements` in any order. */
   static fromElements(elements: readonly OsmElement[]): OsmData {
     const osm = new OsmData()
-    elements
-      .toSorted(
-        (left, right) => ELEMENT_TYPES.indexOf(left.type) - ELEMENT_TYPES.indexOf(right.type) || left.id - right.id,
-      )
-      .forEach((element) => osm.addElement(element))
+    sortElements(elements).forEach((element) => osm.addElement(element))
     return osm
   }
 

@@ -34,3 +34,9 @@ export interface OsmRelationElement {
 
 /** The builder's input, as an extract or a generated map provides it. */
 export type OsmElement = OsmNodeElement | OsmWayElement | OsmRelationElement
+
+/** By type and then by id, as in an extract. */
+export const sortElements = (elements: readonly OsmElement[]): OsmElement[] =>
+  elements.toSorted(
+    (left, right) => ELEMENT_TYPES.indexOf(left.type) - ELEMENT_TYPES.indexOf(right.type) || left.id - right.id,
+  )

@@ -7,7 +7,7 @@ export interface AreaRings {
 }
 
 /** Joins lines of node indexes end to end. Returns null when one cannot be closed. */
-const joinLines = (lines: number[][]): number[][] | null => {
+const closeRings = (lines: number[][]): number[][] | null => {
   const remainingLines = [...lines]
   const rings: number[][] = []
   for (let ring = remainingLines.pop(); ring; ring = remainingLines.pop()) {
@@ -32,7 +32,7 @@ const assembleRole = (osm: OsmData, relation: OsmRelation, roles: string[]): Rin
   if (!ways.every((way) => way !== null)) {
     return null
   }
-  return joinLines(ways.map(({ nodeIndexes }) => [...nodeIndexes]))?.map((ring) => osm.getPoints(ring)) ?? null
+  return closeRings(ways.map(({ nodeIndexes }) => [...nodeIndexes]))?.map((ring) => osm.getPoints(ring)) ?? null
 }
 
 /** The rings of a multipolygon or boundary. Null when a member is missing, a ring is open or none is outer. */

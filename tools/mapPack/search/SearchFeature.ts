@@ -26,7 +26,17 @@ export interface SearchFeature extends Aliases {
   houses?: House[]
 }
 
+export interface Street extends SearchFeature {
+  /** Empty for a street that only its addresses name. */
+  lines: LatLon[][]
+  houses: House[]
+}
+
 export const getFeatureBounds = ({ point, radiusM, lines = [], houses = [] }: SearchFeature): Bounds =>
   radiusM
     ? getSettlementBounds({ point, radiusM })
     : getBounds([point, ...lines.flat(), ...houses.map((house) => house.point)])
+
+/** Sorts the most important feature first. */
+export const compareByImportance = (left: SearchFeature, right: SearchFeature): number =>
+  right.importance - left.importance

@@ -8,7 +8,6 @@ const SITE_TYPES: [key: string, values: string, category: MapCategory, importanc
   ['place', 'square', 'attraction', 26],
   ['place', 'locality isolated_dwelling', 'locality', 12],
   ['aeroway', 'terminal', 'airport', 62],
-  ['iata', '*', 'airport', 62],
   ['aeroway', 'aerodrome', 'airport', 20],
   ['amenity', 'fuel', 'fuel', 12],
   ['amenity', 'parking parking_entrance', 'parking', 4],
@@ -65,10 +64,14 @@ const SITE_TYPES: [key: string, values: string, category: MapCategory, importanc
   ['leisure', '*', 'other', 4],
 ]
 
-/** Street furniture, which nobody drives to. */
-const IGNORED_AMENITIES = new Set(
-  'payment_terminal vending_machine post_box recycling drinking_water bench waste_basket telephone shelter'.split(' '),
-)
+/** `*` matches neither street furniture, which nobody drives to, nor the absence of a site, as in `shop=vacant`. */
+const IGNORED_VALUES = new Set([
+  ...'payment_terminal vending_machine post_box recycling drinking_water bench waste_basket telephone shelter'.split(
+    ' ',
+  ),
+  'no',
+  'vacant',
+])
 
 /** For a site that has its own Wikidata or Wikipedia entry. */
 const NOTABILITY_POINTS = 12
@@ -78,15 +81,16 @@ const AIRPORT_STOP_NAME = /აეროპორტი$/
 
 export const SITE_KEYS = [...new Set(SITE_TYPES.map(([key]) => key))]
 
+const isPassengerAirport = ({ aeroway, iata, highway, name = '' }: OsmTags): boolean =>
+  (aeroway === 'aerodrome' && iata !== undefined) || (highway === 'bus_stop' && AIRPORT_STOP_NAME.test(name))
+
+const matchesValue = (values: string, value: string | undefined): boolean =>
+  value !== undefined && (values === '*' ? !IGNORED_VALUES.has(value) : values.split(' ').includes(value))
+
 export const classifySite = (tags: OsmTags): { category: MapCategory; importance: number } | null => {
-  if (tags.highway === 'bus_stop' && AIRPORT_STOP_NAME.test(tags.name ?? '')) {
-    return classifySite({ aeroway: 'terminal' })
-  }
-  const siteType = SITE_TYPES.find(([key, values]) => {
-    const value = tags[key]
-    return value !== undefined && (values === '*' || values.split(' ').includes(value))
-  })
-  if (!siteType || IGNORED_AMENITIES.has(tags.amenity ?? '')) {
+  const typeTags: OsmTags = isPassengerAirport(tags) ? { aeroway: 'terminal' } : tags
+  const siteType = SITE_TYPES.find(([key, values]) => matchesValue(values, typeTags[key]))
+  if (!siteType) {
     return null
   }
   const [, , category, importance] = siteType

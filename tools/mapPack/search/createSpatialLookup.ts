@@ -29,8 +29,12 @@ export const clusterByBounds = <Item>(items: Item[], getItemBounds: (item: Item)
   for (const firstItem of remainingItems) {
     remainingItems.delete(firstItem)
     const cluster = [firstItem]
-    for (const item of cluster) {
-      cluster.push(...findItems(getItemBounds(item)).filter((neighbor) => remainingItems.delete(neighbor)))
+    for (let index = 0; index < cluster.length && remainingItems.size > 0; index++) {
+      for (const neighbor of findItems(getItemBounds(cluster[index]))) {
+        if (remainingItems.delete(neighbor)) {
+          cluster.push(neighbor)
+        }
+      }
     }
     clusters.push(cluster)
   }

@@ -1,3 +1,4 @@
+import type { LocalizedName } from '../../../mobile/domain/mapPack/LocalizedName'
 import type { MapCategory } from '../../../mobile/domain/mapSearch/categories'
 import { foldName, foldWord, isNumberWord, splitWords } from '../../../mobile/domain/mapSearch/foldText'
 import { getConceptTerm, getKeywords } from '../../../mobile/domain/mapSearch/keywords'
@@ -71,6 +72,15 @@ export const listSignificantTerms = (name: string): string[] =>
       return concept ? getConceptTerm(concept) : key
     })
 
+/** Thousands of features share the name object of their settlement or district. */
+const contextTermCache = new WeakMap<LocalizedName, string[]>()
+
+const listContextNameTerms = (name: LocalizedName): string[] => {
+  const terms = contextTermCache.get(name) ?? Object.values(name).flatMap(listSignificantTerms)
+  contextTermCache.set(name, terms)
+  return terms
+}
+
 export const listContextTerms = ({ address, area, district }: SearchFeature): string[] => [
-  ...new Set([address, area, district].flatMap((name) => Object.values(name ?? {})).flatMap(listSignificantTerms)),
+  ...new Set([address, area, district].flatMap((name) => (name ? listContextNameTerms(name) : []))),
 ]

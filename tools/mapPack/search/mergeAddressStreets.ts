@@ -2,38 +2,42 @@ import { getBoundsAround } from '../../../mobile/domain/geo/bounds'
 import { isNumberWord } from '../../../mobile/domain/mapSearch/foldText'
 import { createSpatialLookup } from './createSpatialLookup'
 import { listNameTerms, listSignificantTerms } from './listTerms'
-import { getFeatureBounds, type SearchFeature } from './SearchFeature'
+import { compareByImportance, getFeatureBounds, type Street } from './SearchFeature'
 
 const MAX_DISTANCE_M = 300
 
-const isNamedBy = (street: SearchFeature, addressTerms: string[]): boolean => {
-  const streetTerms = [...listNameTerms({ ...street, formerNames: [] }).keys()]
-  return (
-    addressTerms.every((term) => streetTerms.includes(term)) &&
-    streetTerms.filter(isNumberWord).every((term) => addressTerms.includes(term))
-  )
-}
+const listStreetTerms = (street: Street): string[] => [...listNameTerms({ ...street, formerNames: [] }).keys()]
+
+/** Leaves out initials. */
+const listAddressTerms = ({ name }: Street): string[] =>
+  listSignificantTerms(name?.ka ?? '').filter((term) => term.length > 1 || isNumberWord(term))
+
+const isNamedBy = (streetTerms: string[], addressTerms: string[]): boolean =>
+  addressTerms.length > 0 &&
+  addressTerms.every((term) => streetTerms.includes(term)) &&
+  streetTerms.filter(isNumberWord).every((term) => addressTerms.includes(term))
 
 /**
  * An address often shortens or translates its street: "Rustaveli Ave" for "შოთა რუსთაველის გამზირი". Moves the houses
  * of each street without ways to the most important street nearby whose names have all of its words.
  */
-export const mergeAddressStreets = (streets: SearchFeature[]): SearchFeature[] => {
+export const mergeAddressStreets = (streets: Street[]): Street[] => {
   const findStreets = createSpatialLookup(streets, getFeatureBounds)
-  const keptStreets = new Set(streets.filter(({ lines }) => lines?.length))
-  const byImportance = (left: SearchFeature, right: SearchFeature): number => right.importance - left.importance
+  const wayStreets = streets.filter(({ lines }) => lines.length > 0)
+  const addressStreets = streets.filter(({ lines }) => lines.length === 0).sort(compareByImportance)
+  const termsByKeptStreet = new Map(wayStreets.map((street) => [street, listStreetTerms(street)]))
 
-  for (const addressStreet of streets.filter((street) => !keptStreets.has(street)).sort(byImportance)) {
-    const { name, point, houses = [] } = addressStreet
-    const terms = listSignificantTerms(name?.ka ?? '').filter((term) => term.length > 1 || isNumberWord(term))
-    const street = findStreets(getBoundsAround(point, MAX_DISTANCE_M))
-      .sort(byImportance)
-      .find((candidate) => keptStreets.has(candidate) && terms.length > 0 && isNamedBy(candidate, terms))
+  for (const addressStreet of addressStreets) {
+    const addressTerms = listAddressTerms(addressStreet)
+    const street = findStreets(getBoundsAround(addressStreet.point, MAX_DISTANCE_M))
+      .sort(compareByImportance)
+      .find((candidate) => isNamedBy(termsByKeptStreet.get(candidate) ?? [], addressTerms))
     if (street) {
-      street.houses?.push(...houses.filter((house) => !street.houses?.some(({ number }) => number === house.number)))
+      const knownNumbers = new Set(street.houses.map(({ number }) => number))
+      street.houses = street.houses.concat(addressStreet.houses.filter(({ number }) => !knownNumbers.has(number)))
     } else {
-      keptStreets.add(addressStreet)
+      termsByKeptStreet.set(addressStreet, listStreetTerms(addressStreet))
     }
   }
-  return [...keptStreets]
+  return [...termsByKeptStreet.keys()]
 }

@@ -9,11 +9,12 @@ import {
 } from '../../../mobile/domain/mapSearch/settlementExtent'
 import type { Territory } from '../../../mobile/domain/routing/territory'
 import { localizeName } from '../localizeName'
+import { locateElements } from '../osm/locateElements'
 import type { OsmData } from '../osm/OsmData'
+import { parsePopulation } from '../osm/parsePopulation'
 import { createMunicipalityLookup } from './createMunicipalityLookup'
 import { createSpatialLookup } from './createSpatialLookup'
 import { listAliases } from './listAliases'
-import { locateElements } from './locateElements'
 import { removeDuplicateFeatures } from './removeDuplicateFeatures'
 import type { SearchFeature } from './SearchFeature'
 
@@ -42,7 +43,7 @@ export const readSettlements = (osm: OsmData, territory: Territory): Settlement[
     if (!type || !name || !territory.country.containsPoint(point)) {
       return []
     }
-    const population = Math.max(1, Number(tags.population?.replace(/[\s,]/g, '')) || type.population)
+    const population = parsePopulation(tags) ?? type.population
     return [
       {
         category: type.category,

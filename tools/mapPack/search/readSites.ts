@@ -4,11 +4,11 @@ import type { LocalizedName } from '../../../mobile/domain/mapPack/LocalizedName
 import { type MapCategory, NEARBY_CATEGORIES } from '../../../mobile/domain/mapSearch/categories'
 import { getTerritoryStatus, type Territory } from '../../../mobile/domain/routing/territory'
 import { localizeName } from '../localizeName'
+import { type LocatedElement, locateElements } from '../osm/locateElements'
 import type { OsmData } from '../osm/OsmData'
 import type { OsmTags } from '../osm/OsmElement'
 import { classifySite, SITE_KEYS } from './classifySite'
 import { listAliases } from './listAliases'
-import { type LocatedElement, locateElements } from './locateElements'
 import { removeDuplicateFeatures } from './removeDuplicateFeatures'
 import type { SearchFeature } from './SearchFeature'
 
@@ -27,7 +27,15 @@ const isSearchable = (category: MapCategory, name: LocalizedName | null, tags: O
   return name !== null && !(category === 'busStop' && ADDRESS_LIKE_NAME.test(name.ka))
 }
 
-const getAddress = (tags: OsmTags, streetNames: Map<string, LocalizedName | null>): LocalizedName | null => {
+/** By Georgian name. Of several streets with one name, the one with the most tagged spellings supplies the others. */
+const indexStreetNames = (streets: SearchFeature[]): Map<string, LocalizedName> =>
+  new Map(
+    streets
+      .toSorted((left, right) => left.aliases.length - right.aliases.length)
+      .flatMap(({ name }) => (name ? [[name.ka, name] as const] : [])),
+  )
+
+const getAddress = (tags: OsmTags, streetNames: Map<string, LocalizedName>): LocalizedName | null => {
   const street = streetNames.get(tags['addr:street'] ?? '') ?? localizeName({ name: tags['addr:street'] })
   const number = localizeName({ name: tags['addr:housenumber'] })
   return street && number
@@ -41,11 +49,7 @@ const findTerminalPoint = (center: LatLon, terminals: LocatedElement[]): LatLon 
 
 /** Reads the points of interest and districts that a car can reach. `streets` supply the addresses' translations. */
 export const readSites = (osm: OsmData, territory: Territory, streets: SearchFeature[]): SearchFeature[] => {
-  const streetNames = new Map(
-    streets
-      .toSorted((left, right) => left.aliases.length - right.aliases.length)
-      .flatMap(({ name }) => (name ? [[name.ka, name] as const] : [])),
-  )
+  const streetNames = indexStreetNames(streets)
   const terminals = [...locateElements(osm, ['aeroway'])].filter(({ tags }) => tags.aeroway === 'terminal')
   const sites: SearchFeature[] = []
   const busStops: SearchFeature[] = []

@@ -1,9 +1,10 @@
 import type { LineString, MultiPolygon, Point } from 'geojson'
 import type { LatLon } from '../../../mobile/domain/geo/LatLon'
 import { toPosition } from '../../../mobile/domain/geo/mercator'
-import { Polygon } from '../../../mobile/domain/geo/Polygon'
+import { Polygon, type Ring } from '../../../mobile/domain/geo/Polygon'
 import type { TileLayerName } from '../../../mobile/domain/mapStyle/tileSchema'
 import type { AreaRings } from '../osm/assembleRings'
+import { getRingAreaM2 } from './measureRing'
 
 export type TileProperties = Record<string, string | number | boolean>
 
@@ -24,16 +25,25 @@ export const toLineString = (points: LatLon[]): LineString => ({
   coordinates: points.map(toPosition),
 })
 
-/** Gives each hole to the first outer ring that contains most of its points, since a hole may touch its outer ring. */
-export const toMultiPolygon = ({ outerRings, innerRings }: AreaRings): MultiPolygon => {
-  const coordinates = outerRings.map((ring) => [ring.map(toPosition)])
-  const outlines =
-    outerRings.length > 1 && innerRings.length > 0 ? outerRings.map((ring) => Polygon.fromRings([ring])) : null
-  for (const hole of innerRings) {
-    const outerIndex = outlines?.findIndex(
-      (outline) => hole.filter((point) => outline.containsPoint(point)).length > hole.length / 2,
-    )
-    coordinates[outerIndex ?? 0]?.push(hole.map(toPosition))
+/** A hole may touch its outer ring, so most of its points decide. */
+const containsHole = (outline: Polygon, hole: Ring): boolean =>
+  hole.filter((point) => outline.containsPoint(point)).length > hole.length / 2
+
+/** Gives each hole to the smallest outer ring that contains it: an island in a lake can have a pond of its own. */
+const nestRings = ({ outerRings, innerRings }: AreaRings): Ring[][] => {
+  if (outerRings.length === 1 || innerRings.length === 0) {
+    return outerRings.map((outerRing) => [outerRing, ...innerRings])
   }
-  return { type: 'MultiPolygon', coordinates }
+  const polygons = outerRings
+    .map((ring) => ({ rings: [ring], outline: Polygon.fromRings([ring]), areaM2: getRingAreaM2(ring) }))
+    .sort((left, right) => left.areaM2 - right.areaM2)
+  for (const hole of innerRings) {
+    polygons.find(({ outline }) => containsHole(outline, hole))?.rings.push(hole)
+  }
+  return polygons.map(({ rings }) => rings)
 }
+
+export const toMultiPolygon = (area: AreaRings): MultiPolygon => ({
+  type: 'MultiPolygon',
+  coordinates: nestRings(area).map((rings) => rings.map((ring) => ring.map(toPosition))),
+})

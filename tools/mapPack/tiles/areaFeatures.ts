@@ -1,8 +1,10 @@
-import { getDistanceM, getMetersPerLonDegree, METERS_PER_LAT_DEGREE } from '../../../mobile/domain/geo/distance'
 import type { Ring } from '../../../mobile/domain/geo/Polygon'
 import type { LandcoverKind } from '../../../mobile/domain/mapStyle/tileSchema'
+import type { AreaRings } from '../osm/assembleRings'
 import type { OsmData } from '../osm/OsmData'
+import { simplifyLine } from '../simplifyLine'
 import { createTagClassifier, type TagClassifier } from './createTagClassifier'
+import { getRingAreaM2, getRingLengthM } from './measureRing'
 import { readAreas } from './osmShapes'
 import { type TileFeature, toMultiPolygon } from './TileFeature'
 
@@ -26,35 +28,47 @@ const BUILDINGS: TagClassifier<'building'> = {
 
 const BUILDING_MIN_ZOOM = 14
 
-/** An area appears at the zoom where it covers a square of this many points a side. */
-const MIN_VISIBLE_SIZE = 3
+/** An area appears at the zoom where it is this many points across. */
+const MIN_WATER_SIZE_POINTS = 3
+const MIN_LANDCOVER_SIZE_POINTS = 6
+
+/** Land cover is simplified by this part of its size, so that a lawn keeps its shape and a forest loses its fringe. */
+const LANDCOVER_TOLERANCE_RATIO = 0.02
+const MAX_LANDCOVER_TOLERANCE_M = 10
 
 /** At Georgia's latitude. */
 const METERS_PER_POINT_AT_ZOOM_0 = 58_000
 
-const getRingAreaM2 = (ring: Ring): number => {
-  let doubleArea = 0
-  for (let index = 1; index < ring.length; index++) {
-    doubleArea += (ring[index].lon - ring[index - 1].lon) * (ring[index].lat + ring[index - 1].lat)
-  }
-  return (Math.abs(doubleArea) / 2) * METERS_PER_LAT_DEGREE * getMetersPerLonDegree(ring[0].lat)
-}
-
-const getRingLengthM = (ring: Ring): number =>
-  ring.reduce((sum, point, index) => sum + getDistanceM(ring[index - 1] ?? point, point), 0)
-
 const sumOverRings = (rings: Ring[], measureRing: (ring: Ring) => number): number =>
   rings.reduce((sum, ring) => sum + measureRing(ring), 0)
+
+const getMinZoom = (sizeM: number, minSizePoints: number): number =>
+  Math.ceil(Math.log2((minSizePoints * METERS_PER_POINT_AT_ZOOM_0) / sizeM))
+
+/** Water is measured by its width: simplified at a lower zoom, a river's banks would cross each other. */
+const createWater = (rings: AreaRings, areaM2: number): TileFeature => {
+  const widthM = (4 * areaM2) / sumOverRings(rings.outerRings, getRingLengthM)
+  const minZoom = getMinZoom(widthM, MIN_WATER_SIZE_POINTS)
+  return { layer: 'water', minZoom, areaM2, geometry: toMultiPolygon(rings), properties: {} }
+}
+
+const createLandcover = (kind: LandcoverKind, rings: AreaRings, areaM2: number): TileFeature => {
+  const sizeM = Math.sqrt(areaM2)
+  const toleranceM = Math.min(MAX_LANDCOVER_TOLERANCE_M, sizeM * LANDCOVER_TOLERANCE_RATIO)
+  const simplifyRing = (ring: Ring): Ring => simplifyLine(ring, toleranceM)
+  const geometry = toMultiPolygon({
+    outerRings: rings.outerRings.map(simplifyRing),
+    innerRings: rings.innerRings.map(simplifyRing),
+  })
+  const minZoom = getMinZoom(sizeM, MIN_LANDCOVER_SIZE_POINTS)
+  return { layer: 'landcover', minZoom, areaM2, geometry, properties: { kind } }
+}
 
 export function* createAreaFeatures(osm: OsmData): Generator<TileFeature> {
   for (const { kind, rings } of readAreas(osm, SURFACES)) {
     const areaM2 = Math.round(sumOverRings(rings.outerRings, getRingAreaM2))
     if (areaM2 > 0) {
-      // Water is measured by its width: simplified at a lower zoom, a river's banks would cross each other.
-      const sizeM = kind === 'water' ? (4 * areaM2) / sumOverRings(rings.outerRings, getRingLengthM) : Math.sqrt(areaM2)
-      const minZoom = Math.ceil(Math.log2((MIN_VISIBLE_SIZE * METERS_PER_POINT_AT_ZOOM_0) / sizeM))
-      const layer = kind === 'water' ? 'water' : 'landcover'
-      yield { layer, minZoom, areaM2, geometry: toMultiPolygon(rings), properties: { kind } }
+      yield kind === 'water' ? createWater(rings, areaM2) : createLandcover(kind, rings, areaM2)
     }
   }
   for (const { rings } of readAreas(osm, BUILDINGS)) {

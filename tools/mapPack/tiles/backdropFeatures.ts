@@ -1,3 +1,4 @@
+import type { Position } from 'geojson'
 import type { LatLon } from '../../../mobile/domain/geo/LatLon'
 import { toPosition } from '../../../mobile/domain/geo/mercator'
 import type { LocalizedName } from '../../../mobile/domain/mapPack/LocalizedName'
@@ -48,7 +49,7 @@ const createFeature = (
 /** The seas, the other countries, the occupied regions and their names. */
 export const createBackdropFeatures = ({ osm, boundaries }: BuildContext): TileFeature[] => {
   const { land, foreignBorders } = readSurroundings()
-  const coastlines = []
+  const coastlines: Position[][] = []
   for (const { tags, nodeIndexes } of osm.getWays(['natural'])) {
     if (tags.natural === 'coastline') {
       coastlines.push(osm.getPoints(nodeIndexes).map(toPosition))

@@ -1,8 +1,7 @@
 import { writeFile } from 'node:fs/promises'
 import path from 'node:path'
-import { getBounds } from '../../../mobile/domain/geo/bounds'
 import { TILE_FILE_NAMES } from '../../../mobile/domain/mapStyle/tileSchema'
-import type { BuildStep } from '../BuildStep'
+import type { BuildContext, BuildStep } from '../BuildStep'
 import type { OsmData } from '../osm/OsmData'
 import { createAreaFeatures } from './areaFeatures'
 import { createBackdropFeatures } from './backdropFeatures'
@@ -15,11 +14,11 @@ import type { TileFeature } from './TileFeature'
 import { writeBackdropArchive, writeDetailArchive } from './vectorArchives'
 import { writeTerrainArchive } from './writeTerrainArchive'
 
-function* createBaseFeatures(osm: OsmData): Generator<TileFeature> {
+function* createBaseFeatures({ osm, boundaries }: BuildContext): Generator<TileFeature> {
   yield* createAreaFeatures(osm)
   yield* createLineFeatures(osm)
   yield* createRoadFeatures(osm)
-  yield* createSettlementFeatures(osm)
+  yield* createSettlementFeatures(osm, boundaries.territory)
   yield* createPoiFeatures(osm)
 }
 
@@ -32,7 +31,7 @@ function* createStreetLabelFeatures(osm: OsmData): Generator<TileFeature> {
 export const buildTiles: BuildStep = async (context) => {
   const { osm, boundaries, getElevationM, outputDirectory, reportProgress } = context
   const { backdrop, features, streetLabels, terrain } = TILE_FILE_NAMES
-  const bounds = getBounds(boundaries.georgia.outerRings.flat())
+  const { bounds } = boundaries
   const getPath = (fileName: string): string => path.join(outputDirectory, fileName)
 
   reportProgress('Drawing glyphs and icons')
@@ -42,7 +41,7 @@ export const buildTiles: BuildStep = async (context) => {
   reportProgress('Tiling the sea and the borders')
   writeBackdropArchive(getPath(backdrop), createBackdropFeatures(context), bounds)
   reportProgress('Tiling roads, areas and places')
-  writeDetailArchive(getPath(features), createBaseFeatures(osm), bounds)
+  writeDetailArchive(getPath(features), createBaseFeatures(context), bounds)
   reportProgress('Tiling street labels')
   writeDetailArchive(getPath(streetLabels), createStreetLabelFeatures(osm), bounds)
   if (getElevationM) {

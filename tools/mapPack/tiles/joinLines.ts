@@ -1,39 +1,50 @@
 import type { Position } from 'geojson'
 
-const getKey = (position: Position): string => `${position[0]} ${position[1]}`
+type Line = Position[]
+
+const isSamePosition = (left: Position, right: Position): boolean => left[0] === right[0] && left[1] === right[1]
+
+const getLastPosition = (line: Line): Position => line[line.length - 1]
 
 /** Joins lines that share an end point into longer ones. Unless `isDirected`, a line may be reversed to fit. */
-export const joinLines = (lines: Position[][], isDirected: boolean): Position[][] => {
+export const joinLines = (lines: Line[], isDirected: boolean): Line[] => {
   const remainingLines = new Set(lines)
-  const linesByEnd = new Map<string, Position[][]>()
+  // A longitude is a much faster key than a text, and few different points share one.
+  const linesByEndLon = new Map<number, Line[]>()
   for (const line of lines) {
-    for (const key of [getKey(line[0]), getKey(line[line.length - 1])]) {
-      linesByEnd.set(key, [...(linesByEnd.get(key) ?? []), line])
+    for (const [lon] of [line[0], getLastPosition(line)]) {
+      linesByEndLon.set(lon, [...(linesByEndLon.get(lon) ?? []), line])
     }
   }
 
-  /** Appends to `chain` while a line continues it. `isBackward` says that `chain` is reversed. */
-  const extendChain = (chain: Position[], isBackward: boolean): Position[] => {
-    for (;;) {
-      const key = getKey(chain[chain.length - 1])
-      const startsAtKey = (line: Position[]): boolean => getKey(line[0]) === key
-      const next = linesByEnd
-        .get(key)
-        ?.find((line) => remainingLines.has(line) && (!isDirected || startsAtKey(line) !== isBackward))
-      if (!next) {
-        return chain
-      }
-      remainingLines.delete(next)
-      for (const position of (startsAtKey(next) ? next : next.toReversed()).slice(1)) {
-        chain.push(position)
+  /** Removes a line that has an end at `position`, and returns its other positions, starting from that end. */
+  const takeContinuation = (position: Position, isBackward: boolean): Line | null => {
+    for (const line of linesByEndLon.get(position[0]) ?? []) {
+      const fitsForward = (!isDirected || !isBackward) && isSamePosition(line[0], position)
+      const fitsReversed = (!isDirected || isBackward) && isSamePosition(getLastPosition(line), position)
+      if (remainingLines.has(line) && (fitsForward || fitsReversed)) {
+        remainingLines.delete(line)
+        return (fitsForward ? line : line.toReversed()).slice(1)
       }
     }
+    return null
   }
 
-  const chains: Position[][] = []
+  const followLines = (position: Position, isBackward: boolean): Line => {
+    const continuations: Line[] = []
+    let continuation = takeContinuation(position, isBackward)
+    while (continuation) {
+      continuations.push(continuation)
+      continuation = takeContinuation(getLastPosition(continuation), isBackward)
+    }
+    return continuations.flat()
+  }
+
+  const joinedLines: Line[] = []
   for (const line of remainingLines) {
     remainingLines.delete(line)
-    chains.push(extendChain(extendChain(line.toReversed(), true).reverse(), false))
+    const precedingPositions = followLines(line[0], true).reverse()
+    joinedLines.push(precedingPositions.concat(line, followLines(getLastPosition(line), false)))
   }
-  return chains
+  return joinedLines
 }

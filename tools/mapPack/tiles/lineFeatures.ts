@@ -15,7 +15,7 @@ const LINES = createTagClassifier<LineKind>({
 
 const PLACEMENTS: Record<LineKind, { layer: TileLayerName; minZoom: number }> = {
   river: { layer: 'waterway', minZoom: 7 },
-  stream: { layer: 'waterway', minZoom: 12 },
+  stream: { layer: 'waterway', minZoom: 13 },
   railway: { layer: 'railway', minZoom: 10 },
   runway: { layer: 'runway', minZoom: 10 },
 }

@@ -2,7 +2,7 @@ import type { LatLon } from '../../../mobile/domain/geo/LatLon'
 import { type AreaRings, assembleRings } from '../osm/assembleRings'
 import type { OsmData } from '../osm/OsmData'
 import type { OsmTags } from '../osm/OsmElement'
-import { locateElements } from '../search/locateElements'
+import { locateElements } from '../osm/locateElements'
 import type { TagClassifier } from './createTagClassifier'
 
 interface Classified<Kind> {

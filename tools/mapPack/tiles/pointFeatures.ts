@@ -1,5 +1,7 @@
 import { POI_KINDS, type PoiKind, type SettlementKind } from '../../../mobile/domain/mapStyle/tileSchema'
+import { getTerritoryStatus, type Territory } from '../../../mobile/domain/routing/territory'
 import type { OsmData } from '../osm/OsmData'
+import { parsePopulation } from '../osm/parsePopulation'
 import { createTagClassifier, type TagClassifier } from './createTagClassifier'
 import { getLabelNames, toDrawableText } from './labelText'
 import { readPoints } from './osmShapes'
@@ -73,20 +75,23 @@ const POI_MIN_ZOOMS: Record<PoiKind, number> = {
 /** A driver looks for these whether or not they have a name. */
 const UNNAMED_POI_KINDS: PoiKind[] = ['fuel', 'inspection', 'charging', 'repair', 'carWash', 'parking']
 
+const HOUSE_NUMBER_MIN_ZOOM = 17
+
 const HOUSE_NUMBERS: TagClassifier<string> = {
   keys: ['addr:housenumber'],
   findKind: (tags) => tags['addr:housenumber'],
 }
 
-export function* createSettlementFeatures(osm: OsmData): Generator<TileFeature> {
+export function* createSettlementFeatures(osm: OsmData, territory: Territory): Generator<TileFeature> {
   for (const node of osm.getNodes(SETTLEMENTS.keys)) {
-    const { capital, population = '' } = node.tags
-    const kind = capital === 'yes' ? 'capital' : SETTLEMENTS.findKind(node.tags)
+    // The seats of the occupied regions may be tagged as capitals too.
+    const isCapital = node.tags.capital === 'yes' && getTerritoryStatus(territory, node) === 'accessible'
+    const kind = isCapital ? 'capital' : SETTLEMENTS.findKind(node.tags)
     const names = getLabelNames(node.tags)
     if (kind && names) {
       const minZoom = SETTLEMENT_MIN_ZOOMS[kind]
       // A lower rank wins a collision: by kind, then by population.
-      const rank = Math.round(100 * minZoom - 10 * Math.log10(Math.max(1, parseInt(population) || 1)))
+      const rank = Math.round(100 * minZoom - 10 * Math.log10(parsePopulation(node.tags) ?? 1))
       yield { layer: 'settlement', minZoom, geometry: toPoint(node), properties: { kind, rank, ...names } }
     }
   }
@@ -111,7 +116,7 @@ export function* createHouseNumberFeatures(osm: OsmData): Generator<TileFeature>
   for (const { kind: houseNumber, point } of readPoints(osm, HOUSE_NUMBERS)) {
     yield {
       layer: 'houseNumber',
-      minZoom: 17,
+      minZoom: HOUSE_NUMBER_MIN_ZOOM,
       geometry: toPoint(point),
       properties: { number: toDrawableText(houseNumber) },
     }

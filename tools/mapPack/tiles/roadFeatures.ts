@@ -32,6 +32,7 @@ const MIN_ZOOMS: Record<RoadKind, { line: number; label: number }> = {
 }
 
 const LINK_MIN_ZOOM = 10
+const MIN_SHIELD_ZOOMS = { international: 7, national: 10 }
 const MAX_SHIELD_ZOOM = 14
 
 /** Georgia's international roads are `ს 1`, and its national ones `შ 1`. */
@@ -84,14 +85,15 @@ function* createShields({ tags, points }: Road, claimedCells: Set<string>): Gene
     return
   }
   const isInternational = prefix === 'ს' || prefix === 'S'
+  const kind = isInternational ? 'international' : 'national'
   const properties = isInternational
-    ? { kind: 'international', ka: `ს ${digits}`, en: `S${digits}`, ru: `S${digits}` }
-    : { kind: 'national', ka: `შ ${digits}`, en: `Sh${digits}`, ru: `Sh${digits}` }
+    ? { kind, ka: `ს ${digits}`, en: `S${digits}`, ru: `S${digits}` }
+    : { kind, ka: `შ ${digits}`, en: `Sh${digits}`, ru: `Sh${digits}` }
 
   for (const point of points) {
     const { x, y } = toMercator(point)
     let minZoom = Infinity
-    for (let zoom = MAX_SHIELD_ZOOM; zoom >= (isInternational ? 7 : 10); zoom--) {
+    for (let zoom = MAX_SHIELD_ZOOM; zoom >= MIN_SHIELD_ZOOMS[kind]; zoom--) {
       const key = `${properties.en} ${zoom} ${Math.floor(x * 2 ** (zoom + 1))} ${Math.floor(y * 2 ** (zoom + 1))}`
       if (claimedCells.has(key)) {
         break

@@ -12,10 +12,13 @@ export const listTiles = (bounds: Bounds, zoom: number, marginTiles = 0): TileAd
   const scale = 2 ** zoom
   const northWest = toMercator({ lat: bounds.north, lon: bounds.west })
   const southEast = toMercator({ lat: bounds.south, lon: bounds.east })
-  const toIndex = (value: number): number => Math.max(0, Math.min(scale - 1, Math.floor(value)))
+  const minX = Math.max(0, Math.floor(northWest.x * scale - marginTiles))
+  const minY = Math.max(0, Math.floor(northWest.y * scale - marginTiles))
+  const maxX = Math.min(scale - 1, Math.floor(southEast.x * scale + marginTiles))
+  const maxY = Math.min(scale - 1, Math.floor(southEast.y * scale + marginTiles))
   const tiles: TileAddress[] = []
-  for (let x = toIndex(northWest.x * scale - marginTiles); x <= toIndex(southEast.x * scale + marginTiles); x++) {
-    for (let y = toIndex(northWest.y * scale - marginTiles); y <= toIndex(southEast.y * scale + marginTiles); y++) {
+  for (let x = minX; x <= maxX; x++) {
+    for (let y = minY; y <= maxY; y++) {
       tiles.push({ zoom, x, y })
     }
   }

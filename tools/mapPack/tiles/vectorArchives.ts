@@ -2,7 +2,7 @@ import { TileType } from 'pmtiles'
 import { type Bounds, getBounds } from '../../../mobile/domain/geo/bounds'
 import { MIN_TILE_ZOOM } from '../../../mobile/domain/mapStyle/tileSchema'
 import { BUFFER_TILES, createTileEncoder, type TileEncoder } from './createTileEncoder'
-import { FeatureSpool } from './FeatureSpool'
+import { FeatureTable } from './FeatureTable'
 import { PmTilesWriter } from './PmTilesWriter'
 import type { TileFeature } from './TileFeature'
 import { listChildTiles, listTiles, type TileAddress } from './tileGrid'
@@ -14,7 +14,7 @@ const MAX_BACKDROP_ZOOM = 11
 /** Covers a tilted view whose centre is on the border. */
 const BACKDROP_MARGIN_TILES = 3
 
-/** Each band is cut one tile of its `minZoom` at a time, which bounds the memory by the busiest such tile. */
+/** Each band is cut one tile of its `minZoom` at a time, which bounds the heap by the busiest such tile. */
 const ZOOM_BANDS = [
   { minZoom: MIN_TILE_ZOOM, maxZoom: 7 },
   { minZoom: 8, maxZoom: 10 },
@@ -45,29 +45,45 @@ const writeTileTree = (writer: PmTilesWriter, encodeTile: TileEncoder, tile: Til
   }
 }
 
-/** Writes every tile that a feature touches. `features` may be more than fit in memory. */
-export const writeDetailArchive = (filePath: string, features: Iterable<TileFeature>, bounds: Bounds): void => {
-  const spool = new FeatureSpool(`${filePath}.spool`)
-  const layerNames = new Set<string>()
+interface FeatureGroup {
+  rootTile: TileAddress
+  maxZoom: number
+  featureIndexes: number[]
+}
+
+/** Adds `features` to `table`, and groups them by each tile at which a band that shows them starts. */
+const groupByRootTile = (features: Iterable<TileFeature>, table: FeatureTable): FeatureGroup[] => {
+  const groups = new Map<string, FeatureGroup>()
   for (const feature of features) {
+    const featureIndex = table.addFeature(feature)
     const featureBounds = getFeatureBounds(feature)
     const bands = ZOOM_BANDS.filter(({ maxZoom }) => Math.min(feature.minZoom, MAX_DETAIL_ZOOM) <= maxZoom)
-    spool.addFeature(
-      feature,
-      bands.flatMap(({ minZoom }) => listTiles(featureBounds, minZoom, BUFFER_TILES)),
-    )
-    layerNames.add(feature.layer)
+    for (const { minZoom, maxZoom } of bands) {
+      for (const rootTile of listTiles(featureBounds, minZoom, BUFFER_TILES)) {
+        const key = `${rootTile.zoom}/${rootTile.x}/${rootTile.y}`
+        const group = groups.get(key) ?? { rootTile, maxZoom, featureIndexes: [] }
+        groups.set(key, group)
+        group.featureIndexes.push(featureIndex)
+      }
+    }
   }
+  return [...groups.values()]
+}
 
+/** Writes every tile that a feature touches. */
+export const writeDetailArchive = (filePath: string, features: Iterable<TileFeature>, bounds: Bounds): void => {
+  const table = new FeatureTable()
+  const layerNames = new Set<string>()
   const writer = new PmTilesWriter(filePath, {
     tileType: TileType.Mvt,
     minZoom: MIN_TILE_ZOOM,
     maxZoom: MAX_DETAIL_ZOOM,
     bounds,
   })
-  for (const { tile, features: tileFeatures } of spool.readGroups()) {
-    const [{ maxZoom }] = ZOOM_BANDS.filter(({ minZoom }) => minZoom === tile.zoom)
-    writeTileTree(writer, createTileEncoder(tileFeatures, MAX_DETAIL_ZOOM), tile, maxZoom)
+  for (const { rootTile, maxZoom, featureIndexes } of groupByRootTile(features, table)) {
+    const groupFeatures = featureIndexes.map((featureIndex) => table.getFeature(featureIndex))
+    groupFeatures.forEach(({ layer }) => layerNames.add(layer))
+    writeTileTree(writer, createTileEncoder(groupFeatures, MAX_DETAIL_ZOOM), rootTile, maxZoom)
   }
   writer.finishArchive(describeLayers(layerNames))
 }

@@ -1,4 +1,4 @@
-import { mkdtempSync, readdirSync, rmSync } from 'node:fs'
+import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
 import fc from 'fast-check'
@@ -8,7 +8,11 @@ import { SampleOsm } from '../../../dev/sampleMap/SampleOsm'
 import { OsmData } from '../../../mapPack/osm/OsmData'
 import { createAreaFeatures } from '../../../mapPack/tiles/areaFeatures'
 import { PmTilesWriter } from '../../../mapPack/tiles/PmTilesWriter'
-import { createHouseNumberFeatures, createPoiFeatures } from '../../../mapPack/tiles/pointFeatures'
+import {
+  createHouseNumberFeatures,
+  createPoiFeatures,
+  createSettlementFeatures,
+} from '../../../mapPack/tiles/pointFeatures'
 import { createRoadFeatures, createStreetNameFeatures } from '../../../mapPack/tiles/roadFeatures'
 import { listTiles } from '../../../mapPack/tiles/tileGrid'
 import { writeDetailArchive } from '../../../mapPack/tiles/vectorArchives'
@@ -70,6 +74,8 @@ describe('PmTilesWriter', () => {
 
 describe('areas', () => {
   const toMember = (role, ref) => ({ type: 'way', role, ref })
+  const listCoverage = (features, lonOffsetsDeg) =>
+    lonOffsetsDeg.map((offsetDeg) => isPointCovered(features, { ...CENTER, lon: CENTER.lon + offsetDeg }))
 
   it('cut a hole from the outer ring that contains it', async () => {
     const otherLake = osm.addArea(createSquare(parsePoint('41.5,44.5'), 0.002), {})
@@ -80,8 +86,28 @@ describe('areas', () => {
 
     const water = await buildLayer(createAreaFeatures, 'water')
 
-    expect(isPointCovered(water, CENTER)).toBe(false)
-    expect(isPointCovered(water, { ...CENTER, lon: CENTER.lon + 0.0015 })).toBe(true)
+    expect(listCoverage(water, [0, 0.0015])).toEqual([false, true])
+  })
+
+  it('cut a hole from the innermost of nested outer rings', () => {
+    const roles = ['outer', 'inner', 'outer', 'inner']
+    const members = roles.map((role, index) =>
+      toMember(role, osm.addArea(createSquare(CENTER, 0.004 - index / 1000), {})),
+    )
+    osm.addRelation(members.toReversed(), { type: 'multipolygon', natural: 'water' })
+
+    const [{ geometry }] = createAreaFeatures(OsmData.fromElements(osm.elements))
+
+    expect(geometry.coordinates.map((rings) => rings.length)).toEqual([2, 2])
+  })
+
+  it('store the buildings of a tile as one feature', async () => {
+    osm.addArea(createSquare(CENTER, 0.0001), { building: 'yes' })
+    osm.addArea(createSquare({ ...CENTER, lon: CENTER.lon + 0.001 }, 0.0001), { building: 'house' })
+
+    const [buildings] = await buildLayer(createAreaFeatures, 'building')
+
+    expect(listCoverage([buildings], [0, 0.0005, 0.001])).toEqual([true, false, true])
   })
 
   it('skip a multipolygon whose member is outside the extract', async () => {
@@ -104,14 +130,6 @@ describe('areas', () => {
     osm.addArea(createSquare(CENTER, 0.25), { natural: 'wood' })
 
     expect(isPointCovered(await buildLayer(createAreaFeatures, 'landcover'), CENTER)).toBe(true)
-  })
-
-  it('leave no temporary files', async () => {
-    osm.addArea(createSquare(CENTER, 0.001), { building: 'yes' })
-
-    await buildLayer(createAreaFeatures, 'building')
-
-    expect(readdirSync(directory)).toEqual(['test.pmtiles'])
   })
 })
 
@@ -143,6 +161,13 @@ describe('roads', () => {
     expect(await buildLayer(createStreetNameFeatures, 'street')).toHaveLength(1)
   })
 
+  it('keep separate parts of a named street as separate features', async () => {
+    osm.addWay(eastwardPoints, { highway: 'residential', name: 'ბარნოვის ქუჩა' })
+    osm.addWay(parsePoints('41.713,44.785 41.713,44.79'), { highway: 'residential', name: 'ბარნოვის ქუჩა' })
+
+    expect(await buildLayer(createStreetNameFeatures, 'street')).toHaveLength(2)
+  })
+
   it.each([
     ['ს 1', 'S1'],
     ['E 60;ს1', 'S1'],
@@ -161,6 +186,18 @@ describe('points', () => {
     osm.addArea(createSquare(CENTER, 0.0002), { amenity: 'fuel' })
 
     expect(await buildLayer(createPoiFeatures, 'poi')).toMatchObject([{ properties: { kind: 'fuel' } }])
+  })
+
+  it.each([
+    [false, 'capital'],
+    [true, 'city'],
+  ])('show a tagged capital with isOccupied %s as a %s', (isOccupied, expectedKind) => {
+    const city = { type: 'node', id: 1, ...CENTER, tags: { place: 'city', capital: 'yes', name: 'ქალაქი' } }
+    const territory = { country: { containsPoint: () => true }, occupied: { containsPoint: () => isOccupied } }
+
+    const [{ properties }] = createSettlementFeatures(OsmData.fromElements([city]), territory)
+
+    expect(properties.kind).toBe(expectedKind)
   })
 
   it('include the number of a building', async () => {

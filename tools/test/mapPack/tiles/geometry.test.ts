@@ -35,9 +35,11 @@ describe('createSea', () => {
   const isSea = (coastlines, point) =>
     isPointCovered([{ geometry: { coordinates: createSea(coastlines, land) } }], point)
 
-  it('follows the coastline where it differs from the coarse land', () => {
-    expect(isSea([createCoastline(43, 41)], { lat: 42, lon: 41.55 })).toBe(true)
-    expect(isSea([createCoastline(43, 41)], { lat: 42, lon: 41.65 })).toBe(false)
+  it.each([
+    [41.55, true],
+    [41.65, false],
+  ])('follows the coastline rather than the coarse land at longitude %f', (lon, expected) => {
+    expect(isSea([createCoastline(43, 41)], { lat: 42, lon })).toBe(expected)
   })
 
   it('bridges a gap in the coastline', () => {

@@ -1,5 +1,5 @@
-import type { LatLon } from '../../../mobile/domain/geo/LatLon'
-import { projectOnSegment } from '../../../mobile/domain/geo/segment'
+import type { LatLon } from '../../mobile/domain/geo/LatLon'
+import { projectOnSegment } from '../../mobile/domain/geo/segment'
 
 /** Douglas-Peucker. `line` has at least two points. */
 export const simplifyLine = (line: LatLon[], toleranceM: number): LatLon[] => {

@@ -1,7 +1,7 @@
 import { getBounds } from '../../../mobile/domain/geo/bounds'
 import type { LatLon } from '../../../mobile/domain/geo/LatLon'
-import type { OsmData } from '../osm/OsmData'
-import type { OsmMember, OsmTags } from '../osm/OsmElement'
+import type { OsmData } from './OsmData'
+import type { OsmMember, OsmTags } from './OsmElement'
 
 export interface LocatedElement {
   /** Such as `way/42`. */
