@@ -3,11 +3,15 @@ import type { QueryWord } from './parseQuery'
 import type { Hit } from './scoreFeatures'
 import { readText } from './SearchIndex'
 
-const EXACT_HOUSE_POINTS = 24
-/** For another letter or block of the same number. */
-const SIMILAR_HOUSE_POINTS = 14
+/** For any letter or block of the query's number. */
+const HOUSE_POINTS = 14
+/** Added for the part of the query's number that a house spells out: `12` is two thirds of `12a`. */
+const COVERAGE_POINTS = 10
 /** When the query lacks a number of the street's name: "Gldani 3" is rarely house 3 of "Gldani Microdistrict 1". */
 const UNTYPED_NUMBER_PENALTY = 25
+
+/** The first letters of the Georgian, Latin and Russian alphabets. */
+const HOUSE_LETTER = /^[a-gv]$/
 
 interface HouseQuery {
   /** The query's numbers that are not part of the street's name, each with the letter that follows it. */
@@ -17,14 +21,22 @@ interface HouseQuery {
 
 const parseHouseQuery = (streetName: string, words: QueryWord[]): HouseQuery => {
   const untypedNumbers = new Set(foldName(streetName).filter(isNumberWord))
-  const houseWords = words.flatMap(({ text, numberKey, optionalFor }, position) => {
-    if (untypedNumbers.delete(numberKey ?? '') || !isNumberWord(text) || optionalFor === 'all') {
-      return []
+  const houseWords: string[] = []
+  words.forEach(({ text, numberKey, optionalFor }, position) => {
+    if (numberKey && untypedNumbers.has(numberKey)) {
+      untypedNumbers.delete(numberKey)
+    } else if (isNumberWord(text) && optionalFor !== 'all') {
+      const nextText = words[position + 1]?.text ?? ''
+      houseWords.push(HOUSE_LETTER.test(nextText) ? text + nextText : text)
     }
-    const nextText = words[position + 1]?.text ?? ''
-    return /^[a-gv]$/.test(nextText) ? [text + nextText] : [text]
   })
   return { houseWords, penalty: untypedNumbers.size > 0 ? UNTYPED_NUMBER_PENALTY : 0 }
+}
+
+const scoreHouse = (houseText: string, queryKey: string): number => {
+  const houseKey = foldWord(splitWords(houseText).filter(isNumberWord).join(' '))
+  const coverage = queryKey.startsWith(houseKey) ? houseKey.length / queryKey.length : 0
+  return HOUSE_POINTS + COVERAGE_POINTS * coverage
 }
 
 /** Returns the houses of `street` that have the query's house number. */
@@ -46,8 +58,7 @@ export const findHouses = (street: Hit, words: QueryWord[]): Hit[] => {
     const firstNumber = houseFirstNumbers[houseIndex]
     const isOnSameSide = (houseNumber - firstNumber) % 2 === 0
     if (isOnSameSide && firstNumber <= houseNumber && houseNumber <= houseLastNumbers[houseIndex]) {
-      const numberWords = splitWords(readText(index, houseTexts[houseIndex], 'en')).filter(isNumberWord)
-      const points = foldWord(numberWords.join(' ')) === queryKey ? EXACT_HOUSE_POINTS : SIMILAR_HOUSE_POINTS
+      const points = scoreHouse(readText(index, houseTexts[houseIndex], 'en'), queryKey)
       hits.push({ ...street, houseIndex, score: street.score + points - penalty })
     }
   }

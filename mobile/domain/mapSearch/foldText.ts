@@ -34,6 +34,7 @@ const KEYBOARD_SPELLINGS: Spellings = { ...COMMON_SPELLINGS, w: 'c', x: 'h', y: 
 /** The same keys with Shift, which writers leave out: `wiatura`. */
 const SHIFTED_KEYBOARD_SPELLINGS: Spellings = { ...KEYBOARD_SPELLINGS, c: 'C', w: 'C' }
 
+/** `მე-9`, `1-ლი`, `9th` or `9-я`. Either group holds the number. */
 const ORDINAL = /(?:მე-?)?(\d+)(?:-?(?:ე?ლი|st|nd|rd|th)|-(?:ე|[а-я]{1,2}))(?![a-zа-яა-ჰ])|მე-?(\d+)/g
 
 const ROMAN_NUMERALS = 'i ii iii iv v vi vii viii ix x xi xii xiii xiv xv xvi xvii xviii xix xx'.split(' ')
@@ -79,12 +80,12 @@ const MIN_STEM_LENGTH = 3
 /** Returns the nominative and genitive forms that `key` may have. Most are not words, and match nothing. */
 export const listInflections = (key: string): string[] => {
   const stem = key.replace(/[aeiou]s?$|(?<=[^aeiou])s$/, '')
-  // A Georgian genitive can drop the stem's last vowel: ყვარელი, ყვარლის.
-  const contractedStem = stem.replace(/[aeo]([lmnr])$/, '$1')
-  const expandedStems = ['a', 'e', 'o'].map((vowel) => stem.replace(/(?<=[^aeiou])([lmnr])$/, `${vowel}$1`))
   if (stem.length < MIN_STEM_LENGTH) {
     return []
   }
+  // A Georgian genitive can drop the stem's last vowel: ყვარელი, ყვარლის.
+  const contractedStem = stem.replace(/[aeo]([lmnr])$/, '$1')
+  const expandedStems = ['a', 'e', 'o'].map((vowel) => stem.replace(/(?<=[^aeiou])([lmnr])$/, `${vowel}$1`))
   return [
     ...CASE_ENDINGS.map((ending) => stem + ending),
     `${contractedStem}is`,

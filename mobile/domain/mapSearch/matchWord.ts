@@ -47,9 +47,10 @@ export const matchWord = (dictionary: TermDictionary, word: QueryWord): WordMatc
   const prefixRanges = findRanges([...word.keys, ...word.extendedKeys])
   const typoKeys = word.keys.filter((key) => key.length >= MIN_TYPO_LENGTH)
   const typoRanges = typoKeys.flatMap((key) => dictionary.findTypoRanges(key))
+  const allowsTypoPrefix = typoKeys.some((key) => key.length >= MIN_TYPO_PREFIX_LENGTH)
 
   // In ascending order of quality, so that a term keeps its best.
-  addRanges(typoKeys[0]?.length >= MIN_TYPO_PREFIX_LENGTH ? typoRanges : [], QUALITY.typoPrefix)
+  addRanges(allowsTypoPrefix ? typoRanges : [], QUALITY.typoPrefix)
   addRanges(selectWholeTerms(typoRanges), QUALITY.typo)
   addRanges(prefixRanges, QUALITY.prefix)
   addRanges(selectWholeTerms(findRanges(word.keys.flatMap(listInflections))), QUALITY.inflected)

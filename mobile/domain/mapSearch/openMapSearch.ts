@@ -9,11 +9,13 @@ import { openSearchIndex, readResult } from './SearchIndex'
 import { searchIndexes } from './searchIndexes'
 
 const MAX_QUERY_LENGTH = 300
+/** The part of a category's results that may be other sites of that name, such as a café named "Fuel". */
 const MAX_NAMESAKE_RATIO = 0.2
 
 /** A query that is only the keyword of one of these lists its sites by distance. */
 const DISTANCE_RANKED_CATEGORIES: MapCategory[] = [...NEARBY_CATEGORIES, 'carParts', 'pharmacy', 'atm', 'police']
 
+/** A text that is searched as a name and as an address can find one feature twice. */
 const removeDuplicates = (results: SearchResult[]): SearchResult[] =>
   results.filter((result, position) => results.findIndex(({ id }) => id === result.id) === position)
 
@@ -40,7 +42,6 @@ export const openMapSearch = (baseReader: ByteRangeReader, streetNamesReader: By
       if (!category || !origin) {
         return removeDuplicates(results)
       }
-      // A café that is named "Fuel" follows the fuel stations.
       const namesakes = results.filter((result) => result.category !== category).slice(0, limit * MAX_NAMESAKE_RATIO)
       return [...findNearest(category, { origin, language, limit: limit - namesakes.length }), ...namesakes]
     },

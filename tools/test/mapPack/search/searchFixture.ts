@@ -4,9 +4,14 @@ import { readSearchFeatures } from '../../../mapPack/search/buildSearchIndexes'
 
 const elements = []
 
-const addElement = (element) => elements.push({ ...element, id: elements.length + 1 })
+const addElement = (element) => {
+  const id = elements.length + 1
+  elements.push({ ...element, id })
+  return id
+}
+
 const addNode = (lat, lon, tags?) => addElement({ type: 'node', lat, lon, tags })
-const addWay = (points, tags) => addElement({ type: 'way', refs: points.map(([lat, lon]) => addNode(lat, lon)), tags })
+const addStreet = (lat, lons, tags) => addElement({ type: 'way', refs: lons.map((lon) => addNode(lat, lon)), tags })
 const listCorners = (lat, lon, radius) =>
   [
     [-1, -1],
@@ -37,44 +42,16 @@ addNode(38, 44.5, { place: 'city', name: 'Abroad' })
 addRelation(addSquare(41.87, 44.71, 0.05), 'outer', { admin_level: '6', name: 'მცხეთის მუნიციპალიტეტი' })
 
 const AVENUE = 'ილია ჭავჭავაძის გამზირი'
-addWay(
-  [
-    [41.71, 44.76],
-    [41.71, 44.77],
-  ],
-  { highway: 'primary', name: AVENUE },
-)
-addWay(
-  [
-    [41.71, 44.77],
-    [41.71, 44.78],
-  ],
-  { highway: 'primary', name: AVENUE, 'name:en': 'Ilia Chavchavadze Avenue' },
-)
-addWay(
-  [
-    [42.26, 42.69],
-    [42.26, 42.7],
-  ],
-  { highway: 'residential', name: 'ჭავჭავაძის ქუჩა' },
-)
-addWay(
-  [
-    [41.692, 44.8],
-    [41.692, 44.803],
-  ],
-  { highway: 'residential', name: 'ქუთაისის ქუჩა' },
-)
-addWay(
-  [
-    [41.68, 44.8],
-    [41.68, 44.803],
-  ],
-  { highway: 'residential', name: '9 აპრილის ქუჩა' },
-)
+addStreet(41.71, [44.76, 44.77], { highway: 'primary', name: AVENUE })
+addStreet(41.71, [44.77, 44.78], { highway: 'primary', name: AVENUE, 'name:en': 'Ilia Chavchavadze Avenue' })
+addStreet(42.26, [42.69, 42.7], { highway: 'residential', name: 'ჭავჭავაძის ქუჩა' })
+addStreet(41.692, [44.8, 44.803], { highway: 'residential', name: 'ქუთაისის ქუჩა' })
+addStreet(41.68, [44.8, 44.803], { highway: 'residential', name: '9 აპრილის ქუჩა' })
+addStreet(41.405, [43.48, 43.49], { highway: 'residential', name: 'Տերյան', 'name:ka': 'ტერიანის ქუჩა' })
+addStreet(41.406, [43.48, 43.49], { highway: 'residential', name: 'Չարենց', 'name:ka': 'ჩარენცის ქუჩა' })
 
-addNode(41.7105, 44.761, { 'addr:street': AVENUE, 'addr:housenumber': '12' })
 addNode(41.7105, 44.762, { 'addr:street': AVENUE, 'addr:housenumber': '12ა' })
+addNode(41.7105, 44.761, { 'addr:street': AVENUE, 'addr:housenumber': '12' })
 addNode(41.7105, 44.763, { 'addr:street': AVENUE, 'addr:housenumber': '15-19' })
 addNode(41.7105, 44.764, { 'addr:street': 'Chavchavadze Ave', 'addr:housenumber': '20' })
 addSquare(41.7105, 44.765, 0.0001, { 'addr:street': AVENUE, 'addr:housenumber': '30' })
@@ -100,6 +77,10 @@ addNode(41.691, 44.8, { amenity: 'parking', access: 'private' })
 addNode(41.72, 44.75, { amenity: 'clinic', name: 'ჯანმრთელობის სახლი' })
 addNode(41.69, 44.9, { shop: 'mall', name: 'East Point' })
 addNode(42.271, 42.701, { amenity: 'pharmacy', name: 'Panacea' })
+// Five unnamed chargers in a row, 56 m apart.
+for (let index = 0; index < 5; index++) {
+  addNode(41.73 + index * 0.0005, 44.8, { amenity: 'charging_station' })
+}
 
 export const SEARCH_FEATURES = readSearchFeatures(OsmData.fromElements(elements), {
   country: createSquarePolygon(42, 44, 2),
