@@ -74,7 +74,7 @@ export const DAY_PALETTE: MapPalette = {
   },
   label: '#24262B',
   labelSecondary: '#4B4F57',
-  labelMuted: '#70727A',
+  labelMuted: '#5D5F67',
   labelWater: '#2F6C99',
   labelOccupied: '#96352D',
   labelHalo: '#FFFFFF',

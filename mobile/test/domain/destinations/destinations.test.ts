@@ -1,6 +1,6 @@
 import { prependRecentDestination } from '@/domain/destinations/destination'
 import { listAvailableKinds, placeFormSchema } from '@/domain/destinations/place'
-import { summarizeMountainRoute } from '@/domain/destinations/routeSummary'
+import { getDestinationGapM, sortWarnings, summarizeMountainRoute } from '@/domain/destinations/routeSummary'
 
 const createDestination = (index) => ({
   label: `${index}`,
@@ -53,5 +53,23 @@ describe('summarizeMountainRoute', () => {
 
   it('counts a level road above 1,500 m', () => {
     expect(summarizeMountainRoute(createProfile(2000, 2050))).not.toBeNull()
+  })
+})
+
+describe('getDestinationGapM', () => {
+  const route = { distanceM: 1112, geometry: { lats: [41, 41.01], lons: [44, 44], distancesM: [0, 1112] } }
+
+  it('returns null for a destination within 300 m of the end of the route', () => {
+    expect(getDestinationGapM(route, { lat: 41.012, lon: 44 })).toBeNull()
+  })
+
+  it('measures the distance to a destination beyond the road', () => {
+    expect(getDestinationGapM(route, { lat: 41.02, lon: 44 })).toBeCloseTo(1112, 0)
+  })
+})
+
+describe('sortWarnings', () => {
+  it('puts the occupation line first', () => {
+    expect(sortWarnings([{ type: 'unpaved' }, { type: 'nearOccupationLine' }])[0].type).toBe('nearOccupationLine')
   })
 })
