@@ -1064,6 +1064,56 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/ApiError"
+  /map-packs/{buildId}/{fileName}/chunks/{chunkIndex}:
+    get:
+      operationId: getMapPackChunk
+      summary: Returns one chunk of a file that has chunkGzipBytes in the manifest
+      security: []
+      parameters:
+        - schema:
+            type: string
+            pattern: ^\w[\w-]*$
+          required: true
+          name: buildId
+          in: path
+        - schema:
+            type: string
+            pattern: ^\w[\w.@-]*$
+          required: true
+          name: fileName
+          in: path
+        - schema:
+            type: string
+            pattern: ^\d{1,6}$
+          required: true
+          name: chunkIndex
+          in: path
+      responses:
+        "200":
+          description: "The chunk, always with Content-Encoding: gzip."
+          content:
+            application/octet-stream:
+              schema:
+                type: string
+                format: binary
+        "400":
+          description: A parameter or the body is invalid.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "404":
+          description: The chunk is not published in compressed form.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
+        "429":
+          description: A rate limit is exceeded. See the Retry-After header.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ApiError"
   /qr/{token}:
     get:
       operationId: getNoticeForm
