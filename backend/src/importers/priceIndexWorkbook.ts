@@ -7,8 +7,8 @@ export interface Worksheet {
   data: unknown[][]
 }
 
-const FIRST_YEAR = 2011
-const MONTH_HEADERS = ['I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX', 'X', 'XI', 'XII']
+export const FIRST_YEAR = 2011
+export const MONTH_HEADERS = ['I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX', 'X', 'XI', 'XII']
 const ITEM_PATTERN = /^used motor cars?$/i
 const TITLE_PATTERN = /previous month ?= ?100/i
 const MIN_MONTHLY_INDEX = 50
@@ -26,7 +26,7 @@ const readMonthlyIndexes = ({ sheet, data }: Worksheet): (number | null)[] => {
   if (!rows.flat().some((text) => TITLE_PATTERN.test(text))) {
     throw new OperatorError(`Sheet "${sheet}" lacks the title "Previous month=100".`)
   }
-  const headerRow = rows.find((row) => row.includes(MONTH_HEADERS[0] as string))
+  const headerRow = rows.find((row) => row.includes('I'))
   const itemRow = rows.find((row) => row.some((text) => ITEM_PATTERN.test(text)))
   if (!headerRow || !itemRow) {
     throw new OperatorError(`Sheet "${sheet}" lacks the month columns I to XII or the row "Used motor car".`)
