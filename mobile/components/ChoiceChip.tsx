@@ -13,14 +13,21 @@ interface ChoiceChipProps extends TouchableProps {
   trailingIcon?: IconName
 }
 
-const ChoiceChip = ({ label, isSelected, icon, trailingIcon, ...touchableProps }: ChoiceChipProps): ReactElement => {
+const ChoiceChip = ({
+  label,
+  isSelected,
+  icon,
+  trailingIcon,
+  style,
+  ...touchableProps
+}: ChoiceChipProps): ReactElement => {
   const colors = useColors()
   const contentColor = isSelected ? 'primary' : 'text'
   const chipColors = isSelected
     ? { backgroundColor: colors.primaryTint, borderColor: colors.primary }
     : { backgroundColor: colors.surface, borderColor: colors.outlineStrong }
   return (
-    <Touchable {...touchableProps} style={[styles.chip, chipColors]}>
+    <Touchable {...touchableProps} style={[styles.chip, chipColors, style]}>
       {icon && <Icon name={icon} size={18} color={contentColor} />}
       <AppText variant={isSelected ? 'bodyStrong' : 'body'} color={contentColor} style={styles.label}>
         {label}

@@ -19,7 +19,6 @@ export const createPaperTheme = (colors: ThemeColors, isDarkMode: boolean): MD3T
     outline: colors.outlineStrong,
     outlineVariant: colors.outline,
     error: colors.danger,
-    backdrop: colors.backdrop,
   },
 })
 

@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { SPACING } from '@/config/theme.config'
 import { useColors } from '@/hooks/useColors'
 import AppBar, { type AppBarProps } from './AppBar'
-import { useBottomInset } from './useBottomInset'
+import ScreenFooter from './ScreenFooter'
 
 export interface ScreenFrameProps extends AppBarProps {
   children: ReactNode
@@ -14,19 +13,17 @@ export interface ScreenFrameProps extends AppBarProps {
 /** The app bar, a body that fills the screen without scrolling, and an optional footer. */
 const ScreenFrame = ({ children, footer, ...appBarProps }: ScreenFrameProps): ReactElement => {
   const colors = useColors()
-  const bottomInset = useBottomInset()
   return (
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
       <AppBar {...appBarProps} />
       <View style={styles.fill}>{children}</View>
-      {!!footer && <View style={[styles.footer, { paddingBottom: bottomInset + SPACING.md }]}>{footer}</View>}
+      {!!footer && <ScreenFooter>{footer}</ScreenFooter>}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
 })
 
 export default ScreenFrame

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
-import { Modal, Portal } from 'react-native-paper'
+import Animated, { useAnimatedStyle } from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { RADIUS, SPACING } from '@/config/theme.config'
 import { useColors } from '@/hooks/useColors'
 import { useLocale } from '@/hooks/useLocale'
 import ActionButton from '../ActionButton'
 import AppText from '../AppText'
+import Overlay from './Overlay'
+import { useOverlayTransition } from './useOverlayTransition'
 
 interface ConfirmDialogProps {
   isVisible: boolean
@@ -29,18 +32,26 @@ const ConfirmDialog = ({
   isBusy,
   onConfirm,
   onCancel,
-}: ConfirmDialogProps): ReactElement => {
+}: ConfirmDialogProps): ReactElement | null => {
   const colors = useColors()
   const { t } = useLocale()
+  const insets = useSafeAreaInsets()
+  const paddingVertical = Math.max(insets.top, insets.bottom) + SPACING.lg
+  const { isMounted, progress } = useOverlayTransition(isVisible)
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }))
+
+  if (!isMounted) {
+    return null
+  }
+
   return (
-    <Portal>
-      <Modal
-        visible={isVisible}
-        onDismiss={onCancel}
-        overlayAccessibilityLabel={t('common.close')}
-        style={styles.wrapper}
-        contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
-      >
+    <Overlay
+      isVisible={isVisible}
+      progress={progress}
+      onDismiss={onCancel}
+      style={[styles.overlay, { paddingVertical }]}
+    >
+      <Animated.View style={[styles.dialog, { backgroundColor: colors.surface }, fadeStyle]}>
         <ScrollView role="alertdialog" aria-label={title} bounces={false} contentContainerStyle={styles.content}>
           <AppText role="heading" variant="heading">
             {title}
@@ -56,14 +67,14 @@ const ConfirmDialog = ({
           />
           <ActionButton label={cancelLabel ?? t('common.cancel')} variant="outlined" onPress={onCancel} />
         </ScrollView>
-      </Modal>
-    </Portal>
+      </Animated.View>
+    </Overlay>
   )
 }
 
 const styles = StyleSheet.create({
-  wrapper: { padding: SPACING.xl },
-  dialog: { maxHeight: '100%', borderRadius: RADIUS.sheet },
+  overlay: { justifyContent: 'center', paddingHorizontal: SPACING.xl },
+  dialog: { flexShrink: 1, borderRadius: RADIUS.sheet },
   content: { gap: SPACING.sm, padding: SPACING.xl },
   message: { marginBottom: SPACING.md },
 })

@@ -1,12 +1,11 @@
 import { act, render, screen } from '@testing-library/react-native'
 import { AppRegistry } from 'react-native'
+import { setUpRendering } from '../support/setUpRendering'
 import { flushPromises } from '../support/startRuntime'
 
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent')
 
-// The real clock ticks for as long as the process runs.
-const startInterval = jest.spyOn(globalThis, 'setInterval')
-afterAll(() => startInterval.mock.results.forEach(({ value }) => clearInterval(value)))
+setUpRendering()
 
 /** Renders the component that an entry point has registered, and waits for the end of startup. */
 export const renderRootComponent = async () => {

@@ -5,7 +5,6 @@ import { NEWS_ITEM, startWithCard } from '../support/serveNotices'
 
 const INSPECTION = { type: 'inspection', dueDate: '2027-01-15', reminderDays: [7], note: '' }
 
-jest.useFakeTimers()
 afterEach(() => jest.clearAllTimers())
 
 /** Restarts, with screens, a subscriber who has a card, after `arrangeState` has changed the phone or the server. */

@@ -1,4 +1,3 @@
-import { setTimeout } from 'node:timers/promises'
 import { screen } from '@testing-library/react-native'
 import { navigationRef } from '@/navigation/RootStack'
 import { selectOption, actAndFlush, openScreen, pressButton, renderApp, typeText } from '../support/renderApp'
@@ -188,7 +187,7 @@ describe('Live data', () => {
 
     await actAndFlush(() => leaveScreen(fakes))
     const commandCount = fakes.obdCommands.length
-    await actAndFlush(() => setTimeout(POLLING_CYCLE_MS))
+    await actAndFlush(() => jest.advanceTimersByTimeAsync(POLLING_CYCLE_MS))
 
     expect(fakes.obdCommands).toHaveLength(commandCount)
   })

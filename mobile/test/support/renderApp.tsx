@@ -1,7 +1,13 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { PaperProvider } from 'react-native-paper'
 import App from '@/App'
+import { RuntimeContext } from '@/context/RuntimeContext'
 import { navigationRef } from '@/navigation/RootStack'
+import { setUpRendering } from './setUpRendering'
 import { flushPromises, startRuntime } from './startRuntime'
+
+setUpRendering()
 
 /** Runs `action`, then lets the app finish the work that it started. */
 export const actAndFlush = (action) =>
@@ -25,4 +31,17 @@ export const renderApp = async (options?) => {
   render(<App runtime={context.runtime} />)
   await act(flushPromises)
   return context
+}
+
+/** Renders one component inside the app's providers. */
+export const renderComponent = async (element) => {
+  const { runtime } = await startRuntime()
+  render(
+    <RuntimeContext value={runtime}>
+      <GestureHandlerRootView>
+        <PaperProvider>{element}</PaperProvider>
+      </GestureHandlerRootView>
+    </RuntimeContext>,
+  )
+  await act(flushPromises)
 }
