@@ -50,53 +50,46 @@ export class RoadGeometry {
 
   /** Joins consecutive `edges` into one line, whose first point has the distance `startM`. */
   traceEdges(edges: number[], startM = 0): TracedEdges {
-    const end = this.getScaledStart(edges[0])
-    const line = {
-      lats: [end.lat / ROAD_COORDINATE_SCALE],
-      lons: [end.lon / ROAD_COORDINATE_SCALE],
-      distancesM: [startM],
-      edgeStartsM: [startM],
-    }
-    for (let index = 0; index < edges.length; index++) {
-      this.appendEdge(line, end, edges[index])
-    }
-    return line
-  }
-
-  /** `end` is the last point of `line` in the pack's integer units. Both are updated. */
-  private appendEdge({ lats, lons, distancesM, edgeStartsM }: TracedEdges, end: LatLon, edge: number): void {
-    const { deltaOffsets } = this
-    const road = getEdgeRoad(edge)
-    const pageStartRoad = road - (road % ROADS_PER_PAGE)
-    const deltas = this.pages.get(pageStartRoad) ?? this.loadPage(pageStartRoad)
-    const firstOffset = deltaOffsets[road] - deltaOffsets[pageStartRoad]
-    const lastOffset = deltaOffsets[road + 1] - deltaOffsets[pageStartRoad] - DELTAS_PER_POINT
-    const isForward = isForwardEdge(edge)
-    const offsetStep = isForward ? DELTAS_PER_POINT : -DELTAS_PER_POINT
+    // Without a JIT this is the costliest part of a long route, so it is one loop over local variables.
+    const { deltaOffsets, pages, startLats } = this
+    const { sqrt } = Math
     const scale = ROAD_COORDINATE_SCALE
     const metersPerLatUnit = METERS_PER_LAT_DEGREE / scale
-    const metersPerLonUnit = getMetersPerLonDegree(this.startLats[road] / scale) / scale
+    let { lat, lon } = this.getScaledStart(edges[0])
+    let distanceM = startM
+    let pointCount = 1
+    const lats = [lat / scale]
+    const lons = [lon / scale]
+    const distancesM = [distanceM]
+    const edgeStartsM = [distanceM]
 
-    let { lat, lon } = end
-    let pointCount = lats.length
-    let distanceM = distancesM[pointCount - 1]
-    let offset = isForward ? firstOffset : lastOffset
-    for (; offset >= firstOffset && offset <= lastOffset; offset += offsetStep) {
-      const latDelta = deltas[offset]
-      const lonDelta = deltas[offset + 1]
-      const northM = latDelta * metersPerLatUnit
-      const eastM = lonDelta * metersPerLonUnit
-      lat = isForward ? lat + latDelta : lat - latDelta
-      lon = isForward ? lon + lonDelta : lon - lonDelta
-      distanceM += Math.sqrt(northM * northM + eastM * eastM)
-      lats[pointCount] = lat / scale
-      lons[pointCount] = lon / scale
-      distancesM[pointCount] = distanceM
-      pointCount++
+    for (let edgeIndex = 0; edgeIndex < edges.length; edgeIndex++) {
+      const road = getEdgeRoad(edges[edgeIndex])
+      const isForward = isForwardEdge(edges[edgeIndex])
+      const metersPerLonUnit = getMetersPerLonDegree(startLats[road] / scale) / scale
+      const pageStartRoad = road - (road % ROADS_PER_PAGE)
+      const deltas = pages.get(pageStartRoad) ?? this.loadPage(pageStartRoad)
+      const firstOffset = deltaOffsets[road] - deltaOffsets[pageStartRoad]
+      const lastOffset = deltaOffsets[road + 1] - deltaOffsets[pageStartRoad] - DELTAS_PER_POINT
+      const offsetStep = isForward ? DELTAS_PER_POINT : -DELTAS_PER_POINT
+      const stopOffset = (isForward ? lastOffset : firstOffset) + offsetStep
+
+      for (let offset = isForward ? firstOffset : lastOffset; offset !== stopOffset; offset += offsetStep) {
+        const latDelta = deltas[offset]
+        const lonDelta = deltas[offset + 1]
+        const northM = latDelta * metersPerLatUnit
+        const eastM = lonDelta * metersPerLonUnit
+        lat = isForward ? lat + latDelta : lat - latDelta
+        lon = isForward ? lon + lonDelta : lon - lonDelta
+        distanceM += sqrt(northM * northM + eastM * eastM)
+        lats[pointCount] = lat / scale
+        lons[pointCount] = lon / scale
+        distancesM[pointCount] = distanceM
+        pointCount++
+      }
+      edgeStartsM[edgeIndex + 1] = distanceM
     }
-    end.lat = lat
-    end.lon = lon
-    edgeStartsM.push(distanceM)
+    return { lats, lons, distancesM, edgeStartsM }
   }
 
   /** The first point of `edge`, in the pack's integer units. */

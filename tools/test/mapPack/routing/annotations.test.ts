@@ -137,6 +137,17 @@ describe('structures and elevation', () => {
     expect(Math.max(...elevationProfile.map(({ elevationM }) => elevationM))).toBe(700)
   })
 
+  it('stays level where the model ends', () => {
+    const getElevationM = (point) => (getEastM(point) < 3500 ? 700 : null)
+    const { elevationProfile } = map.getRoute('a', 'e', { getElevationM })
+
+    expect(elevationProfile.at(-1).elevationM).toBe(700)
+  })
+
+  it('has no profile outside the model', () => {
+    expect(map.getRoute('a', 'e', { getElevationM: () => null }).elevationProfile).toEqual([])
+  })
+
   it('has no profile in a pack without elevation', () => {
     expect(map.getRoute('a', 'e').elevationProfile).toEqual([])
   })
