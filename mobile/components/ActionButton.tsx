@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native'
 import { CONTROL_HEIGHT, RADIUS, SPACING, type ColorName } from '@/config/theme.config'
 import { useColors } from '@/hooks/useColors'
+import { useIsLargeText } from '@/hooks/useIsLargeText'
 import AppText from './AppText'
 import Icon, { type IconName } from './Icon'
 import Touchable from './Touchable'
@@ -35,6 +36,7 @@ const ActionButton = ({
   style,
 }: ActionButtonProps): ReactElement => {
   const colors = useColors()
+  const isLargeText = useIsLargeText()
   const { background, border, content } = VARIANT_COLORS[variant]
   return (
     <Touchable
@@ -46,7 +48,7 @@ const ActionButton = ({
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[content]} />
       ) : (
-        icon && <Icon name={icon} color={content} size={22} />
+        icon && !isLargeText && <Icon name={icon} color={content} size={22} />
       )}
       <AppText variant="subheading" color={content} isCentered style={styles.label}>
         {label}

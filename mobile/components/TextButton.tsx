@@ -26,6 +26,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingVertical: 10,
   },
 })
 

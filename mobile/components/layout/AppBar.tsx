@@ -46,7 +46,7 @@ const AppBar = ({ title, actions }: AppBarProps): ReactElement => {
 const styles = StyleSheet.create({
   bar: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6 },
   tabScreenBar: { paddingLeft: SPACING.md },
-  title: { flex: 1, marginHorizontal: SPACING.xs },
+  title: { flex: 1, margin: SPACING.xs },
 })
 
 export default AppBar
