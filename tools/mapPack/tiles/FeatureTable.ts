@@ -1,11 +1,12 @@
 import type { Position } from 'geojson'
+import { COORDINATE_SCALE } from '../../../mobile/domain/geo/LatLon'
 import { GrowableArray } from '../GrowableArray'
 import { Interner } from '../Interner'
 import type { TileFeature } from './TileFeature'
 
 type Geometry = TileFeature['geometry']
 
-interface Attributes extends Pick<TileFeature, 'layer' | 'minZoom' | 'properties'> {
+interface Attributes extends Pick<TileFeature, 'layer' | 'minZoom' | 'priority' | 'properties'> {
   type: Geometry['type']
 }
 
@@ -54,19 +55,19 @@ export class FeatureTable {
   private readonly polygonEnds = new GrowableArray(Uint32Array)
   private readonly ringEnds = new GrowableArray(Uint32Array)
   private readonly positionEnds = new GrowableArray(Uint32Array)
-  private readonly lons = new GrowableArray(Float64Array)
-  private readonly lats = new GrowableArray(Float64Array)
+  private readonly lons = new GrowableArray(Int32Array)
+  private readonly lats = new GrowableArray(Int32Array)
 
   /** Returns the feature's index. */
-  addFeature({ layer, minZoom, properties, geometry, areaM2 = 0 }: TileFeature): number {
+  addFeature({ layer, minZoom, priority, properties, geometry, areaM2 = 0 }: TileFeature): number {
     const index = this.attributeIndexes.length
-    this.attributeIndexes.push(this.attributes.intern({ layer, minZoom, properties, type: geometry.type }))
+    this.attributeIndexes.push(this.attributes.intern({ layer, minZoom, priority, properties, type: geometry.type }))
     this.areasM2.push(areaM2)
     for (const rings of toPolygons(geometry)) {
       for (const ring of rings) {
         for (const [lon, lat] of ring) {
-          this.lons.push(lon)
-          this.lats.push(lat)
+          this.lons.push(Math.round(lon * COORDINATE_SCALE))
+          this.lats.push(Math.round(lat * COORDINATE_SCALE))
         }
         this.positionEnds.push(this.lons.length)
       }
@@ -76,13 +77,20 @@ export class FeatureTable {
     return index
   }
 
-  getFeature(index: number): TileFeature {
-    const { layer, minZoom, properties, type } = this.attributes.values[this.attributeIndexes.get(index)]
-    const geometry = fromPolygons(type, readRow(this.polygonEnds, index, this.readPolygon))
-    return { layer, minZoom, properties, geometry, areaM2: this.areasM2.get(index) }
+  getAttributes(index: number): Attributes {
+    return this.attributes.values[this.attributeIndexes.get(index)]
   }
 
-  private readonly readPosition = (index: number): Position => [this.lons.get(index), this.lats.get(index)]
+  getFeature(index: number): TileFeature {
+    const { layer, minZoom, priority, properties, type } = this.getAttributes(index)
+    const geometry = fromPolygons(type, readRow(this.polygonEnds, index, this.readPolygon))
+    return { layer, minZoom, priority, properties, geometry, areaM2: this.areasM2.get(index) }
+  }
+
+  private readonly readPosition = (index: number): Position => [
+    this.lons.get(index) / COORDINATE_SCALE,
+    this.lats.get(index) / COORDINATE_SCALE,
+  ]
   private readonly readRing = (index: number): Position[] => readRow(this.positionEnds, index, this.readPosition)
   private readonly readPolygon = (index: number): Position[][] => readRow(this.ringEnds, index, this.readRing)
 }

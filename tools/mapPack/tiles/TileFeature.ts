@@ -16,6 +16,8 @@ export interface TileFeature {
   properties: TileProperties
   /** Larger areas are drawn first, so that they do not cover smaller ones. */
   areaM2?: number
+  /** An integer from 0 that makes an area optional: `DetailBudget` leaves out the lowest priorities of a full layer. */
+  priority?: number
 }
 
 export const toPoint = (point: LatLon): Point => ({ type: 'Point', coordinates: toPosition(point) })
@@ -47,3 +49,6 @@ export const toMultiPolygon = (area: AreaRings): MultiPolygon => ({
   type: 'MultiPolygon',
   coordinates: nestRings(area).map((rings) => rings.map((ring) => ring.map(toPosition))),
 })
+
+export const countPositions = ({ coordinates }: MultiPolygon): number =>
+  coordinates.reduce((total, rings) => total + rings.reduce((sum, ring) => sum + ring.length, 0), 0)

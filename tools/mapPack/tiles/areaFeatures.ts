@@ -2,11 +2,12 @@ import type { Ring } from '../../../mobile/domain/geo/Polygon'
 import type { LandcoverKind } from '../../../mobile/domain/mapStyle/tileSchema'
 import type { AreaRings } from '../osm/assembleRings'
 import type { OsmData } from '../osm/OsmData'
+import type { OsmTags } from '../osm/OsmElement'
 import { simplifyLine } from '../simplifyLine'
 import { createTagClassifier, type TagClassifier } from './createTagClassifier'
 import { getRingAreaM2, getRingLengthM } from './measureRing'
 import { readAreas } from './osmShapes'
-import { type TileFeature, toMultiPolygon } from './TileFeature'
+import { countPositions, type TileFeature, toMultiPolygon } from './TileFeature'
 
 const SURFACES = createTagClassifier<LandcoverKind | 'water'>({
   water: ['natural=water', 'landuse=reservoir|basin', 'waterway=riverbank|dock'],
@@ -32,9 +33,16 @@ const BUILDING_MIN_ZOOM = 14
 const MIN_WATER_SIZE_POINTS = 3
 const MIN_LANDCOVER_SIZE_POINTS = 6
 
-/** Land cover is simplified by this part of its size, so that a lawn keeps its shape and a forest loses its fringe. */
-const LANDCOVER_TOLERANCE_RATIO = 0.02
-const MAX_LANDCOVER_TOLERANCE_M = 10
+/** An outline is simplified by this part of the area's size, so that a lawn keeps its shape and a forest is cheap. */
+const TOLERANCE_RATIO = 0.02
+const MAX_TOLERANCES_M = { landcover: 30, water: 5 }
+
+/** A driver finds the way by these, so they are never left out. */
+const LANDMARK_KINDS: LandcoverKind[] = ['park', 'pitch']
+
+/** A building with a name or a house number ranks like one of this many times its area. */
+const DESTINATION_AREA_FACTOR = 8
+const PRIORITIES_PER_DOUBLING = 8
 
 /** At Georgia's latitude. */
 const METERS_PER_POINT_AT_ZOOM_0 = 58_000
@@ -45,23 +53,52 @@ const sumOverRings = (rings: Ring[], measureRing: (ring: Ring) => number): numbe
 const getMinZoom = (sizeM: number, minSizePoints: number): number =>
   Math.ceil(Math.log2((minSizePoints * METERS_PER_POINT_AT_ZOOM_0) / sizeM))
 
+const getPriority = (areaM2: number): number => Math.round(PRIORITIES_PER_DOUBLING * Math.log2(1 + areaM2))
+
+const simplifyRings = ({ outerRings, innerRings }: AreaRings, sizeM: number, maxToleranceM: number): AreaRings => {
+  const toleranceM = Math.min(maxToleranceM, sizeM * TOLERANCE_RATIO)
+  return {
+    outerRings: outerRings.map((ring) => simplifyLine(ring, toleranceM)),
+    innerRings: innerRings.map((ring) => simplifyLine(ring, toleranceM)),
+  }
+}
+
 /** Water is measured by its width: simplified at a lower zoom, a river's banks would cross each other. */
 const createWater = (rings: AreaRings, areaM2: number): TileFeature => {
   const widthM = (4 * areaM2) / sumOverRings(rings.outerRings, getRingLengthM)
-  const minZoom = getMinZoom(widthM, MIN_WATER_SIZE_POINTS)
-  return { layer: 'water', minZoom, areaM2, geometry: toMultiPolygon(rings), properties: {} }
+  return {
+    layer: 'water',
+    minZoom: getMinZoom(widthM, MIN_WATER_SIZE_POINTS),
+    areaM2,
+    priority: getPriority(areaM2),
+    geometry: toMultiPolygon(simplifyRings(rings, widthM, MAX_TOLERANCES_M.water)),
+    properties: {},
+  }
 }
 
+/** Ranks by the area for each position, so that one intricate forest cannot displace all other land cover. */
 const createLandcover = (kind: LandcoverKind, rings: AreaRings, areaM2: number): TileFeature => {
   const sizeM = Math.sqrt(areaM2)
-  const toleranceM = Math.min(MAX_LANDCOVER_TOLERANCE_M, sizeM * LANDCOVER_TOLERANCE_RATIO)
-  const simplifyRing = (ring: Ring): Ring => simplifyLine(ring, toleranceM)
-  const geometry = toMultiPolygon({
-    outerRings: rings.outerRings.map(simplifyRing),
-    innerRings: rings.innerRings.map(simplifyRing),
-  })
-  const minZoom = getMinZoom(sizeM, MIN_LANDCOVER_SIZE_POINTS)
-  return { layer: 'landcover', minZoom, areaM2, geometry, properties: { kind } }
+  const geometry = toMultiPolygon(simplifyRings(rings, sizeM, MAX_TOLERANCES_M.landcover))
+  return {
+    layer: 'landcover',
+    minZoom: getMinZoom(sizeM, MIN_LANDCOVER_SIZE_POINTS),
+    areaM2,
+    priority: LANDMARK_KINDS.includes(kind) ? undefined : getPriority(areaM2 / countPositions(geometry)),
+    geometry,
+    properties: { kind },
+  }
+}
+
+const createBuilding = (tags: OsmTags, rings: AreaRings): TileFeature => {
+  const areaFactor = tags.name || tags['addr:housenumber'] ? DESTINATION_AREA_FACTOR : 1
+  return {
+    layer: 'building',
+    minZoom: BUILDING_MIN_ZOOM,
+    priority: getPriority(areaFactor * sumOverRings(rings.outerRings, getRingAreaM2)),
+    geometry: toMultiPolygon(rings),
+    properties: {},
+  }
 }
 
 export function* createAreaFeatures(osm: OsmData): Generator<TileFeature> {
@@ -71,7 +108,7 @@ export function* createAreaFeatures(osm: OsmData): Generator<TileFeature> {
       yield kind === 'water' ? createWater(rings, areaM2) : createLandcover(kind, rings, areaM2)
     }
   }
-  for (const { rings } of readAreas(osm, BUILDINGS)) {
-    yield { layer: 'building', minZoom: BUILDING_MIN_ZOOM, geometry: toMultiPolygon(rings), properties: {} }
+  for (const { tags, rings } of readAreas(osm, BUILDINGS)) {
+    yield createBuilding(tags, rings)
   }
 }

@@ -5,6 +5,7 @@ import type { OsmData } from '../osm/OsmData'
 import type { OsmTags } from '../osm/OsmElement'
 import { getWayAccess } from '../routing/tags/access'
 import { isUnpaved } from '../routing/tags/roadCondition'
+import { simplifyLine } from '../simplifyLine'
 import { createTagClassifier } from './createTagClassifier'
 import { getLabelNames } from './labelText'
 import { type TileFeature, toLineString, toPoint } from './TileFeature'
@@ -30,6 +31,9 @@ const MIN_ZOOMS: Record<RoadKind, { line: number; label: number }> = {
   service: { line: 14, label: 15 },
   track: { line: 13, label: 15 },
 }
+
+const ROAD_TOLERANCE_M = 0.3
+const TRACK_TOLERANCE_M = 4
 
 const LINK_MIN_ZOOM = 10
 const MIN_SHIELD_ZOOMS = { international: 7, national: 10 }
@@ -64,10 +68,11 @@ const createRoadLine = ({ kind, tags, points }: Road): TileFeature => {
   const isLink = tags.highway?.endsWith('_link')
   const isForwardClosed = getWayAccess(tags, 'forward') === 'closed'
   const isOneWay = isForwardClosed !== (getWayAccess(tags, 'backward') === 'closed')
+  const line = simplifyLine(points, kind === 'track' ? TRACK_TOLERANCE_M : ROAD_TOLERANCE_M)
   return {
     layer: 'road',
     minZoom: Math.max(MIN_ZOOMS[kind].line, isLink ? LINK_MIN_ZOOM : 0),
-    geometry: toLineString(isForwardClosed ? points.toReversed() : points),
+    geometry: toLineString(isForwardClosed ? line.toReversed() : line),
     properties: {
       kind,
       level: getLevel(tags),

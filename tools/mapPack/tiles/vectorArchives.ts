@@ -2,6 +2,7 @@ import { TileType } from 'pmtiles'
 import { type Bounds, getBounds } from '../../../mobile/domain/geo/bounds'
 import { MIN_TILE_ZOOM } from '../../../mobile/domain/mapStyle/tileSchema'
 import { BUFFER_TILES, createTileEncoder, type TileEncoder } from './createTileEncoder'
+import { DetailBudget } from './DetailBudget'
 import { FeatureTable } from './FeatureTable'
 import { PmTilesWriter } from './PmTilesWriter'
 import type { TileFeature } from './TileFeature'
@@ -20,6 +21,11 @@ const ZOOM_BANDS = [
   { minZoom: 8, maxZoom: 10 },
   { minZoom: 11, maxZoom: MAX_DETAIL_ZOOM },
 ]
+
+interface RootTile {
+  tile: TileAddress
+  maxZoom: number
+}
 
 const getFeatureBounds = ({ geometry }: TileFeature): Bounds => {
   if (geometry.type === 'Point') {
@@ -45,34 +51,46 @@ const writeTileTree = (writer: PmTilesWriter, encodeTile: TileEncoder, tile: Til
   }
 }
 
-interface FeatureGroup {
-  rootTile: TileAddress
-  maxZoom: number
-  featureIndexes: number[]
+/** The tiles at which the bands that show `feature` start, each with its band's last zoom. */
+const listRootTiles = (feature: TileFeature): RootTile[] => {
+  const featureBounds = getFeatureBounds(feature)
+  return ZOOM_BANDS.filter(({ maxZoom }) => Math.min(feature.minZoom, MAX_DETAIL_ZOOM) <= maxZoom).flatMap(
+    ({ minZoom, maxZoom }) => listTiles(featureBounds, minZoom, BUFFER_TILES).map((tile) => ({ tile, maxZoom })),
+  )
 }
 
-/** Adds `features` to `table`, and groups them by each tile at which a band that shows them starts. */
-const groupByRootTile = (features: Iterable<TileFeature>, table: FeatureTable): FeatureGroup[] => {
-  const groups = new Map<string, FeatureGroup>()
+/** Yields the features that fit `budget`, for one root tile at a time. */
+function* groupByRootTile(
+  features: Iterable<TileFeature>,
+  budget: DetailBudget,
+): Generator<RootTile & { features: TileFeature[] }> {
+  const table = new FeatureTable()
+  const groups = new Map<string, RootTile & { featureIndexes: number[] }>()
   for (const feature of features) {
     const featureIndex = table.addFeature(feature)
-    const featureBounds = getFeatureBounds(feature)
-    const bands = ZOOM_BANDS.filter(({ maxZoom }) => Math.min(feature.minZoom, MAX_DETAIL_ZOOM) <= maxZoom)
-    for (const { minZoom, maxZoom } of bands) {
-      for (const rootTile of listTiles(featureBounds, minZoom, BUFFER_TILES)) {
-        const key = `${rootTile.zoom}/${rootTile.x}/${rootTile.y}`
-        const group = groups.get(key) ?? { rootTile, maxZoom, featureIndexes: [] }
-        groups.set(key, group)
-        group.featureIndexes.push(featureIndex)
-      }
+    budget.addFeature(feature)
+    for (const { tile, maxZoom } of listRootTiles(feature)) {
+      const key = `${tile.zoom}/${tile.x}/${tile.y}`
+      const group = groups.get(key) ?? { tile, maxZoom, featureIndexes: [] }
+      groups.set(key, group)
+      group.featureIndexes.push(featureIndex)
     }
   }
-  return [...groups.values()]
+
+  const fitsBudget = budget.createFilter()
+  for (const { tile, maxZoom, featureIndexes } of groups.values()) {
+    const keptIndexes = featureIndexes.filter((featureIndex) => fitsBudget(table.getAttributes(featureIndex)))
+    yield { tile, maxZoom, features: keptIndexes.map((featureIndex) => table.getFeature(featureIndex)) }
+  }
 }
 
 /** Writes every tile that a feature touches. */
-export const writeDetailArchive = (filePath: string, features: Iterable<TileFeature>, bounds: Bounds): void => {
-  const table = new FeatureTable()
+export const writeDetailArchive = (
+  filePath: string,
+  features: Iterable<TileFeature>,
+  bounds: Bounds,
+  budget = new DetailBudget(),
+): void => {
   const layerNames = new Set<string>()
   const writer = new PmTilesWriter(filePath, {
     tileType: TileType.Mvt,
@@ -80,10 +98,9 @@ export const writeDetailArchive = (filePath: string, features: Iterable<TileFeat
     maxZoom: MAX_DETAIL_ZOOM,
     bounds,
   })
-  for (const { rootTile, maxZoom, featureIndexes } of groupByRootTile(features, table)) {
-    const groupFeatures = featureIndexes.map((featureIndex) => table.getFeature(featureIndex))
-    groupFeatures.forEach(({ layer }) => layerNames.add(layer))
-    writeTileTree(writer, createTileEncoder(groupFeatures, MAX_DETAIL_ZOOM), rootTile, maxZoom)
+  for (const group of groupByRootTile(features, budget)) {
+    group.features.forEach(({ layer }) => layerNames.add(layer))
+    writeTileTree(writer, createTileEncoder(group.features, MAX_DETAIL_ZOOM), group.tile, group.maxZoom)
   }
   writer.finishArchive(describeLayers(layerNames))
 }

@@ -7,6 +7,7 @@ import { parsePoint, parsePoints } from '../../../dev/sampleMap/geometry'
 import { SampleOsm } from '../../../dev/sampleMap/SampleOsm'
 import { OsmData } from '../../../mapPack/osm/OsmData'
 import { createAreaFeatures } from '../../../mapPack/tiles/areaFeatures'
+import { DetailBudget } from '../../../mapPack/tiles/DetailBudget'
 import { PmTilesWriter } from '../../../mapPack/tiles/PmTilesWriter'
 import {
   createHouseNumberFeatures,
@@ -130,6 +131,32 @@ describe('areas', () => {
     osm.addArea(createSquare(CENTER, 0.25), { natural: 'wood' })
 
     expect(isPointCovered(await buildLayer(createAreaFeatures, 'landcover'), CENTER)).toBe(true)
+  })
+})
+
+describe('buildings beyond the budget', () => {
+  /** Each building has five positions, and two fit. Returns whether each is in the tile. */
+  const listKeptBuildings = async (buildings) => {
+    const centers = buildings.map((_, index) => ({ ...CENTER, lon: CENTER.lon + index / 1000 }))
+    buildings.forEach(([radiusDeg, tags], index) =>
+      osm.addArea(createSquare(centers[index], radiusDeg), { building: 'yes', ...tags }),
+    )
+    const features = createAreaFeatures(OsmData.fromElements(osm.elements))
+    writeDetailArchive(archivePath, features, BOUNDS, new DetailBudget({ building: 10 }))
+    const keptFeatures = await readFeatures(archivePath, 'building', CENTER, 14)
+    return centers.map((center) => isPointCovered(keptFeatures, center))
+  }
+
+  it('are the smallest ones', async () => {
+    expect(await listKeptBuildings([[0.0002], [0.0001], [0.0003]])).toEqual([true, false, true])
+  })
+
+  it('are those without a house number first', async () => {
+    expect(await listKeptBuildings([[0.0002], [0.0001, { 'addr:housenumber': '1' }], [0.0003]])).toEqual([
+      false,
+      true,
+      true,
+    ])
   })
 })
 

@@ -3,12 +3,14 @@ import { FeatureTable } from '../../../mapPack/tiles/FeatureTable'
 import { GEOMETRY_TYPES, reduceResolution } from '../../../mapPack/tiles/reduceResolution'
 
 describe('FeatureTable', () => {
-  const position = fc.tuple(fc.double({ noNaN: true }), fc.double({ noNaN: true }))
+  const degrees = fc.integer({ min: -180e7, max: 180e7 }).map((units) => units / 1e7)
+  const position = fc.tuple(degrees, degrees)
   const line = fc.array(position, { maxLength: 4 })
   const feature = fc.record({
     layer: fc.constantFrom('road', 'water'),
     minZoom: fc.nat(14),
     areaM2: fc.nat(),
+    priority: fc.nat(200),
     properties: fc.record({ kind: fc.string() }),
     geometry: fc.oneof(
       fc.record({ type: fc.constant('Point'), coordinates: position }),
