@@ -23,7 +23,7 @@ export const notices = defineMessages({
   ka: {
     title: 'შეტყობინებები',
     channel: 'QR ბარათის შეტყობინებები',
-    unreadCount: '%{count} წაუკითხავი',
+    unreadCount: '%{count}\u00A0ახალი',
     allRead: 'ყველაფერი წაკითხულია',
     markRead: 'წაკითხულად მონიშვნა: %{title}',
     markAllRead: 'ყველას წაკითხვა',

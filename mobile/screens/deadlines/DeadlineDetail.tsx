@@ -36,7 +36,14 @@ const DeadlineDetail = (entry: VehicleDeadline): ReactElement => {
         !isDone && <IconButton icon="pencil-outline" label={t('common.edit')} color="onAppBar" onPress={editDeadline} />
       }
       footer={
-        !isDone && <ActionButton icon="check" label={t('deadlines.markDone')} isBusy={isStoring} onPress={toggleDone} />
+        !isDone && (
+          <ActionButton
+            icon={isTypeLocked(type) ? 'lock' : 'check'}
+            label={t('deadlines.markDone')}
+            isBusy={isStoring}
+            onPress={toggleDone}
+          />
+        )
       }
     >
       {isTypeLocked(type) && <ReadOnlyBanner feature={paidFeature} />}

@@ -13,36 +13,36 @@ import { usePhotoUri } from './useDocuments'
 
 interface DocumentCardProps {
   document: VehicleDocument
+  /** Puts the thumbnail beside the texts instead of above them. */
+  isRow?: boolean
 }
 
-const DocumentCard = ({ document }: DocumentCardProps): ReactElement => {
+const DocumentCard = ({ document, isRow }: DocumentCardProps): ReactElement => {
   const colors = useColors()
   const { t, formatDate } = useLocale()
   const { PhotoView } = useDependencies()
   const navigation = useAppNavigation()
   const photoUri = usePhotoUri(document)
+  const thumbnailStyle = isRow ? styles.rowThumbnail : styles.thumbnail
 
   return (
     <Card
       onPress={() => navigation.navigate('Document', { vehicleId: document.vehicleId, documentId: document.id })}
-      style={styles.card}
+      style={[styles.card, isRow && styles.row]}
     >
       {photoUri ? (
-        <View aria-hidden style={[styles.thumbnail, { backgroundColor: colors.surfaceMuted }]}>
+        <View aria-hidden style={[thumbnailStyle, { backgroundColor: colors.surfaceMuted }]}>
           <PhotoView uri={photoUri} label="" isThumbnail />
         </View>
       ) : (
-        <View style={[styles.thumbnail, styles.missing, { backgroundColor: colors.warningTint }]}>
+        <View style={[thumbnailStyle, styles.missing, { backgroundColor: colors.warningTint }]}>
           <Icon name="image-off-outline" color="warning" size={32} />
-          <AppText variant="captionStrong" color="warning" isCentered>
-            {t('documents.missing')}
-          </AppText>
         </View>
       )}
-      <View style={styles.texts}>
+      <View style={isRow ? styles.rowTexts : styles.texts}>
         <AppText variant="captionStrong">{t(`documents.${document.type}`)}</AppText>
-        <AppText variant="caption" color="textSecondary">
-          {formatDate(document.createdAt, 'd MMM yyyy')}
+        <AppText variant="caption" color={photoUri ? 'textSecondary' : 'warning'}>
+          {photoUri ? formatDate(document.createdAt, 'd MMM yyyy') : t('documents.missing')}
         </AppText>
       </View>
     </Card>
@@ -52,8 +52,11 @@ const DocumentCard = ({ document }: DocumentCardProps): ReactElement => {
 const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: 0, overflow: 'hidden' },
   thumbnail: { aspectRatio: 4 / 3 },
-  missing: { alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
+  missing: { alignItems: 'center', justifyContent: 'center' },
   texts: { padding: 10 },
+  row: { flexDirection: 'row' },
+  rowThumbnail: { width: 88, minHeight: 72 },
+  rowTexts: { flex: 1, justifyContent: 'center', padding: SPACING.md },
 })
 
 export default DocumentCard

@@ -24,8 +24,8 @@ const DocumentPager = ({ documents, index, onChangePage }: DocumentPagerProps): 
         onPress={() => onChangePage(-1)}
       />
       <View style={styles.texts}>
-        <AppText variant="bodyStrong">
-          {t('documents.position', { position: index + 1, total: documents.length })}
+        <AppText variant="bodyStrong" isCentered>
+          {t(`documents.${documents[index].type}`)}
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {formatDate(documents[index].createdAt)}

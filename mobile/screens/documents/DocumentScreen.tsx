@@ -40,7 +40,7 @@ const DocumentScreen = ({ navigation, route }: ScreenProps<'Document'>): ReactEl
 
   return (
     <ScreenFrame
-      title={t(`documents.${document.type}`)}
+      title={t('documents.position', { position: index + 1, total: documents.length })}
       actions={
         <>
           <IconButton

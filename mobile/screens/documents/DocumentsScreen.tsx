@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import ActionButton from '@/components/ActionButton'
 import Banner from '@/components/Banner'
 import CardList from '@/components/layout/CardList'
@@ -20,15 +20,13 @@ import AddDocumentSheet from './AddDocumentSheet'
 import DocumentCard from './DocumentCard'
 import { useDocuments } from './useDocuments'
 
-interface GridRow {
-  left: VehicleDocument
-  right?: VehicleDocument
-}
+/** Two columns fit the longest Georgian type from this screen width on, at the default text size. */
+const MIN_GRID_WIDTH = 356
 
-const toGridRows = (documents: VehicleDocument[]): GridRow[] =>
-  documents.flatMap((left, index) => (index % 2 === 0 ? { left, right: documents.at(index + 1) } : []))
+const groupInPairs = (documents: VehicleDocument[]): VehicleDocument[][] =>
+  documents.flatMap((_, index) => (index % 2 === 0 ? [documents.slice(index, index + 2)] : []))
 
-const renderGridRow = ({ left, right }: GridRow): ReactElement => (
+const renderGridRow = ([left, right]: VehicleDocument[]): ReactElement => (
   <View style={styles.row}>
     <View style={styles.cell}>
       <DocumentCard document={left} />
@@ -37,21 +35,25 @@ const renderGridRow = ({ left, right }: GridRow): ReactElement => (
   </View>
 )
 
+const renderListRow = ([document]: VehicleDocument[]): ReactElement => <DocumentCard document={document} isRow />
+
 const DocumentsScreen = ({ route }: ScreenProps<'Documents'>): ReactElement => {
   const { t } = useLocale()
   const { isReadOnly, runWithAccess } = useAccess()
   const vehicle = useVehicle(route.params.vehicleId)
   const documents = useDocuments(route.params.vehicleId)
+  const { width, fontScale } = useWindowDimensions()
   const [isAdding, setIsAdding] = useState(false)
 
   if (!vehicle) {
     return <MissingVehicleScreen />
   }
 
+  const isGrid = width >= MIN_GRID_WIDTH * fontScale
   const count = documents.length
   const addAction = {
     label: t('documents.add'),
-    icon: 'plus',
+    icon: isReadOnly ? 'lock' : 'plus',
     onPress: () => runWithAccess('documents', () => setIsAdding(true)),
   } as const
 
@@ -73,9 +75,9 @@ const DocumentsScreen = ({ route }: ScreenProps<'Documents'>): ReactElement => {
   return (
     <ScreenFrame title={t('documents.title')} footer={count > 0 && <ActionButton {...addAction} />}>
       <CardList
-        data={toGridRows(documents)}
-        keyExtractor={({ left }) => left.id}
-        renderCard={renderGridRow}
+        data={isGrid ? groupInPairs(documents) : documents.map((document) => [document])}
+        keyExtractor={([{ id }]) => id}
+        renderCard={isGrid ? renderGridRow : renderListRow}
         header={header}
         footer={<Banner tone="info" icon="shield-lock-outline" message={t('documents.privacy')} />}
       />

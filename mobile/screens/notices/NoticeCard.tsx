@@ -41,9 +41,7 @@ const NoticeCard = ({ notice }: NoticeCardProps): ReactElement => {
       <Card onPress={url || isUnread ? openNotice : undefined} style={styles.card}>
         <IconBadge {...getNoticeBadge(notice)} />
         <View style={styles.texts}>
-          <AppText variant={isUnread ? 'bodyStrong' : 'body'} style={styles.title}>
-            {title}
-          </AppText>
+          <AppText variant={isUnread ? 'bodyStrong' : 'body'}>{title}</AppText>
           <AppText variant="caption" color={isUnread ? 'text' : 'textSecondary'}>
             {body}
           </AppText>
@@ -54,7 +52,7 @@ const NoticeCard = ({ notice }: NoticeCardProps): ReactElement => {
       </Card>
       {isUnread && (
         <Touchable aria-label={locale.t('notices.markRead', { title })} onPress={markRead} style={styles.markRead}>
-          <View style={[styles.unreadDot, { backgroundColor: colors.info }]} />
+          <View style={[styles.unreadDot, { backgroundColor: colors.info, borderColor: colors.surface }]} />
         </Touchable>
       )}
     </View>
@@ -64,17 +62,8 @@ const NoticeCard = ({ notice }: NoticeCardProps): ReactElement => {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md },
   texts: { flex: 1, gap: 2 },
-  title: { marginRight: SPACING.xl },
-  markRead: {
-    position: 'absolute',
-    top: 2,
-    right: 0,
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  unreadDot: { width: 10, height: 10, borderRadius: RADIUS.pill },
+  markRead: { position: 'absolute', width: TOUCH_TARGET, height: TOUCH_TARGET, padding: SPACING.sm },
+  unreadDot: { width: 16, height: 16, borderRadius: RADIUS.pill, borderWidth: 2 },
 })
 
 export default NoticeCard
