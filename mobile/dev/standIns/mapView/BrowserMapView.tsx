@@ -6,6 +6,9 @@ import { logError } from '@/utils/logError'
 import { loadMapLibre } from './loadMapLibre'
 
 const LONG_PRESS_DURATION_MS = 500
+const FADE_DURATION_MS = 300
+
+const getFadeDurationMs = (): number => (matchMedia('(prefers-reduced-motion: reduce)').matches ? 0 : FADE_DURATION_MS)
 
 const addOverlaysToStyle = ({ mapStyle, overlays }: MapViewProps): StyleSpecification => {
   const sources = { ...mapStyle.sources }
@@ -15,7 +18,7 @@ const addOverlaysToStyle = ({ mapStyle, overlays }: MapViewProps): StyleSpecific
     const index = beforeLayerId ? layers.findIndex(({ id }) => id === beforeLayerId) : layers.length
     layers.splice(index, 0, ...overlayLayers)
   }
-  return { ...mapStyle, sources, layers } as StyleSpecification
+  return { ...mapStyle, sources, layers, transition: { duration: getFadeDurationMs() } } as StyleSpecification
 }
 
 const addPressListeners = (map: MapLibreMap, getProps: () => MapViewProps): void => {
@@ -73,6 +76,7 @@ const BrowserMapView = (props: MapViewProps): ReactElement => {
         style: addOverlaysToStyle(getLatestProps()),
         minZoom: MIN_CAMERA_ZOOM,
         maxZoom: MAX_CAMERA_ZOOM,
+        fadeDuration: getFadeDurationMs(),
         attributionControl: false,
         pitchWithRotate: false,
         touchPitch: false,
