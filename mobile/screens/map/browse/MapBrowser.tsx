@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react'
-import { useLocale } from '@/hooks/useLocale'
+import { StyleSheet } from 'react-native'
 import FloatingButton from '@/components/map/FloatingButton'
+import { SPACING } from '@/config/theme.config'
+import { useLocale } from '@/hooks/useLocale'
+import CategoryChips from '../CategoryChips'
 import MapFrame from '../layout/MapFrame'
 import NoPositionPanel from '../NoPositionPanel'
-import CategoryChips from './CategoryChips'
 import NearbyPanel from './NearbyPanel'
 import OverviewPanel from './OverviewPanel'
 import PinPanel from './PinPanel'
@@ -13,6 +15,7 @@ const MapBrowser = (): ReactElement => {
   const { t } = useLocale()
   const { mode, changeMode, closePanel, origin, nearbySites, mapOptions } = useMapBrowser()
   const isCentered = mapOptions.camera?.mode === 'center'
+  const selectedCategory = mode.name === 'nearby' ? mode.category : null
 
   const renderPanel = (): ReactElement => {
     if (mode.name === 'pin') {
@@ -32,8 +35,11 @@ const MapBrowser = (): ReactElement => {
       {...mapOptions}
       header={
         <CategoryChips
-          selectedCategory={mode.name === 'nearby' ? mode.category : null}
-          onChange={(category) => (category ? changeMode({ name: 'nearby', category }) : closePanel())}
+          selectedCategory={selectedCategory}
+          onPress={(category) =>
+            category === selectedCategory ? closePanel() : changeMode({ name: 'nearby', category })
+          }
+          style={styles.chips}
         />
       }
       control={
@@ -49,5 +55,9 @@ const MapBrowser = (): ReactElement => {
     </MapFrame>
   )
 }
+
+const styles = StyleSheet.create({
+  chips: { marginVertical: SPACING.md },
+})
 
 export default MapBrowser

@@ -53,7 +53,7 @@ const PlaceShortcuts = ({ origin, onSelect }: PlaceShortcutsProps): ReactElement
 
 const styles = StyleSheet.create({
   row: { marginHorizontal: -SPACING.lg },
-  content: { gap: SPACING.xs, paddingHorizontal: SPACING.md, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  content: { gap: 2, paddingHorizontal: SPACING.xs, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
 })
 
 export default PlaceShortcuts

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import AppText from '@/components/AppText'
 import Icon, { type IconName } from '@/components/Icon'
 import Touchable from '@/components/Touchable'
@@ -16,10 +16,13 @@ interface ShortcutProps {
   onLongPress?: () => void
 }
 
+const WIDTH = 84
+
 const Shortcut = ({ icon, label, caption, isFilled, ...handlers }: ShortcutProps): ReactElement => {
   const colors = useColors()
+  const { fontScale } = useWindowDimensions()
   return (
-    <Touchable {...handlers} style={styles.shortcut}>
+    <Touchable {...handlers} style={[styles.shortcut, { width: WIDTH * Math.max(1, fontScale) }]}>
       <View style={[styles.circle, { backgroundColor: isFilled ? colors.primary : colors.primaryTint }]}>
         <Icon name={icon} size={26} color={isFilled ? 'onPrimary' : 'primary'} />
       </View>
@@ -36,7 +39,7 @@ const Shortcut = ({ icon, label, caption, isFilled, ...handlers }: ShortcutProps
 }
 
 const styles = StyleSheet.create({
-  shortcut: { minWidth: 70, maxWidth: 124, alignItems: 'center', paddingHorizontal: SPACING.xs },
+  shortcut: { alignItems: 'center' },
   circle: {
     width: CONTROL_HEIGHT,
     height: CONTROL_HEIGHT,

@@ -1,17 +1,19 @@
 import { useState, type ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 import AppText from '@/components/AppText'
 import ListCard from '@/components/ListCard'
 import ListRow from '@/components/ListRow'
 import DeleteDialog from '@/components/overlays/DeleteDialog'
 import SectionHeader from '@/components/SectionHeader'
+import { SPACING } from '@/config/theme.config'
 import { useStores } from '@/context/RuntimeContext'
 import type { LatLon } from '@/domain/geo/LatLon'
 import { useLocale } from '@/hooks/useLocale'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
+import CategoryChips from '../CategoryChips'
 import { usePlaceEntries } from '../places/usePlaceEntries'
 import RecentRows from '../RecentRows'
-import CategorySuggestions from './CategorySuggestions'
 import PointRow from './PointRow'
 import { useSelectLocation, type SelectionTarget } from './useSelectLocation'
 
@@ -21,7 +23,7 @@ interface SearchSuggestionsProps {
   onSelectQuery: (query: string) => void
 }
 
-/** What search offers before anything is typed. */
+/** What search offers before anything is typed. The label of a category is also its search keyword. */
 const SearchSuggestions = ({ target, origin, onSelectQuery }: SearchSuggestionsProps): ReactElement => {
   const { t } = useLocale()
   const navigation = useAppNavigation()
@@ -33,6 +35,9 @@ const SearchSuggestions = ({ target, origin, onSelectQuery }: SearchSuggestionsP
 
   return (
     <>
+      {target.role === 'destination' && origin && (
+        <CategoryChips onPress={(category) => onSelectQuery(t(`mapCategories.${category}`))} style={styles.chips} />
+      )}
       <ListCard>
         {isForPlace && origin && (
           <PointRow icon="crosshairs-gps" title={t('map.myLocation')} coordinate={origin} onSelect={selectLocation} />
@@ -68,7 +73,6 @@ const SearchSuggestions = ({ target, origin, onSelectQuery }: SearchSuggestionsP
           </ListCard>
         </>
       )}
-      {target.role === 'destination' && origin && <CategorySuggestions onSelectQuery={onSelectQuery} />}
       <AppText variant="caption" color="textSecondary" isCentered>
         {t('map.searchHint')}
       </AppText>
@@ -83,5 +87,9 @@ const SearchSuggestions = ({ target, origin, onSelectQuery }: SearchSuggestionsP
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  chips: { marginHorizontal: -SPACING.lg },
+})
 
 export default SearchSuggestions
