@@ -18,3 +18,7 @@ export const formatRouteWarning = ({ t }: Locale, travelFormat: TravelFormat, wa
   warning.type === 'nearOccupationLine'
     ? t('map.nearOccupationLine')
     : t(`map.${warning.type}`, { length: travelFormat.formatRoundedDistance(warning.lengthM) })
+
+/** Always in metres, as on road signs and in the voice's prompts. */
+export const formatElevation = ({ t, formatQuantity }: Locale, elevationM: number): string =>
+  formatQuantity(Math.max(0, Math.round(elevationM / 10) * 10), t('guidance.meters'))

@@ -34,7 +34,7 @@ const TripMap = ({ padding }: TripMapProps): ReactElement => {
       {guidance && progress && (
         <View style={[styles.overlay, padding]}>
           <View style={[styles.corner, styles.topRight]}>
-            <RoadNotices signal={guidance.signal} warning={progress.warning} isForegroundOnly={false} />
+            <RoadNotices guidance={guidance} warning={progress.warning} isForegroundOnly={false} />
           </View>
           <View style={[styles.corner, styles.bottomRight]}>
             <SpeedPanel progress={progress} />

@@ -8,9 +8,7 @@ import { getFollowZoom, getRemainingBounds } from '@/domain/guidance/mapFraming'
 import type { TripProgress } from '@/domain/guidance/tripProgress'
 import type { MapMarker } from '@/domain/mapStyle/overlayFeatures'
 import type { HazardType } from '@/domain/routing/DrivingRoute'
-
-/** `free`: the map stays where the driver has dragged it. */
-export type MapMode = 'follow' | 'overview' | 'free'
+import type { MapMode } from './useMapMode'
 
 interface GuidanceMapProps extends Pick<MapOptions, 'cameraOffset' | 'control' | 'onUserPan' | 'padding'> {
   mode: MapMode

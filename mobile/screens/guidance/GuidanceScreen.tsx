@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
+import { useFloatingSurface } from '@/components/map/useFloatingSurface'
 import { RADIUS, SPACING } from '@/config/theme.config'
 import { useRuntime } from '@/context/RuntimeContext'
 import { getTripProgress } from '@/domain/guidance/tripProgress'
@@ -12,13 +13,17 @@ import { useLayoutHeight } from '@/hooks/useLayoutHeight'
 import type { ScreenProps } from '@/navigation/routeTypes'
 import ArrivalSummary from './ArrivalSummary'
 import EndTripDialog from './EndTripDialog'
-import GuidanceMap, { type MapMode } from './GuidanceMap'
+import GuidanceMap from './GuidanceMap'
 import ManeuverBanner from './ManeuverBanner'
-import MapControls from './MapControls'
+import MapModeButton from './MapModeButton'
+import MuteButton from './MuteButton'
 import RoadNotices from './RoadNotices'
 import SpeedPanel from './SpeedPanel'
 import TripBar from './TripBar'
-import { useFloatingSurface } from '@/components/map/useFloatingSurface'
+import TripSheet from './TripSheet'
+import { useMapMode } from './useMapMode'
+
+const MIN_MOVING_SPEED_KMH = 7
 
 const GuidanceScreen = ({ navigation }: ScreenProps<'Guidance'>): ReactElement => {
   const { dependencies, stores } = useRuntime()
@@ -26,17 +31,18 @@ const GuidanceScreen = ({ navigation }: ScreenProps<'Guidance'>): ReactElement =
   const surface = useFloatingSurface()
   const insets = useSafeAreaInsets()
   const isFocused = useIsFocused()
-  const { guidance, arrival, isForegroundOnly, dismissArrival } = useStore(stores.trip)
-  const [mapMode, setMapMode] = useState<MapMode>('follow')
-  const [isEnding, setIsEnding] = useState(false)
+  const { trip, guidance, arrival, isForegroundOnly, dismissArrival } = useStore(stores.trip)
+  const [openDialog, setOpenDialog] = useState<'details' | 'endTrip' | null>(null)
+  const closeDialog = (): void => setOpenDialog(null)
   const [bannerHeight, measureBanner] = useLayoutHeight()
   const [panelHeight, measurePanel] = useLayoutHeight()
   const progress = guidance && getTripProgress(guidance)
+  const [mapMode, setMapMode] = useMapMode((progress?.speedKmh ?? 0) >= MIN_MOVING_SPEED_KMH)
   const isDriving = guidance !== null
   const isFinished = !isDriving && !arrival
   const topMargin = insets.top + SPACING.sm
 
-  usePreventRemove(!isFinished, () => (isDriving ? setIsEnding(true) : dismissArrival()))
+  usePreventRemove(!isFinished, () => (isDriving ? setOpenDialog('endTrip') : dismissArrival()))
 
   useEffect(() => (isDriving ? dependencies.keepScreenAwake() : undefined), [dependencies, isDriving])
 
@@ -53,6 +59,7 @@ const GuidanceScreen = ({ navigation }: ScreenProps<'Guidance'>): ReactElement =
         mode={mapMode}
         progress={progress}
         padding={{ top: topMargin + (isDriving ? bannerHeight : 0), right: 0, bottom: panelHeight, left: 0 }}
+        control={isDriving && <MapModeButton mode={mapMode} onChangeMode={setMapMode} />}
         onUserPan={() => setMapMode('free')}
       />
       {guidance && progress && (
@@ -61,17 +68,32 @@ const GuidanceScreen = ({ navigation }: ScreenProps<'Guidance'>): ReactElement =
             <ManeuverBanner guidance={guidance} progress={progress} />
           </View>
           <View style={styles.noticeRow}>
-            <RoadNotices signal={guidance.signal} warning={progress.warning} isForegroundOnly={isForegroundOnly} />
-            <MapControls mode={mapMode} onChangeMode={setMapMode} />
+            <RoadNotices guidance={guidance} warning={progress.warning} isForegroundOnly={isForegroundOnly} />
+            <MuteButton />
           </View>
           <SpeedPanel progress={progress} />
         </View>
       )}
       <View onLayout={measurePanel} style={[styles.panel, surface, { paddingBottom: insets.bottom }]}>
-        {progress && <TripBar progress={progress} onEnd={() => setIsEnding(true)} />}
+        {progress && (
+          <TripBar
+            progress={progress}
+            onOpenDetails={() => setOpenDialog('details')}
+            onEnd={() => setOpenDialog('endTrip')}
+          />
+        )}
         {arrival && <ArrivalSummary arrival={arrival} onDone={dismissArrival} />}
       </View>
-      <EndTripDialog isVisible={isEnding && isDriving} onClose={() => setIsEnding(false)} />
+      {trip && guidance && progress && (
+        <TripSheet
+          destination={trip.destination}
+          guidance={guidance}
+          progress={progress}
+          isVisible={openDialog === 'details'}
+          onClose={closeDialog}
+        />
+      )}
+      <EndTripDialog isVisible={openDialog === 'endTrip' && isDriving} onClose={closeDialog} />
     </View>
   )
 }

@@ -2,16 +2,18 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { IconName } from '@/components/Icon'
 import { SPACING } from '@/config/theme.config'
-import type { SignalStatus } from '@/domain/guidance/GuidanceState'
+import { findMountainAltitudeM } from '@/domain/destinations/routeSummary'
+import type { GuidanceState } from '@/domain/guidance/GuidanceState'
 import { isDanger, type WarningType } from '@/domain/guidance/roadAlerts'
 import type { TripProgress } from '@/domain/guidance/tripProgress'
 import { useLocale } from '@/hooks/useLocale'
 import { useTravelFormat } from '@/hooks/useTravelFormat'
+import { formatElevation } from '@/lang/formatRoute'
 import { joinCaption } from '@/lang/locale'
 import NoticePill from './NoticePill'
 
 interface RoadNoticesProps {
-  signal: SignalStatus
+  guidance: GuidanceState
   warning: TripProgress['warning']
   isForegroundOnly: boolean
 }
@@ -26,9 +28,15 @@ const WARNING_ICONS: Record<WarningType, IconName> = {
   tunnel: 'tunnel',
 }
 
-const RoadNotices = ({ signal, warning, isForegroundOnly }: RoadNoticesProps): ReactElement => {
-  const { t } = useLocale()
+const RoadNotices = ({
+  guidance: { signal, route, distanceM },
+  warning,
+  isForegroundOnly,
+}: RoadNoticesProps): ReactElement => {
+  const locale = useLocale()
+  const { t } = locale
   const { formatRoundedDistance } = useTravelFormat()
+  const altitudeM = findMountainAltitudeM(route.elevationProfile, distanceM)
   return (
     <View style={styles.notices}>
       {warning && (
@@ -40,6 +48,12 @@ const RoadNotices = ({ signal, warning, isForegroundOnly }: RoadNoticesProps): R
       )}
       {(signal === 'searching' || signal === 'estimated') && (
         <NoticePill icon="crosshairs-question" label={t(`guidance.${signal}`)} />
+      )}
+      {altitudeM !== null && !warning && signal === 'good' && (
+        <NoticePill
+          icon="elevation-rise"
+          label={t('guidance.altitude', { elevation: formatElevation(locale, altitudeM) })}
+        />
       )}
       {isForegroundOnly && <NoticePill icon="cellphone-lock" label={t('guidance.keepScreenOn')} />}
     </View>

@@ -1,38 +1,51 @@
-import { addSeconds } from 'date-fns/addSeconds'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import AppText from '@/components/AppText'
+import Icon from '@/components/Icon'
 import IconButton from '@/components/IconButton'
+import Touchable from '@/components/Touchable'
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/config/theme.config'
-import { useDependencies } from '@/context/RuntimeContext'
 import type { TripProgress } from '@/domain/guidance/tripProgress'
 import { useColors } from '@/hooks/useColors'
 import { useLocale } from '@/hooks/useLocale'
 import { useTravelFormat } from '@/hooks/useTravelFormat'
 import { joinCaption } from '@/lang/locale'
+import { useArrivalTime } from './useArrivalTime'
 
 interface TripBarProps {
   progress: TripProgress
+  onOpenDetails: () => void
   onEnd: () => void
 }
 
-const TripBar = ({ progress: { remainingDistanceM, remainingDurationS }, onEnd }: TripBarProps): ReactElement => {
+const TripBar = ({
+  progress: { remainingDistanceM, remainingDurationS },
+  onOpenDetails,
+  onEnd,
+}: TripBarProps): ReactElement => {
   const colors = useColors()
-  const { t, formatDate } = useLocale()
+  const { t } = useLocale()
   const { formatDuration, formatRoundedDistance } = useTravelFormat()
-  // Not `useNow`: its steps of a minute would make the arrival time swing back and forth.
-  const time = formatDate(addSeconds(useDependencies().clock.getNow(), remainingDurationS), 'HH:mm')
+  const time = useArrivalTime(remainingDurationS)
+  const remainder = joinCaption(formatDuration(remainingDurationS), formatRoundedDistance(remainingDistanceM))
 
   return (
     <View style={styles.bar}>
-      <View style={styles.texts}>
-        <AppText role="heading" aria-label={t('guidance.arrivalTime', { time })} variant="figure" color="success">
-          {time}
-        </AppText>
+      <Touchable
+        aria-label={joinCaption(t('guidance.arrivalTime', { time }), remainder, t('guidance.tripDetails'))}
+        onPress={onOpenDetails}
+        style={styles.texts}
+      >
+        <View style={styles.timeRow}>
+          <AppText variant="figure" color="success">
+            {time}
+          </AppText>
+          <Icon name="chevron-up" size={28} color="textSecondary" />
+        </View>
         <AppText variant="input" color="textSecondary">
-          {joinCaption(formatDuration(remainingDurationS), formatRoundedDistance(remainingDistanceM))}
+          {remainder}
         </AppText>
-      </View>
+      </Touchable>
       <IconButton
         icon="close"
         label={t('guidance.endTrip')}
@@ -53,6 +66,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   texts: { flex: 1 },
+  timeRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   endButton: { width: CONTROL_HEIGHT, height: CONTROL_HEIGHT, borderRadius: RADIUS.pill },
 })
 

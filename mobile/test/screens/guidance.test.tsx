@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native'
 import { navigationRef } from '@/navigation/RootStack'
 import { startTrip } from '@/stores/workflows/trip/startTrip'
 import { createCornerRoute, createHazard, getGridPoint } from '../support/drives'
-import { actAndFlush, openScreen, pressButton, renderApp } from '../support/renderApp'
+import { actAndFlush, openScreen, pressButton, renderApp, typeText } from '../support/renderApp'
 import { startRuntime } from '../support/startRuntime'
 import { createDrivingFakes, driveAlong, TRIP_DESTINATION } from '../support/trips'
 
@@ -14,7 +14,13 @@ const ROUTE = createCornerRoute(
       { directions: ['straight', 'right'], activeDirection: 'right' },
     ],
   },
-  { hazards: [createHazard('speedCamera', 2450, 60)] },
+  {
+    hazards: [createHazard('speedCamera', 2450, 60)],
+    elevationProfile: [
+      { distanceM: 0, elevationM: 1700 },
+      { distanceM: 3500, elevationM: 1900 },
+    ],
+  },
 )
 
 const renderGuidance = async (startM, endM, speedMps?) => {
@@ -105,6 +111,12 @@ describe('the guidance screen', () => {
     expect(screen.getByRole('button', { name: 'Recentre' })).toBeOnTheScreen()
   })
 
+  it('shows the altitude in the mountains', async () => {
+    await renderGuidance(0, 30)
+
+    expect(screen.getByText('Altitude 1,700 m')).toBeOnTheScreen()
+  })
+
   it('asks before the back button ends the trip', async () => {
     await renderGuidance(0, 30)
 
@@ -146,5 +158,42 @@ describe('the voice settings', () => {
     await pressButton(/Play a sample/)
 
     expect(fakes.voicePlayer.playSentence).toHaveBeenCalledWith('male', ['in200', 'turnRight'])
+  })
+})
+
+describe('trip details', () => {
+  const openDetails = async () => {
+    const context = await renderGuidance(0, 30)
+    await pressButton(/Trip details/)
+    return context
+  }
+
+  it('list only the steps ahead', async () => {
+    await openDetails()
+
+    expect(screen.getByText(/^Destination/)).toBeOnTheScreen()
+    expect(screen.queryByText('Start driving')).toBeNull()
+  })
+
+  it('share the arrival time', async () => {
+    const { fakes } = await openDetails()
+
+    await pressButton(/^Share arrival time/)
+
+    expect(fakes.systemActions.shareText).toHaveBeenCalledWith(expect.stringMatching(/arrive at about \d\d:\d\d/))
+  })
+
+  it('lead to guidance towards another destination', async () => {
+    const { fakes, stores } = await openDetails()
+
+    await pressButton(/^Go somewhere else/)
+    await typeText('Where to?', 'gulf')
+    await pressButton(/^Gulf/)
+    await actAndFlush(() => driveAlong(fakes, ROUTE, 45, 45))
+    await pressButton(/^Start/)
+    await pressButton('Continue')
+
+    expect(navigationRef.getCurrentRoute().name).toBe('Guidance')
+    expect(stores.trip.getState().trip.destination.label).toBe('Gulf')
   })
 })

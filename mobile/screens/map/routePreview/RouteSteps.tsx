@@ -26,7 +26,9 @@ const RouteSteps = ({ maneuvers }: RouteStepsProps): ReactElement[] => {
     const lengthM = (maneuvers[index + 1] ?? maneuver).distanceM - maneuver.distanceM
     return (
       <View key={index} accessible style={[styles.step, { borderColor: colors.outline }]}>
-        <ManeuverIcon maneuver={maneuver} size={30} color="primary" />
+        <View style={styles.icon}>
+          <ManeuverIcon maneuver={maneuver} size={32} color="primary" />
+        </View>
         <View style={styles.texts}>
           <AppText variant="bodyStrong">{formatInstruction(locale, maneuver)}</AppText>
           {!!roadName && (
@@ -54,6 +56,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderTopWidth: 1,
   },
+  icon: { paddingHorizontal: SPACING.xs },
   texts: { flex: 1 },
 })
 

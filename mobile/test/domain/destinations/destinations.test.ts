@@ -1,6 +1,11 @@
 import { prependRecentDestination } from '@/domain/destinations/destination'
 import { listAvailableKinds, placeFormSchema } from '@/domain/destinations/place'
-import { getDestinationGapM, sortWarnings, summarizeMountainRoute } from '@/domain/destinations/routeSummary'
+import {
+  findMountainAltitudeM,
+  getDestinationGapM,
+  sortWarnings,
+  summarizeMountainRoute,
+} from '@/domain/destinations/routeSummary'
 
 const createDestination = (index) => ({
   label: `${index}`,
@@ -71,5 +76,21 @@ describe('getDestinationGapM', () => {
 describe('sortWarnings', () => {
   it('puts the occupation line first', () => {
     expect(sortWarnings([{ type: 'unpaved' }, { type: 'nearOccupationLine' }])[0].type).toBe('nearOccupationLine')
+  })
+})
+
+describe('findMountainAltitudeM', () => {
+  const profile = [800, 1200, 2000].map((elevationM, index) => ({ distanceM: index * 1000, elevationM }))
+
+  it.each([
+    ['interpolates between two samples', 1250, 1400],
+    ['keeps the last sample past the end', 2100, 2000],
+    ['returns null below 1,000 m', 400, null],
+  ])('%s', (_title, distanceM, expectedAltitudeM) => {
+    expect(findMountainAltitudeM(profile, distanceM)).toBe(expectedAltitudeM)
+  })
+
+  it('returns null for a map without elevation', () => {
+    expect(findMountainAltitudeM([], 0)).toBeNull()
   })
 })
