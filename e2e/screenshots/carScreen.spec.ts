@@ -16,6 +16,13 @@ defineScene('car-destinations', async (app) => {
   await waitForMap(app)
 })
 
+defineScene('car-search', async (app) => {
+  await openNavigator(app)
+  await connectCar(app)
+  await pressCarButtons(app, 'Zoom out', 'Drag left', 'Search')
+  await waitForMap(app)
+})
+
 defineScene('car-preview', async (app) => {
   await openNavigator(app)
   await connectCar(app)

@@ -1,14 +1,10 @@
 import type { AppDriver } from '../support/AppDriver'
 import { defineScene } from '../support/defineScene'
-import { markPoint, openNavigator, searchFor } from '../support/destinations'
+import { markPoint, openNavigator, rotateMap, searchFor } from '../support/destinations'
+import { STEPANTSMINDA } from '../support/guidance'
 import { waitForMap } from '../support/mapPack'
 
 const BATUMI = { label: 'Batumi', detail: null, coordinate: { lat: 41.6509, lon: 41.636 } }
-const STEPANTSMINDA = {
-  label: 'Stepantsminda',
-  detail: 'Kazbegi Municipality',
-  coordinate: { lat: 42.6575, lon: 44.6414 },
-}
 const TSKHINVALI = { label: 'Tskhinvali', detail: null, coordinate: { lat: 42.2257, lon: 43.97 } }
 const PLACES = [
   { kind: 'home', label: '', detail: 'Kote Abkhazi Street 12, Tbilisi', coordinate: { lat: 41.6915, lon: 44.805 } },
@@ -51,6 +47,7 @@ defineScene('navigator-nearby', async (app, t) => {
 
 defineScene('navigator-pin', async (app) => {
   await openNavigator(app)
+  await rotateMap(app)
   await markPoint(app)
 })
 
@@ -62,11 +59,13 @@ defineScene('navigator-search', async (app) => {
 defineScene('navigator-search-results', async (app) => {
   await openNavigator(app)
   await searchFor(app, 'rusta')
+  await app.getText('Rustavi').first().waitFor()
 })
 
 defineScene('navigator-search-empty', async (app) => {
   await openNavigator(app, { hasStreetNames: false })
   await searchFor(app, 'qwerty')
+  await app.getText('Nothing found').waitFor()
 })
 
 defineScene('navigator-link-offline', async (app, t) => {
@@ -80,6 +79,22 @@ defineScene('navigator-point-picker', async (app) => {
   await openNavigator(app)
   await app.openScreen('PointPicker', { target: { role: 'destination' } })
   await waitForMap(app)
+})
+
+defineScene('navigator-location-request', async (app, t) => {
+  await openNavigator(app, { locationPermission: 'undetermined' })
+  await app.pressButton(t('map.myLocation'))
+})
+
+defineScene('navigator-link-missing-map', async (app, t) => {
+  await app.startApp()
+  await app.setControls('shares', { pendingText: 'geo:42.6575,44.6414' })
+  await app.getText(t('map.opensAfterDownload')).waitFor()
+})
+
+defineScene('navigator-places-empty', async (app) => {
+  await app.startApp()
+  await app.openScreen('Places')
 })
 
 defineScene('navigator-places', async (app) => {

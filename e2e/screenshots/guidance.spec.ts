@@ -1,6 +1,7 @@
 import type { DrivingRoute } from '../../mobile/domain/routing/DrivingRoute'
+import type { AppDriver } from '../support/AppDriver'
 import { defineScene } from '../support/defineScene'
-import { driveTo, pressStart, startGuidance } from '../support/guidance'
+import { driveTo, pressStart, startGuidance, STEPANTSMINDA } from '../support/guidance'
 import { waitForMap } from '../support/mapPack'
 
 const defineDriveScene = (name: string, getDistanceM: (route: DrivingRoute) => number) =>
@@ -24,6 +25,24 @@ defineDriveScene(
   'guidance-tunnel',
   ({ tunnels }) => tunnels.find(({ startM, endM }) => endM - startM > 500).startM + 300,
 )
+
+const driveIntoMountains = async (app: AppDriver) => {
+  const { elevationProfile } = await startGuidance(app, {}, STEPANTSMINDA)
+  await driveTo(app, elevationProfile.find(({ elevationM }) => elevationM > 1800).distanceM)
+}
+
+defineScene('guidance-mountains', driveIntoMountains)
+
+defineScene('guidance-trip-details', async (app) => {
+  await driveIntoMountains(app)
+  await app.pressButton(/Trip details/)
+})
+
+defineScene('guidance-end-free-drive', async (app) => {
+  await pressStart(app, 'none')
+  await app.pressButton('Use my free drive')
+  await app.pressButton('End trip')
+})
 
 defineScene('guidance-overview', async (app) => {
   await startGuidance(app, { backgroundLocation: 'denied' })

@@ -19,6 +19,19 @@ defineScene('map-download-offline', async (app) => {
   await app.openScreen('MapDownload')
 })
 
+defineScene('map-download-loading', async (app) => {
+  await app.page.route('**/manifest.json', () => undefined)
+  await app.startApp()
+  await app.openScreen('MapDownload')
+})
+
+defineScene('map-download-error', async (app, t) => {
+  await app.page.route('**/manifest.json', (route) => route.fulfill({ status: 500 }))
+  await app.startApp()
+  await app.openScreen('MapDownload')
+  await app.getButton(t('common.tryAgain')).waitFor()
+})
+
 defineScene('map-download-running', async (app) => {
   await app.startApp()
   await app.page.route('**/street-labels.pmtiles', () => undefined)

@@ -20,3 +20,10 @@ defineScene('parking-read-only-no-compass', async (app) => {
 })
 
 defineScene('parking-note-only', (app) => saveParkingSpot(app, 'none'))
+
+defineScene('parking-nearby', (app) => saveParkingSpot(app))
+
+defineScene('parking-note', async (app) => {
+  await saveParkingSpot(app)
+  await app.pressButton(/^Level -2/)
+})

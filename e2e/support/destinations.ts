@@ -22,3 +22,13 @@ export const markPoint = async (app: AppDriver) => {
   await app.getButton(/^Route$/).waitFor()
   await app.page.mouse.up()
 }
+
+/** Drags with the right mouse button until the compass shows. */
+export const rotateMap = async (app: AppDriver) => {
+  await waitForMap(app)
+  await getMap(app).hover({ position: { x: 150, y: 280 } })
+  await app.page.mouse.down({ button: 'right' })
+  await app.page.mouse.move(210, 280, { steps: 3 })
+  await app.getButton('Turn the map to north').waitFor()
+  await app.page.mouse.up({ button: 'right' })
+}

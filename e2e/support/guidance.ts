@@ -5,11 +5,18 @@ import { installMapPack } from './mapPack'
 
 const BATUMI = { label: 'Batumi', detail: 'Europe Square', coordinate: { lat: 41.6509, lon: 41.636 } }
 
-/** Previews the route from Freedom Square to Batumi and presses Start. The simulated car stands still. */
+export const STEPANTSMINDA = {
+  label: 'Stepantsminda',
+  detail: 'Kazbegi Municipality',
+  coordinate: { lat: 42.6575, lon: 44.6414 },
+}
+
+/** Previews the route from Freedom Square to `destination` and presses Start. The simulated car stands still. */
 export const pressStart = async (
   app: AppDriver,
   subscription: StartOptions['subscription'] = 'active',
   permissions = {},
+  destination = BATUMI,
 ) => {
   await app.startApp({
     now: NOW,
@@ -17,7 +24,7 @@ export const pressStart = async (
     controls: { permissions: { location: 'granted', ...permissions }, location: { speedFactor: 0 } },
   })
   await installMapPack(app)
-  await app.openScreen('RoutePreview', { destination: BATUMI })
+  await app.openScreen('RoutePreview', { destination })
   await app.pressButton(/^Start$/)
 }
 
@@ -29,8 +36,8 @@ export const readRoute = async (app: AppDriver): Promise<DrivingRoute> => {
   )
 }
 
-export const startGuidance = async (app: AppDriver, permissions = {}) => {
-  await pressStart(app, 'active', permissions)
+export const startGuidance = async (app: AppDriver, permissions = {}, destination = BATUMI) => {
+  await pressStart(app, 'active', permissions, destination)
   await app.pressButton('Continue')
   return readRoute(app)
 }
