@@ -80,7 +80,12 @@ const MapCanvas = ({
         maxFontSizeMultiplier={1}
         style={[
           styles.credit,
-          { bottom: padding.bottom, color: palette.labelSecondary, backgroundColor: palette.land },
+          {
+            right: padding.right,
+            bottom: padding.bottom,
+            color: palette.labelSecondary,
+            backgroundColor: palette.land,
+          },
         ]}
       >
         {t('mapPack.credit')}
@@ -97,7 +102,7 @@ const styles = StyleSheet.create({
   controls: { position: 'absolute', right: SPACING.md, gap: SPACING.md, pointerEvents: 'box-none' },
   credit: {
     position: 'absolute',
-    alignSelf: 'center',
+    marginRight: SPACING.md,
     marginBottom: SPACING.xs,
     paddingHorizontal: SPACING.xs,
     borderRadius: SPACING.xs,

@@ -52,7 +52,7 @@ export const map = defineMessages({
     route: 'Route',
     start: 'Start',
     arrival: 'Arrive at %{time}',
-    typicalTraffic: 'typical traffic',
+    typicalTraffic: 'in typical traffic',
     steps: { one: '%{count} step', other: '%{count} steps' },
     highestPoint: 'Highest point %{elevation}',
     showRoute: 'Show the whole route',

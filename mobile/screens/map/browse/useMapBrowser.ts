@@ -1,6 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native'
+import { useIsFocused } from '@react-navigation/native'
 import { useCallback, useState } from 'react'
-import { BackHandler, Platform } from 'react-native'
 import { GEORGIA_CAMERA, type MapCamera } from '@/adapters/mapView/MapView'
 import type { MapOptions } from '@/components/map/MapCanvas'
 import { getBounds } from '@/domain/geo/bounds'
@@ -9,6 +8,7 @@ import type { LatLon } from '@/domain/geo/LatLon'
 import { getReliableCourseDeg } from '@/domain/guidance/LocationFix'
 import type { NearbyCategory } from '@/domain/mapSearch/categories'
 import type { SearchResult } from '@/domain/mapSearch/MapSearch'
+import { useBackButton } from '@/hooks/useBackButton'
 import { useCurrentPosition } from '@/hooks/useCurrentPosition'
 import { useLocale } from '@/hooks/useLocale'
 import type { MapPackState } from '@/stores/mapPack/mapPackStore'
@@ -37,6 +37,7 @@ interface MapBrowserState {
 
 export const useMapBrowser = (): MapBrowserState => {
   const { language } = useLocale()
+  const isFocused = useIsFocused()
   const { fix } = useCurrentPosition()
   const origin = useOriginFix(fix)?.location ?? null
   const [mode, setMode] = useState<MapMode>({ name: 'overview' })
@@ -72,21 +73,10 @@ export const useMapBrowser = (): MapBrowserState => {
     setMode(nextMode)
     setIsCameraFree(nextMode.name === 'pin')
   }
-  const closePanel = useCallback(() => setMode({ name: 'overview' }), [])
+  const closePanel = (): void => setMode({ name: 'overview' })
 
   const hasOpenPanel = mode.name === 'pin' || mode.name === 'nearby'
-  useFocusEffect(
-    useCallback(() => {
-      if (!hasOpenPanel || Platform.OS !== 'android') {
-        return undefined
-      }
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        closePanel()
-        return true
-      })
-      return () => subscription.remove()
-    }, [hasOpenPanel, closePanel]),
-  )
+  useBackButton(isFocused && hasOpenPanel, closePanel)
 
   const mapOptions: MapOptions = {
     camera: isCameraFree ? null : getCamera(),

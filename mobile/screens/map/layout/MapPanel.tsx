@@ -2,6 +2,7 @@ import { createContext, useContext, useEffect, type ReactElement, type ReactNode
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import Animated from 'react-native-reanimated'
+import DragHandle from '@/components/DragHandle'
 import { useBottomInset } from '@/components/layout/useBottomInset'
 import Touchable from '@/components/Touchable'
 import { FLOATING_SHADOW, RADIUS, SPACING } from '@/config/theme.config'
@@ -26,7 +27,7 @@ interface MapPanelProps {
   footer?: ReactNode
 }
 
-const MAX_COLLAPSED_RATIO = 0.62
+const MAX_COLLAPSED_RATIO = 0.64
 const MIN_BODY_HEIGHT = 96
 
 /** A sheet over the bottom of a map, which stays usable behind it. */
@@ -45,6 +46,7 @@ const MapPanel = ({ header, children, details, footer }: MapPanelProps): ReactEl
     Math.min(contentHeight, Math.max(MIN_BODY_HEIGHT, Math.floor(panelHeight) - fixedHeight))
   const collapsedBodyHeight = limitBodyHeight(summaryHeight, maxHeight * MAX_COLLAPSED_RATIO)
   const expandedBodyHeight = limitBodyHeight(summaryHeight + detailsHeight, maxHeight)
+  const canExpand = expandedBodyHeight > collapsedBodyHeight
   const { isExpanded, toggleExpanded, dragGesture, bodyStyle } = usePanelDrag(collapsedBodyHeight, expandedBodyHeight)
 
   const collapsedHeight = fixedHeight + collapsedBodyHeight
@@ -54,14 +56,14 @@ const MapPanel = ({ header, children, details, footer }: MapPanelProps): ReactEl
     <View style={[styles.panel, { backgroundColor: colors.surface, borderColor: colors.outline }]}>
       <GestureDetector gesture={dragGesture}>
         <View onLayout={measureHeader} style={styles.header}>
-          {expandedBodyHeight > collapsedBodyHeight && (
+          {canExpand && (
             <Touchable
               aria-label={t(isExpanded ? 'map.collapsePanel' : 'map.expandPanel')}
               hitSlop={SPACING.md}
               onPress={toggleExpanded}
               style={styles.handle}
             >
-              <View style={[styles.grip, { backgroundColor: colors.outlineStrong }]} />
+              <DragHandle />
             </Touchable>
           )}
           {header}
@@ -77,7 +79,11 @@ const MapPanel = ({ header, children, details, footer }: MapPanelProps): ReactEl
         </ScrollView>
       </Animated.View>
       <View onLayout={measureFooter} style={{ paddingBottom: bottomInset }}>
-        {!!footer && <View style={styles.footer}>{footer}</View>}
+        {!!footer && (
+          <View style={[styles.footer, canExpand && styles.dividedFooter, { borderColor: colors.outline }]}>
+            {footer}
+          </View>
+        )}
       </View>
     </View>
   )
@@ -93,10 +99,10 @@ const styles = StyleSheet.create({
     boxShadow: FLOATING_SHADOW,
   },
   header: { paddingHorizontal: SPACING.lg, paddingTop: HANDLE_HEIGHT, paddingBottom: SPACING.md },
-  handle: { position: 'absolute', top: 0, alignSelf: 'center', height: HANDLE_HEIGHT, justifyContent: 'center' },
-  grip: { width: 40, height: 5, borderRadius: RADIUS.pill },
+  handle: { position: 'absolute', top: 0, alignSelf: 'center', height: HANDLE_HEIGHT },
   body: { paddingHorizontal: SPACING.lg },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  dividedFooter: { paddingTop: SPACING.md, borderTopWidth: 1 },
 })
 
 export default MapPanel

@@ -40,7 +40,7 @@ const EndpointsCard = ({ start, destination, onChooseStart, onClearStart }: Endp
             style={[styles.row, styles.fill]}
           >
             <Icon name="record-circle-outline" size={20} color="info" />
-            <AppText numberOfLines={1} style={styles.fill}>
+            <AppText numberOfLines={2} style={styles.fill}>
               {startLabel}
             </AppText>
             {!onClearStart && (

@@ -5,7 +5,7 @@ import Banner from '@/components/Banner'
 import { SPACING } from '@/config/theme.config'
 import { useStores } from '@/context/RuntimeContext'
 import type { Destination } from '@/domain/destinations/destination'
-import { getDestinationGapM, sortWarnings, summarizeMountainRoute } from '@/domain/destinations/routeSummary'
+import { getDestinationGapM, summarizeMountainRoute } from '@/domain/destinations/routeSummary'
 import type { DrivingRoute } from '@/domain/routing/DrivingRoute'
 import { useLocale } from '@/hooks/useLocale'
 import { useTravelFormat } from '@/hooks/useTravelFormat'
@@ -15,7 +15,7 @@ import MapPanel from '../layout/MapPanel'
 import ElevationChart from './ElevationChart'
 import RouteSteps from './RouteSteps'
 import RouteSummary from './RouteSummary'
-import RouteWarningBanner from './RouteWarningBanner'
+import RouteWarnings from './RouteWarnings'
 
 interface RoutePanelProps {
   route: DrivingRoute
@@ -29,8 +29,7 @@ const RoutePanel = ({ route, destination, onClearStart }: RoutePanelProps): Reac
   const { formatRoundedDistance } = useTravelFormat()
   const { places } = useStores()
   const { startTrip, isStarting, dialogs } = useStartTrip()
-  const { elevationProfile, maneuvers } = route
-  const warnings = sortWarnings(route.warnings)
+  const { elevationProfile, maneuvers, warnings } = route
   const remainingGapM = getDestinationGapM(route, destination.coordinate)
   const elevationSummary = summarizeMountainRoute(elevationProfile)
 
@@ -54,9 +53,7 @@ const RoutePanel = ({ route, destination, onClearStart }: RoutePanelProps): Reac
       >
         {(warnings.length > 0 || remainingGapM !== null || elevationSummary) && (
           <View style={styles.notes}>
-            {warnings.map((warning) => (
-              <RouteWarningBanner key={warning.type} warning={warning} />
-            ))}
+            <RouteWarnings warnings={warnings} />
             {remainingGapM !== null && (
               <Banner
                 tone="info"

@@ -7,7 +7,6 @@ import type { DrivingRoute } from '@/domain/routing/DrivingRoute'
 import { useLocale } from '@/hooks/useLocale'
 import { useNow } from '@/hooks/useNow'
 import { useTravelFormat } from '@/hooks/useTravelFormat'
-import { joinCaption } from '@/lang/locale'
 
 interface RouteSummaryProps {
   route: DrivingRoute
@@ -19,27 +18,27 @@ const RouteSummary = ({ route: { durationS, distanceM } }: RouteSummaryProps): R
   const arrivalTime = formatDate(addSeconds(useNow(), durationS), 'HH:mm')
   return (
     <View accessible>
-      <View style={styles.figures}>
-        <AppText variant="figure">{formatDuration(durationS)}</AppText>
+      <View style={[styles.line, styles.figures]}>
+        <AppText variant="figure" maxFontSizeMultiplier={1}>
+          {formatDuration(durationS)}
+        </AppText>
         <AppText variant="heading" color="textSecondary">
           {formatDistance(distanceM)}
         </AppText>
       </View>
-      <AppText color="textSecondary">
-        {joinCaption(t('map.arrival', { time: arrivalTime }), t('map.typicalTraffic'))}
-      </AppText>
+      <View style={styles.line}>
+        <AppText variant="bodyStrong">{t('map.arrival', { time: arrivalTime })}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {t('map.typicalTraffic')}
+        </AppText>
+      </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-  },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
+  figures: { justifyContent: 'space-between' },
 })
 
 export default RouteSummary
