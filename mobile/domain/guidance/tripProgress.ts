@@ -8,13 +8,12 @@ import { isDanger, listWarningsAhead, type WarningType } from './roadAlerts'
 import {
   findSpan,
   findUpcomingManeuvers,
-  getChordBearingDeg,
   getRemainingDurationS,
+  getRouteBearingDeg,
   type UpcomingManeuvers,
 } from './routeLookup'
 
 const MAX_LANE_DISTANCE_M = 800
-const HEADING_HALF_CHORD_M = 10
 
 /** What the phone screen and the car screen show. */
 export interface TripProgress extends UpcomingManeuvers {
@@ -41,11 +40,7 @@ const getPose = ({
   deviation,
   track,
 }: GuidanceState): Pick<TripProgress, 'location' | 'headingDeg'> => {
-  const headingDeg = getChordBearingDeg(
-    route.geometry,
-    distanceM - HEADING_HALF_CHORD_M,
-    distanceM + HEADING_HALF_CHORD_M,
-  )
+  const headingDeg = getRouteBearingDeg(route.geometry, distanceM)
   return track && !deviation.isNearRoute
     ? { location: track.fix.location, headingDeg: getReliableCourseDeg(track.fix) ?? headingDeg }
     : { location: getPointAtDistance(route.geometry, distanceM), headingDeg }
