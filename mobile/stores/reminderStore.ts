@@ -25,14 +25,17 @@ export const createReminderStore = ({ localNotifications, appLifecycle }: StoreD
   const enqueueTask = createSerialQueue()
   // On Android, a force stop removes an alarm and travel shifts it, yet its notification is listed as before. So every
   // reminder is scheduled again at startup and on returning to the foreground.
-  let isScheduleVerified = false
+  let openingCount = 1
+  let verifiedOpeningCount = 0
   appLifecycle.subscribeToChanges((isForeground) => {
     if (isForeground) {
-      isScheduleVerified = false
+      openingCount += 1
     }
   })
 
   const updateSchedule = async ({ upcomingReminders, lateIds }: ReminderPlan, locale: Locale): Promise<void> => {
+    const currentOpeningCount = openingCount
+    const isScheduleVerified = verifiedOpeningCount === currentOpeningCount
     const isGranted = (await localNotifications.permission.getStatus()) === 'granted'
     const scheduled = await localNotifications.listScheduledNotifications()
     const replaceable = scheduled.filter(({ id, channel }) => channel.id === CHANNEL_ID && !lateIds.includes(id))
@@ -54,7 +57,7 @@ export const createReminderStore = ({ localNotifications, appLifecycle }: StoreD
         await localNotifications.scheduleNotification(notification)
       }
     }
-    isScheduleVerified = true
+    verifiedOpeningCount = currentOpeningCount
   }
 
   return createStore((set) => ({

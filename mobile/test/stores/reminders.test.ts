@@ -111,7 +111,7 @@ describe('the reminder schedule', () => {
     expect(await listScheduled(notifications, 'id')).toHaveLength(3)
   })
 
-  it('is restored at startup after the system has lost it in a reboot', async () => {
+  it('field report 12: is restored at startup after the system has lost it in a reboot', async () => {
     const { notifications, fakes } = await startWithInspection()
     notifications.scheduled.clear()
 
@@ -129,7 +129,23 @@ describe('the reminder schedule', () => {
     expect(notifications.scheduleNotification).toHaveBeenCalledTimes(3)
   })
 
-  it('moves to 10:00 in the new time zone after travel', async () => {
+  it('is written again on opening the app, even if the app was suspended during an update', async () => {
+    const { notifications, fakes } = await startWithInspection()
+    notifications.scheduled.clear()
+    notifications.scheduleNotification.mockClear()
+    const scheduleNotification = notifications.scheduleNotification.getMockImplementation()
+    notifications.scheduleNotification.mockImplementationOnce(async (notification) => {
+      await scheduleNotification(notification)
+      fakes.appLifecycle.setForeground(true)
+    })
+
+    fakes.appLifecycle.setForeground(false)
+    await flushPromises()
+
+    expect(notifications.scheduleNotification).toHaveBeenCalledTimes(6)
+  })
+
+  it('field report 13: moves to 10:00 in the new time zone after travel', async () => {
     const { notifications, fakes } = await startWithInspection()
 
     setTimeZone('America/New_York')
@@ -142,7 +158,7 @@ describe('the reminder schedule', () => {
     ])
   })
 
-  it('keeps a reminder that an inexact alarm has not delivered by 10:20', async () => {
+  it('field report 14: keeps a reminder that an inexact alarm has not delivered by 10:20', async () => {
     const { notifications, fakes } = await startWithInspection()
 
     fakes.clock.setNow('2027-01-08T10:20+04:00')
@@ -174,7 +190,7 @@ describe('five cars with five deadlines each', () => {
     return context
   }
 
-  it('have their soonest 64 reminders scheduled', async () => {
+  it('field report 11: have their soonest 64 reminders scheduled', async () => {
     const { notifications } = await startWithFullGarage()
 
     const times = await listScheduled(notifications, 'fireAt')
@@ -194,7 +210,7 @@ describe('five cars with five deadlines each', () => {
 })
 
 describe('a stored deadline', () => {
-  it('stays overdue on its own date however late it is read', async () => {
+  it('field report 15: stays overdue on its own date however late it is read', async () => {
     const { fakes } = await startWithInspection()
 
     fakes.clock.setNow('2028-06-01T12:00+04:00')
