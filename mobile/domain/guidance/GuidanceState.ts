@@ -38,8 +38,8 @@ export interface GuidanceState extends TripPosition {
   deviation: Deviation
   lastRouteRequest: { origin: LatLon; timeMs: number } | null
   sectionEntry: SectionEntry | null
-  /** What has been said about the road just ahead and just behind. */
-  announced: { id: string; untilOdometerM: number }[]
+  /** What has been said about the road just ahead and just behind. `wasEstimated`: it was said without a fix. */
+  announced: { id: string; untilOdometerM: number; wasEstimated: boolean }[]
 }
 
 /** The next state, and the effects that the caller must carry out. */

@@ -1,7 +1,7 @@
 // The state machine behind the phone screen, the car screen and the background task. Every function is pure.
 import type { DrivingRoute } from '../routing/DrivingRoute'
 import { createStatusPrompt } from '../voice/Prompt'
-import { announceRoadAhead } from './announcements/announceRoadAhead'
+import { announceRoadAhead, resetEarlyAnnouncements } from './announcements/announceRoadAhead'
 import { updateSectionEntry } from './averageSpeed'
 import { estimateDistanceM } from './deadReckoning'
 import { NO_DEVIATION, updateDeviation } from './deviation'
@@ -97,7 +97,11 @@ const advanceWithFix = (previous: GuidanceState, fix: LocationFix): GuidanceStep
     fix.speedMps <= MAX_STANDSTILL_SPEED_MPS &&
     Math.abs(match.distanceM - previous.distanceM) <= MAX_STANDSTILL_DRIFT_M
   const distanceM = isStanding ? previous.distanceM : match.distanceM
-  const state = moveAlongRoute({ ...located, status: 'driving', lastMatch: { distanceM, timeMs } }, distanceM)
+  const announced = resetEarlyAnnouncements(previous, distanceM)
+  const state = moveAlongRoute(
+    { ...located, announced, status: 'driving', lastMatch: { distanceM, timeMs } },
+    distanceM,
+  )
   return hasArrived(state, isStanding) ? finishGuidance(state) : announceRoadAhead(state)
 }
 

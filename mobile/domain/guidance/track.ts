@@ -22,7 +22,8 @@ export interface Track {
   /** The latest usable fix, with its location smoothed. */
   fix: LocationFix
   varianceM2: number
-  jumpCount: number
+  /** The timestamps of the impossible jumps since `fix`. */
+  jumpTimestampsMs: number[]
 }
 
 interface TrackUpdate {
@@ -32,7 +33,7 @@ interface TrackUpdate {
 }
 
 const acceptFix = (fix: LocationFix, varianceM2 = fix.accuracyM ** 2): TrackUpdate => ({
-  track: { fix, varianceM2, jumpCount: 0 },
+  track: { fix, varianceM2, jumpTimestampsMs: [] },
   acceptedFix: fix,
 })
 
@@ -58,9 +59,13 @@ const smoothFix = (track: Track, fix: LocationFix, intervalS: number): TrackUpda
   return acceptFix({ ...fix, location }, (1 - gain) * predictedVarianceM2)
 }
 
+const isDuplicate = (track: Track, fix: LocationFix): boolean =>
+  [track.fix.timestampMs, ...track.jumpTimestampsMs].some(
+    (timestampMs) => Math.abs(fix.timestampMs - timestampMs) < MIN_FIX_INTERVAL_MS,
+  )
+
 export const updateTrack = (track: Track | null, fix: LocationFix): TrackUpdate => {
-  const isDuplicate = track !== null && Math.abs(fix.timestampMs - track.fix.timestampMs) < MIN_FIX_INTERVAL_MS
-  if (isDuplicate || fix.accuracyM > MAX_ACCURACY_M) {
+  if ((track && isDuplicate(track, fix)) || fix.accuracyM > MAX_ACCURACY_M) {
     return { track, acceptedFix: null }
   }
   if (!track) {
@@ -70,8 +75,10 @@ export const updateTrack = (track: Track | null, fix: LocationFix): TrackUpdate 
   const intervalS = (fix.timestampMs - track.fix.timestampMs) / 1000
   const reachM = MAX_SPEED_MPS * intervalS + JUMP_TOLERANCE_M
   if (intervalS < 0 || getDistanceM(track.fix.location, fix.location) > reachM) {
-    const jumpCount = track.jumpCount + 1
-    return jumpCount < MAX_JUMP_COUNT ? { track: { ...track, jumpCount }, acceptedFix: null } : acceptFix(fix)
+    const jumpTimestampsMs = [...track.jumpTimestampsMs, fix.timestampMs]
+    return jumpTimestampsMs.length < MAX_JUMP_COUNT
+      ? { track: { ...track, jumpTimestampsMs }, acceptedFix: null }
+      : acceptFix(fix)
   }
   if (fix.speedMps === null) {
     return acceptFix(deriveVelocity(track.fix, fix, intervalS))

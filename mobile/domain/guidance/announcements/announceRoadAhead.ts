@@ -6,6 +6,7 @@ import { listRoadAnnouncements } from './roadAnnouncements'
 
 /** An id is forgotten this far past its subject, so that a second pass is announced again. */
 const RETENTION_DISTANCE_M = 100
+const MAX_ESTIMATE_LEAD_M = 100
 
 const toPrompt = (state: GuidanceState, { priority, parts, subjectM, hasDistance, expiryM }: Announcement): Prompt => ({
   priority,
@@ -23,9 +24,16 @@ export const announceRoadAhead = (state: GuidanceState): GuidanceStep => {
   const records = due.map(({ id, subjectM }) => ({
     id,
     untilOdometerM: toOdometerM(state, subjectM + RETENTION_DISTANCE_M),
+    wasEstimated: state.signal === 'estimated',
   }))
   return {
     state: { ...state, announced: [...retained, ...records] },
     prompts: due.map((announcement) => toPrompt(state, announcement)),
   }
 }
+
+/** When a fix at `distanceM` shows that the estimate ran ahead of the car, its prompts were early and are due again. */
+export const resetEarlyAnnouncements = (state: GuidanceState, distanceM: number): GuidanceState['announced'] =>
+  state.distanceM - distanceM > MAX_ESTIMATE_LEAD_M
+    ? state.announced.filter(({ wasEstimated }) => !wasEstimated)
+    : state.announced

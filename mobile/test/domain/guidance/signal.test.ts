@@ -33,6 +33,18 @@ describe('in a tunnel', () => {
     expect(drive.sentences.at(-1)).toEqual(['takeExitRight'])
   })
 
+  it('announces an exit again when the estimate passed it before the car did', () => {
+    const drive = enterTunnel().sendTicks(105).followRoute(2350, 2490)
+
+    expect(drive.sentences.filter(([clipId]) => clipId === 'takeExitRight')).toHaveLength(2)
+  })
+
+  it('does not repeat an exit when the estimate was right', () => {
+    const drive = enterTunnel().sendTicks(96).followRoute(2445, 2490)
+
+    expect(drive.sentences.filter(([clipId]) => clipId === 'takeExitRight')).toHaveLength(1)
+  })
+
   it('returns to the true position when the car was slower than estimated', () => {
     const { state } = enterTunnel()
       .sendTicks(60)
@@ -53,6 +65,17 @@ describe('impossible fixes', () => {
     const { state } = startDrive(createStraightRoute()).sendFix({ location: FAR_AWAY }).followRoute(0, 300)
 
     expect(state.distanceM).toBeCloseTo(300, 0)
+  })
+
+  it('rejects three jumps in a row that are each delivered twice', () => {
+    const drive = startDrive(createStraightRoute()).followRoute(0, 300)
+
+    for (let jumpIndex = 0; jumpIndex < 3; jumpIndex++) {
+      drive.sendFix({ location: FAR_AWAY })
+      drive.sendFix({ location: FAR_AWAY, timestampMs: drive.timeMs })
+    }
+
+    expect(drive.state.track.fix.location).not.toEqual(FAR_AWAY)
   })
 
   it('counts a fix that is delivered twice once', () => {
