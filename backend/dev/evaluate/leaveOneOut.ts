@@ -1,6 +1,6 @@
 import { getMedian, type PriceDistribution } from '@/domain/priceDistribution'
 import type { Fuel } from '@/domain/vehicle'
-import { findValuationPool } from '@/models/Valuation'
+import { findValuationPools } from '@/models/Valuation'
 import type { Queryable } from '@/utils/database'
 
 import { getPercentile } from '../getPercentile'
@@ -37,8 +37,8 @@ export const evaluateLeaveOneOut = async (database: Queryable, now: Date): Promi
   )
   const relativeErrors: number[] = []
   for (const { priceGel, fuel, ...vehicle } of targets) {
-    const { distribution } = await findValuationPool(database, { ...vehicle, fuel: fuel ?? undefined }, now)
-    const medianGel = getMedian(removeListing(distribution, priceGel))
+    const [pool] = await findValuationPools(database, [{ ...vehicle, fuel: fuel ?? undefined }], now)
+    const medianGel = getMedian(removeListing(pool?.distribution ?? [], priceGel))
     if (medianGel !== null) {
       relativeErrors.push((medianGel - priceGel) / priceGel)
     }

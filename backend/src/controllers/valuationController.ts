@@ -1,6 +1,9 @@
+import DataLoader from 'dataloader'
+
 import type { Controller } from '@/controllers/controller'
-import { computeValuation } from '@/models/Valuation'
+import { computeValuations } from '@/models/Valuation'
 import {
+  MAX_BATCH_SIZE,
   type Valuation,
   type ValuationBatch,
   valuationBatchRequestSchema,
@@ -8,22 +11,20 @@ import {
 } from '@/schemas/valuationSchemas'
 import { parseRequest } from '@/utils/parseRequest'
 
-export const getValuation: Controller<Valuation> =
-  ({ database, getCurrentTime }) =>
-  async (request, response) => {
-    const vehicle = parseRequest(valuationQuerySchema, request.query)
-    response.json(await computeValuation(database, vehicle, getCurrentTime()))
+export const getValuation: Controller<Valuation> = ({ database, getCurrentTime }) => {
+  // A round trip costs more than a valuation, so the requests of one event loop iteration share a query.
+  const valuationLoader = new DataLoader<ValuationVehicle, Valuation>(
+    (vehicles) => computeValuations(database, vehicles, getCurrentTime()),
+    { cache: false, maxBatchSize: MAX_BATCH_SIZE, batchScheduleFn: (dispatchBatch) => setImmediate(dispatchBatch) },
+  )
+  return async (request, response) => {
+    response.json(await valuationLoader.load(parseRequest(valuationQuerySchema, request.query)))
   }
+}
 
 export const getValuationBatch: Controller<ValuationBatch> =
   ({ database, getCurrentTime }) =>
   async (request, response) => {
     const { vehicles } = parseRequest(valuationBatchRequestSchema, request.body)
-    const now = getCurrentTime()
-    const valuations: Valuation[] = []
-    // Sequential, so that one batch never occupies the whole connection pool.
-    for (const vehicle of vehicles) {
-      valuations.push(await computeValuation(database, vehicle, now))
-    }
-    response.json({ valuations })
+    response.json({ valuations: await computeValuations(database, vehicles, getCurrentTime()) })
   }

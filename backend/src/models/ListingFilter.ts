@@ -4,7 +4,7 @@ import { MAX_PRICE_GEL } from '@/domain/vehicle'
 import type { ListingFilters } from '@/schemas/listingSchemas'
 import type { SqlParameters } from '@/utils/SqlParameters'
 
-/** Builds the SQL condition that searches, summaries and valuations share. It does not exclude expired listings. */
+/** Builds the SQL condition that searches and summaries share. It does not exclude expired listings. */
 export const buildFilterCondition = (filters: ListingFilters, parameters: SqlParameters): string => {
   const { make, model, customsCleared } = filters
   const makeKey = make === undefined ? undefined : getMakeKey(make)

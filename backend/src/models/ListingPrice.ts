@@ -14,12 +14,6 @@ import { SqlParameters } from '@/utils/SqlParameters'
 
 const BAND_START_SQL = `price_gel - price_gel % ${PRICE_BAND_GEL}`
 
-/** Builds the query for the exact price distribution of the current listings that match `filters`. */
-export const buildPriceQuery = (filters: ListingFilters, now: Date, parameters: SqlParameters): string =>
-  `SELECT price_gel, count(*)::integer AS listing_count FROM listings
-   WHERE ${buildFilterCondition(filters, parameters)} AND last_seen_at > ${parameters.addValue(getExpiryCutoff(now))}
-   GROUP BY price_gel ORDER BY price_gel`
-
 const findPriceDistribution = async (
   database: Queryable,
   filters: ListingFilters,
@@ -27,7 +21,10 @@ const findPriceDistribution = async (
 ): Promise<PriceDistribution> => {
   const parameters = new SqlParameters()
   const { rows } = await database.query<PriceDistribution[number]>({
-    text: buildPriceQuery(filters, now, parameters),
+    text: `SELECT price_gel, count(*)::integer FROM listings
+           WHERE ${buildFilterCondition(filters, parameters)}
+             AND last_seen_at > ${parameters.addValue(getExpiryCutoff(now))}
+           GROUP BY price_gel ORDER BY price_gel`,
     values: parameters.values,
     rowMode: 'array',
   })

@@ -11,7 +11,7 @@ import {
   yearSchema,
 } from '@/schemas/fieldSchemas'
 
-const MAX_BATCH_SIZE = 100
+export const MAX_BATCH_SIZE = 100
 
 const valuationVehicleSchema = z
   .object({

@@ -92,6 +92,27 @@ describe('GET /valuation', () => {
     })
   })
 
+  it('gives each of several simultaneous requests its own value', async () => {
+    const years = [2005, 2008, 2011, 2014, 2017, 2020]
+    await importListings(years.map((year) => ({ year, price: year * 10 })))
+
+    const valuations = await Promise.all(years.map((year) => getValuation({ year })))
+
+    expect(valuations.map(({ priceSampleGel }) => priceSampleGel)).toEqual(years.map((year) => [year * 10]))
+  })
+
+  it('answers from an import as soon as it has committed', async () => {
+    await getValuation()
+
+    await importListings([{}])
+
+    expect(await getValuation()).toMatchObject({ listingCount: 1 })
+  })
+
+  it.each(['\u0000', '"}]', '\\'])('runs the shared query for the model %j', async (model) => {
+    expect(await getValuation({ model })).toMatchObject({ listingCount: 0 })
+  })
+
   it('reports stale data before the first import', async () => {
     expect(await getValuation()).toMatchObject({ medianGel: null, isDataStale: true, dataUpdatedAt: null })
   })
