@@ -38,7 +38,8 @@ export const LISTING_CSV_COLUMNS = {
 } as const
 
 const readId = (row: CsvRow): string => {
-  const id = row.getText('id') ?? row.rejectCell('id', 'is empty')
+  // Some exports write 1001 as 1001.0, which must still replace the stored listing.
+  const id = row.getText('id')?.replace(/^(\d+)\.0$/, '$1') ?? row.rejectCell('id', 'is empty')
   if (/^\d(?:[.,]\d+)?E\+\d+$/i.test(id)) {
     row.rejectCell('id', 'was rounded by a spreadsheet; format the column as text')
   }

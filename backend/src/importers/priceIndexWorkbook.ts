@@ -26,7 +26,7 @@ const readMonthlyIndexes = ({ sheet, data }: Worksheet): (number | null)[] => {
   if (!rows.flat().some((text) => TITLE_PATTERN.test(text))) {
     throw new OperatorError(`Sheet "${sheet}" lacks the title "Previous month=100".`)
   }
-  const headerRow = rows.find((row) => row.includes('I'))
+  const headerRow = rows.find((row) => row.some((text) => /^I$/i.test(text)))?.map((text) => text.toUpperCase())
   const itemRow = rows.find((row) => row.some((text) => ITEM_PATTERN.test(text)))
   if (!headerRow || !itemRow) {
     throw new OperatorError(`Sheet "${sheet}" lacks the month columns I to XII or the row "Used motor car".`)

@@ -40,6 +40,9 @@ describe('parseTimestamp', () => {
 
   it.each([
     ['2026-02-01', '2026-01-31T20:00:00Z'],
+    ['1 Feb 2026', '2026-01-31T20:00:00Z'],
+    ['01-FEB-2026', '2026-01-31T20:00:00Z'],
+    ['February 1, 2026 9:30', '2026-02-01T05:30:00Z'],
     ['1.2.2026 9:30', '2026-02-01T05:30:00Z'],
     ['2026-02-01 09:30:00+03', '2026-02-01T06:30:00Z'],
     ['2026/02/01 09:30 -0500', '2026-02-01T14:30:00Z'],
@@ -47,7 +50,10 @@ describe('parseTimestamp', () => {
     expect(parseTimestamp(text)).toEqual(new Date(expected))
   })
 
-  it.each(['01/02/2026', '30.02.2026', '2026-02-01 25:00', '46054', '0001-01-01'])('refuses %s', (text) => {
-    expect(parseTimestamp(text)).toBeUndefined()
-  })
+  it.each(['01/02/2026', '30.02.2026', '2026-02-01 25:00', '1 Foo 2026', '46054', '0001-01-01'])(
+    'refuses %s',
+    (text) => {
+      expect(parseTimestamp(text)).toBeUndefined()
+    },
+  )
 })

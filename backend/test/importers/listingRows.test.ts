@@ -10,6 +10,7 @@ describe('listing rows', () => {
       { fuel: 'Electric', engineCc: 100 },
       { fuel: 'electric', engineCc: 0 },
     ],
+    [{ id: '1001.0' }, { id: '1001' }],
     [{ fuel: 'hydrogen' }, { fuel: null }],
     [{ mileageKm: 99_999_999_999 }, { mileageKm: null }],
     [{ postedAt: '2030-01-01' }, { postedAt: '2027-01-08T08:00:00.000Z' }],

@@ -47,6 +47,12 @@ describe('chainPriceIndex', () => {
     expect(chainPriceIndex([buildSheet('2011', ['100,93'])])).toEqual([{ month: '2011-01', value: 100.93 }])
   })
 
+  it('reads month headers in lower case', () => {
+    const data = [['Previous month=100'], ['items', 'i'], ['used motor car', 101]]
+
+    expect(chainPriceIndex([{ sheet: '2011', data }])).toEqual([{ month: '2011-01', value: 101 }])
+  })
+
   it.each([
     ['a missing year', [buildSheet('2011', FLAT_YEAR), buildSheet('2013', FLAT_YEAR)], 'no sheet "2012"'],
     ['a missing month', [buildSheet('2011', [100, null, 100])], 'no value for 2011-02'],
