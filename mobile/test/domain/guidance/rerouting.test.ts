@@ -9,6 +9,15 @@ const SIDE_STREET = createGridRoute([
   [-1000, 1000],
 ])
 
+const createRemainder = (fields?) =>
+  createGridRoute(
+    [
+      [0, 1000],
+      [0, 5000],
+    ],
+    fields,
+  )
+
 const turnIntoSideStreet = (durationS) =>
   startDrive(createStraightRoute())
     .followRoute(500, 1000, 10)
@@ -121,6 +130,18 @@ describe('applyReroute', () => {
     const drive = turnIntoSideStreet(5)
 
     expect(drive.applyStep(applyReroute(drive.state, SIDE_STREET)).sentences.at(-1)).toEqual(['rerouted'])
+  })
+
+  it('keeps the route without a word when the new one is its remainder', () => {
+    const { state } = turnIntoSideStreet(5)
+
+    expect(applyReroute(state, createRemainder())).toMatchObject({ state: { route: state.route }, prompts: [] })
+  })
+
+  it('takes the remainder of the route when it opens with a U-turn', () => {
+    const route = createRemainder({ maneuvers: [{ type: 'uTurn', direction: 'uTurn', distanceM: 0 }] })
+
+    expect(applyReroute(turnIntoSideStreet(5).state, route).state.route).toBe(route)
   })
 
   it('asks once for the U-turn that opens a route, while the car drives on', () => {
