@@ -2,7 +2,7 @@
 import { getTurnAngleDeg } from '../../domain/geo/bearing'
 import { RADIANS_PER_DEGREE } from '../../domain/geo/distance'
 import type { LatLon } from '../../domain/geo/LatLon'
-import { KMH_PER_MPS } from '../../domain/guidance/LocationFix'
+import { KMH_PER_MPS } from '../../domain/geo/speed'
 import { findSpan, getChordBearingDeg } from '../../domain/guidance/routeLookup'
 import type { DrivingRoute } from '../../domain/routing/DrivingRoute'
 import { findSegmentIndex, getPointAtDistance } from '../../domain/routing/routeGeometry'

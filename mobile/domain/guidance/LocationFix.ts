@@ -1,7 +1,5 @@
 import type { LatLon } from '../geo/LatLon'
 
-export const KMH_PER_MPS = 3.6
-
 /** Below this speed, a receiver's course is noise. */
 const MIN_COURSE_SPEED_MPS = 2
 

@@ -1,6 +1,6 @@
+import { KMH_PER_MPS } from '../geo/speed'
 import type { AverageSpeedSection } from '../routing/DrivingRoute'
 import { getSpeedMps, type GuidanceState } from './GuidanceState'
-import { KMH_PER_MPS } from './LocationFix'
 import { findSpan } from './routeLookup'
 
 /** Before this time, position noise would dominate the average, so the current speed stands in for it. */

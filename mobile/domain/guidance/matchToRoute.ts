@@ -48,11 +48,21 @@ export const matchToRoute = (
   const firstIndex = findSegmentIndex(line, window.startM)
   const lastIndex = findSegmentIndex(line, window.endM)
   let bestMatch = matchSegment(firstIndex)
+  let bestCost = getCost(bestMatch)
+  let skipUntilM = 0
   for (let index = firstIndex + 1; index <= lastIndex; index++) {
-    const match = matchSegment(index)
-    if (getCost(match) < getCost(bestMatch)) {
-      bestMatch = match
+    const segmentEndM = line.distancesM[index + 1]
+    if (segmentEndM < skipUntilM) {
+      continue
     }
+    const match = matchSegment(index)
+    const cost = getCost(match)
+    if (cost < bestCost) {
+      bestMatch = match
+      bestCost = cost
+    }
+    // The offset falls by at most a metre for each metre of route, so nothing before this point can cost less.
+    skipUntilM = segmentEndM + match.offsetM - bestCost
   }
   return bestMatch
 }

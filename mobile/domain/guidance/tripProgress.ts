@@ -1,9 +1,10 @@
 import type { LatLon } from '../geo/LatLon'
+import { KMH_PER_MPS } from '../geo/speed'
 import type { Lane, SpeedLimitSpan } from '../routing/DrivingRoute'
 import { getPointAtDistance } from '../routing/routeGeometry'
 import { getAverageSpeedKmh } from './averageSpeed'
 import { getSpeedMps, type GuidanceState } from './GuidanceState'
-import { getReliableCourseDeg, KMH_PER_MPS } from './LocationFix'
+import { getReliableCourseDeg } from './LocationFix'
 import { isDanger, listWarningsAhead, type WarningType } from './roadAlerts'
 import {
   findSpan,

@@ -1,8 +1,8 @@
+import { KMH_PER_MPS } from '../../geo/speed'
 import type { ClipId } from '../../voice/phrases'
 import { listSpeedLimitClips } from '../../voice/sentences'
 import { getAverageSpeedKmh, isOverLimit } from '../averageSpeed'
 import { getSpeedMps, type GuidanceState } from '../GuidanceState'
-import { KMH_PER_MPS } from '../LocationFix'
 import { isDanger, listWarningsAhead, type Milestone, type RoadWarning } from '../roadAlerts'
 import type { Announcement } from './Announcement'
 
