@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays'
 import { addCalendarDays, toCalendarDate, toLocalInstant, type CalendarDate } from '../dates/calendarDate'
 import type { Vehicle } from '../vehicle/vehicle'
 import { joinVehicles, REMINDER_OFFSETS, type Deadline, type ReminderOffset, type VehicleDeadline } from './deadline'
@@ -13,7 +14,7 @@ export interface Reminder extends VehicleDeadline {
 }
 
 export const getReminderTime = (dueDate: CalendarDate, daysBefore: ReminderOffset): Date =>
-  toLocalInstant(addCalendarDays(dueDate, -daysBefore), REMINDER_HOUR)
+  addDays(toLocalInstant(dueDate, REMINDER_HOUR), -daysBefore)
 
 export const createReminder = ({ deadline, vehicle }: VehicleDeadline, daysBefore: ReminderOffset): Reminder => ({
   id: `reminder_${deadline.id}_${deadline.dueDate}_${daysBefore}`,
@@ -25,11 +26,11 @@ export const createReminder = ({ deadline, vehicle }: VehicleDeadline, daysBefor
 
 /** Lists past and future reminders, earliest first. A done deadline has none, and none precedes `dueDateSetOn`. */
 export const listReminders = (entry: VehicleDeadline): Reminder[] => {
-  const { isDone, reminderDays, dueDate, dueDateSetOn } = entry.deadline
-  return REMINDER_OFFSETS.filter(
-    (daysBefore) =>
-      !isDone && reminderDays.includes(daysBefore) && addCalendarDays(dueDate, -daysBefore) >= dueDateSetOn,
-  ).map((daysBefore) => createReminder(entry, daysBefore))
+  const { isDone, reminderDays, dueDateSetOn } = entry.deadline
+  const earliestInstant = toLocalInstant(dueDateSetOn).toISOString()
+  return REMINDER_OFFSETS.filter((daysBefore) => !isDone && reminderDays.includes(daysBefore))
+    .map((daysBefore) => createReminder(entry, daysBefore))
+    .filter(({ fireAt }) => fireAt >= earliestInstant)
 }
 
 /** Lists the reminders of open deadlines whose time has come, whether or not the system showed them. */

@@ -67,6 +67,9 @@ const combineHemispheres = (...angles: [hemisphere: string, angle: string][]): L
 
 /** Finds decimal degrees, degrees and minutes, or DMS in `text`. Without hemispheres, the latitude is first. */
 export const parseCoordinateText = (text: string): LatLon | null => {
+  if (!/\d/.test(text)) {
+    return null
+  }
   const normalizedText = normalizeSymbols(translateTerms(text))
 
   const prefixed = HEMISPHERE_FIRST.exec(normalizedText)

@@ -43,6 +43,14 @@ interface NoticeSources {
   news?: NewsItem[]
 }
 
+/** Every instant is in UTC, so text order is time order. */
+const compareNewestFirst = (left: Notice, right: Notice): number => {
+  if (left.occurredAt === right.occurredAt) {
+    return 0
+  }
+  return left.occurredAt > right.occurredAt ? -1 : 1
+}
+
 /** Lists the newest first. Omits what belongs to a vehicle that is not in `vehicles`. */
 export const listNotices = ({
   vehicles,
@@ -72,5 +80,5 @@ export const listNotices = ({
   for (const { id, texts, publishedAt } of news) {
     notices.push({ kind: 'news', id, occurredAt: publishedAt, texts })
   }
-  return notices.sort((left, right) => Date.parse(right.occurredAt) - Date.parse(left.occurredAt))
+  return notices.sort(compareNewestFirst)
 }
