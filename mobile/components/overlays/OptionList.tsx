@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react'
 import { FlatList, StyleSheet } from 'react-native'
 import { CONTROL_HEIGHT, SPACING } from '@/config/theme.config'
-import { matchesQuery } from '@/domain/text/matchesQuery'
+import { filterByQuery } from '@/domain/text/filterByQuery'
 import { useColors } from '@/hooks/useColors'
 import { useLocale } from '@/hooks/useLocale'
 import AppText from '../AppText'
@@ -29,7 +29,7 @@ const OptionList = <Value,>({
   const [query, setQuery] = useState('')
 
   const text = query.trim()
-  const visibleOptions = options.filter((option) => matchesQuery(option.label, text))
+  const visibleOptions = filterByQuery(options, text, (option) => option.label)
   const isListed = visibleOptions.some((option) => option.label.toLowerCase() === text.toLowerCase())
   if (createCustomValue && text && !isListed) {
     visibleOptions.push({ value: createCustomValue(text), label: t('common.useTypedText', { text }) })

@@ -1,7 +1,5 @@
-import { matchesQuery } from '../text/matchesQuery'
+import { filterByQuery } from '../text/filterByQuery'
 import type { Vehicle } from './vehicle'
 
 export const searchVehicles = (vehicles: Vehicle[], query: string): Vehicle[] =>
-  vehicles.filter(({ make, model, year, vin, frameNo }) =>
-    matchesQuery([make, model, year, vin, frameNo].join(' '), query),
-  )
+  filterByQuery(vehicles, query, ({ make, model, year, vin, frameNo }) => [make, model, year, vin, frameNo].join(' '))

@@ -1,6 +1,6 @@
-import { matchesQuery } from '@/domain/text/matchesQuery'
+import { filterByQuery } from '@/domain/text/filterByQuery'
 
-describe('matchesQuery', () => {
+describe('filterByQuery', () => {
   it.each([
     ['Toyota Camry', 'тойота камри'],
     ['Mercedes-Benz', 'мерседес'],
@@ -10,10 +10,10 @@ describe('matchesQuery', () => {
     ['Lexus', 'ლექსუს'],
     ['Honda Fit', 'ჰონდა ფიტ'],
   ])('finds %s by %s', (text, query) => {
-    expect(matchesQuery(text, query)).toBe(true)
+    expect(filterByQuery([text, 'Opel'], query, String)).toEqual([text])
   })
 
   it('does not match a Latin word by its sound', () => {
-    expect(matchesQuery('Ford', 'pord')).toBe(false)
+    expect(filterByQuery(['Ford'], 'pord', String)).toEqual([])
   })
 })
