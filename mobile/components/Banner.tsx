@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   content: { flex: 1 },
-  action: { flexDirection: 'row', marginTop: -SPACING.xs, marginBottom: -SPACING.md },
+  action: { flexDirection: 'row', marginTop: -SPACING.xs, marginBottom: -10 },
 })
 
 export default Banner

@@ -14,7 +14,7 @@ const DetailRow = ({ label, value }: DetailRowProps): ReactElement => {
   return (
     <View style={[styles.row, { borderColor: colors.outline }]}>
       <AppText color="textSecondary">{label}</AppText>
-      <AppText variant="bodyStrong" selectable>
+      <AppText variant="bodyStrong" selectable style={styles.value}>
         {value}
       </AppText>
     </View>
@@ -30,6 +30,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     borderTopWidth: 1,
   },
+  value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
 })
 
 export default DetailRow

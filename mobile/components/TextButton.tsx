@@ -11,8 +11,11 @@ export interface TextButtonProps {
   isDisabled?: boolean
 }
 
+/** Makes a short label wide enough to tap without moving it off the edge of the text around it. */
+const HIT_SLOP = { left: SPACING.md, right: SPACING.md }
+
 const TextButton = ({ label, onPress, color = 'primary', isDisabled }: TextButtonProps): ReactElement => (
-  <Touchable onPress={onPress} disabled={isDisabled} style={styles.button}>
+  <Touchable onPress={onPress} disabled={isDisabled} hitSlop={HIT_SLOP} style={styles.button}>
     <AppText variant="bodyStrong" color={color}>
       {label}
     </AppText>
@@ -22,7 +25,6 @@ const TextButton = ({ label, onPress, color = 'primary', isDisabled }: TextButto
 const styles = StyleSheet.create({
   button: {
     minHeight: TOUCH_TARGET,
-    minWidth: TOUCH_TARGET,
     flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
