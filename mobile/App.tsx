@@ -1,4 +1,3 @@
-import * as SplashScreen from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
 import { useMemo, type ReactElement } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
@@ -13,13 +12,10 @@ import { useColors, useIsDarkMode } from '@/hooks/useColors'
 import { useStartup } from '@/hooks/useStartup'
 import RootNavigator from '@/navigation/RootNavigator'
 import type { Runtime } from '@/runtime/createRuntime'
-import { runInBackground } from '@/utils/logError'
 
 interface AppProps {
   runtime: Runtime
 }
-
-runInBackground('Holding the splash screen', SplashScreen.preventAutoHideAsync())
 
 const App = ({ runtime }: AppProps): ReactElement => {
   const colors = useColors()

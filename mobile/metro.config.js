@@ -1,5 +1,5 @@
 const { env } = require('node:process')
-const { getDefaultConfig } = require('expo/metro-config')
+const createMetroConfig = require('./createMetroConfig')
 
 // Both platforms refuse cleartext HTTP in a release build.
 if (env.NODE_ENV === 'production' && !env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
@@ -8,4 +8,4 @@ if (env.NODE_ENV === 'production' && !env.EXPO_PUBLIC_API_URL?.startsWith('https
   )
 }
 
-module.exports = getDefaultConfig(__dirname)
+module.exports = createMetroConfig(__dirname)

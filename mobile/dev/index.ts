@@ -3,6 +3,7 @@ import { createElement } from 'react'
 import { Platform } from 'react-native'
 import { createRuntime, registerHeadlessTasks } from '@/runtime/createRuntime'
 import type { AppDependencies } from '@/runtime/dependencies'
+import { holdSplashScreen } from '@/runtime/holdSplashScreen'
 import DevApp from './DevApp'
 import { startDriveSimulator } from './standIns/driveSimulator'
 import { withDevControls } from './standIns/withDevControls'
@@ -19,4 +20,5 @@ registerHeadlessTasks(runtime)
 startDriveSimulator(runtime)
 exposeTestHandle(runtime)
 
+holdSplashScreen()
 registerRootComponent(() => createElement(DevApp, { runtime }))

@@ -1,8 +1,8 @@
 const { cpSync } = require('node:fs')
 const path = require('node:path')
-const { getDefaultConfig } = require('expo/metro-config')
+const createMetroConfig = require('../createMetroConfig')
 
-const config = getDefaultConfig(__dirname)
+const config = createMetroConfig(__dirname)
 
 // expo-sqlite runs SQLite as WebAssembly in a browser.
 config.resolver.assetExts.push('wasm')
