@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { TOUCH_TARGET, type ColorName } from '@/config/theme.config'
+import { SPACING, TOUCH_TARGET, type ColorName } from '@/config/theme.config'
 import AppText from './AppText'
 import Touchable from './Touchable'
 
