@@ -1,14 +1,22 @@
-import { test as baseTest, expect } from '@playwright/test'
+import { test as baseTest, expect, type ConsoleMessage } from '@playwright/test'
 import { AppDriver } from './AppDriver'
 
-/** Provides `app`, and fails a test during which the page throws or logs an error or a warning. */
+/** Chromium itself logs each failed request, and each screenshot that stalls WebGL. */
+const CHROMIUM_MESSAGE = /^Failed to load resource|GL Driver Message/
+/** The warning of `logError`, about a failure that the app has handled. Tests cause these on purpose. */
+const HANDLED_FAILURE_WARNING = /^[A-Z][\w .-]* failed /
+
+const isUnexpected = (message: ConsoleMessage) =>
+  !CHROMIUM_MESSAGE.test(message.text()) &&
+  (message.type() === 'error' || (message.type() === 'warning' && !HANDLED_FAILURE_WARNING.test(message.text())))
+
+/** Provides `app`, and fails a test during which the page throws, or logs an error or a warning. */
 export const test = baseTest.extend<{ app: AppDriver }>({
   app: async ({ page }, runTest) => {
     const errors: string[] = []
     page.on('pageerror', (error) => errors.push(error.stack ?? error.message))
     page.on('console', (message) => {
-      // Chromium itself logs each failed request, including those that a test causes on purpose.
-      if (['error', 'warning'].includes(message.type()) && !message.text().startsWith('Failed to load resource')) {
+      if (isUnexpected(message)) {
         errors.push(message.text())
       }
     })
