@@ -34,7 +34,7 @@ test('a swipe across a photo shows the next one', async ({ app, page }) => {
     .getButton(/Insurance/)
     .first()
     .click()
-  await page.getByRole('img', { name: 'Insurance' }).hover()
+  await app.getButton('Zoom in').hover()
 
   await swipeLeft(page, 400)
 

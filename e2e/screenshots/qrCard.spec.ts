@@ -1,5 +1,5 @@
 import { defineScene } from '../support/defineScene'
-import { startWithCard } from '../support/qrCards'
+import { sendNotices, startWithCard } from '../support/qrCards'
 
 const WITH_NOTIFICATIONS = { controls: { permissions: { notifications: 'granted' } } }
 
@@ -13,9 +13,13 @@ defineScene('qr-card-new-offline', async (app) => {
   await app.openScreen('QrCard')
 })
 
-defineScene('qr-card', async (app) => {
-  await startWithCard(app, WITH_NOTIFICATIONS)
+defineScene('qr-card', async (app, t) => {
+  const cardUrl = await startWithCard(app, WITH_NOTIFICATIONS)
+  await sendNotices(app.page.request, cardUrl, ['lightsOn'])
+  await app.getButton('1 unread').waitFor()
+  await app.restartApp()
   await app.openScreen('QrCard')
+  await app.getText(t('qrCard.recentNotices')).waitFor()
 })
 
 defineScene('qr-card-paused', async (app, t) => {

@@ -10,7 +10,6 @@ import { useRuntime } from '@/context/RuntimeContext'
 import { useAsyncAction } from '@/hooks/useAsyncAction'
 import { useLocale } from '@/hooks/useLocale'
 import { openTab } from '@/navigation/links/DeepLink'
-import { isFailureStatus } from '@/stores/requestStatus'
 import { syncNotices } from '@/stores/workflows/syncNotices'
 import NoticeCard from './NoticeCard'
 import { useNotices } from './useNotices'
@@ -29,11 +28,11 @@ const NoticesScreen = (): ReactElement => {
 
   const header = (
     <>
-      {isFailureStatus(fetchStatus) && (
+      {fetchStatus === 'offline' && <Banner tone="info" icon="cloud-off-outline" message={t('notices.offline')} />}
+      {fetchStatus === 'failed' && (
         <Banner
           tone="warning"
-          icon="cloud-off-outline"
-          message={t(`notices.${fetchStatus}`)}
+          message={t('notices.failed')}
           action={{ label: t('common.tryAgain'), isDisabled: isRetrying, onPress: retrySync }}
         />
       )}

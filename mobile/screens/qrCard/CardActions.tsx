@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react'
-import { ActivityIndicator } from 'react-native'
 import ListCard from '@/components/ListCard'
 import ListRow from '@/components/ListRow'
 import ConfirmDialog from '@/components/overlays/ConfirmDialog'
@@ -8,25 +7,20 @@ import { useRuntime } from '@/context/RuntimeContext'
 import type { QrCard } from '@/domain/qrCard/qrCard'
 import { useAccess } from '@/hooks/useAccess'
 import { useAsyncAction } from '@/hooks/useAsyncAction'
-import { useColors } from '@/hooks/useColors'
 import { useLocale } from '@/hooks/useLocale'
+import PauseCardRow from './PauseCardRow'
 
 interface CardActionsProps {
   card: QrCard
 }
 
 const CardActions = ({ card: { vehicleId, url, status } }: CardActionsProps): ReactElement => {
-  const colors = useColors()
   const { t } = useLocale()
   const { dependencies, stores } = useRuntime()
   const { isReadOnly, runWithAccess } = useAccess()
   const [isConfirming, setIsConfirming] = useState(false)
 
   const [openPage] = useAsyncAction(() => dependencies.systemActions.openUrl(url), 'common.actionFailed')
-  const [pauseCard, isPausing] = useAsyncAction(
-    () => stores.qrCards.getState().setCardActive(vehicleId, false),
-    'qrCard.requestFailed',
-  )
   const [replaceCard, isReplacing] = useAsyncAction(async () => {
     await stores.qrCards.getState().replaceCard(vehicleId)
     setIsConfirming(false)
@@ -44,13 +38,7 @@ const CardActions = ({ card: { vehicleId, url, status } }: CardActionsProps): Re
               subtitle={t('qrCard.openPageHint')}
               onPress={openPage}
             />
-            <ListRow
-              icon="pause"
-              title={t('qrCard.pause')}
-              subtitle={t(isReadOnly ? 'qrCard.pauseLockedHint' : 'qrCard.pauseHint')}
-              trailing={isPausing ? <ActivityIndicator aria-hidden color={colors.primary} /> : undefined}
-              onPress={pauseCard}
-            />
+            <PauseCardRow vehicleId={vehicleId} />
           </>
         )}
         <ListRow

@@ -21,7 +21,7 @@ interface CardSummaryProps {
 const CardSummary = ({ card, vehicleName }: CardSummaryProps): ReactElement => {
   const { t } = useLocale()
   const { qrCards } = useStores()
-  const { runWithAccess } = useAccess()
+  const { isReadOnly, runWithAccess } = useAccess()
   const [resumeCard, isResuming] = useAsyncAction(
     () => qrCards.getState().setCardActive(card.vehicleId, true),
     'qrCard.requestFailed',
@@ -48,7 +48,7 @@ const CardSummary = ({ card, vehicleName }: CardSummaryProps): ReactElement => {
           </AppText>
           <ActionButton
             label={t('qrCard.resume')}
-            icon="play"
+            icon={isReadOnly ? 'lock' : 'play'}
             isBusy={isResuming}
             onPress={() => runWithAccess('qrCard', resumeCard)}
           />

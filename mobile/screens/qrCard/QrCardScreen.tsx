@@ -3,12 +3,9 @@ import Banner from '@/components/Banner'
 import SelectField from '@/components/forms/SelectField'
 import ScrollScreen from '@/components/layout/ScrollScreen'
 import EmptyGarageCard from '@/components/states/EmptyGarageCard'
-import NotificationsOffBanner from '@/components/states/NotificationsOffBanner'
-import ReadOnlyBanner from '@/components/states/ReadOnlyBanner'
 import StateCard from '@/components/states/StateCard'
 import { useStores } from '@/context/RuntimeContext'
 import { getVehicleName } from '@/domain/vehicle/vehicle'
-import { useAccess } from '@/hooks/useAccess'
 import { useGarageOptions } from '@/hooks/useGarageOptions'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { useLocale } from '@/hooks/useLocale'
@@ -17,16 +14,14 @@ import { useVehicle, useVehicles } from '@/hooks/useVehicles'
 import type { ScreenProps } from '@/navigation/routeTypes'
 import { runInBackground } from '@/utils/logError'
 import MissingVehicleScreen from '../vehicleDetail/MissingVehicleScreen'
-import CardActions from './CardActions'
 import CardIntroduction from './CardIntroduction'
-import CardSummary from './CardSummary'
 import CreateCardButton from './CreateCardButton'
+import LinkedCard from './LinkedCard'
 import { useQrCard, useQrCards } from './useQrCard'
 
 const QrCardScreen = ({ route }: ScreenProps<'QrCard'>): ReactElement => {
   const { t } = useLocale()
   const { qrCards } = useStores()
-  const { isReadOnly } = useAccess()
   const isOnline = useIsOnline()
   const vehicles = useVehicles()
   const garageOptions = useGarageOptions()
@@ -63,15 +58,7 @@ const QrCardScreen = ({ route }: ScreenProps<'QrCard'>): ReactElement => {
       {!route.params && vehicles.length > 1 && (
         <SelectField label={t('vehicle.vehicle')} {...garageOptions} value={vehicle.id} onChange={setSelectedId} />
       )}
-      {isReadOnly && isLinked && <ReadOnlyBanner feature="qrCard" />}
-      {!isOnline && <Banner tone="warning" icon="cloud-off-outline" message={t('qrCard.offline')} />}
-      {card?.status === 'active' && permissionStatus && permissionStatus !== 'granted' && (
-        <NotificationsOffBanner
-          status={permissionStatus}
-          message={t('qrCard.notificationsOff')}
-          onChangePermission={changePermission}
-        />
-      )}
+      {!isOnline && !isLinked && <Banner tone="info" icon="cloud-off-outline" message={t('qrCard.offline')} />}
       {!card && <CardIntroduction bodyType={vehicle.bodyType} />}
       {card?.status === 'unlinked' && (
         <StateCard
@@ -82,10 +69,12 @@ const QrCardScreen = ({ route }: ScreenProps<'QrCard'>): ReactElement => {
         />
       )}
       {isLinked && (
-        <>
-          <CardSummary card={card} vehicleName={getVehicleName(vehicle)} />
-          <CardActions card={card} />
-        </>
+        <LinkedCard
+          card={card}
+          vehicleName={getVehicleName(vehicle)}
+          permissionStatus={permissionStatus}
+          onChangePermission={changePermission}
+        />
       )}
       <Banner tone="info" icon="clock-outline" message={t('qrCard.deliveryHint')} />
     </ScrollScreen>

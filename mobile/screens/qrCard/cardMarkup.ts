@@ -1,8 +1,6 @@
 /** The windscreen card as SVG, which both the screen and the printed page show. */
 import { encode } from 'uqr'
 import { FONTS, LIGHT_COLORS } from '@/config/theme.config'
-import { LANGUAGES } from '@/domain/settings/settings'
-import { LOCALES } from '@/lang/locale'
 
 export const CARD_WIDTH = 300
 export const CARD_HEIGHT = 410
@@ -12,6 +10,10 @@ const CODE_SIZE = 216
 /** Leaves a quiet zone of at least four modules above the code. */
 const CODE_TOP = 124
 const PRINTED_WIDTH_MM = 105
+
+/** The card is in all three languages, whichever one the app is in. */
+const HEADINGS = ['შეატყობინეთ მფლობელს', 'Contact the owner', 'Связаться с владельцем']
+const INSTRUCTION = 'დაასკანერეთ · Scan · Сканируйте'
 
 const APP_FONT = `font-family="${FONTS.semiBold}"`
 /** The system's print engine cannot use the app's fonts. */
@@ -30,15 +32,13 @@ const renderText = (text: string, y: number, fontSize: number, color: string): s
 
 export const renderCardSvg = (url: string, fontAttributes = APP_FONT): string => {
   const { primary, onPrimary, surface, text } = LIGHT_COLORS
-  const headings = LANGUAGES.map((language) => LOCALES[language].t('qrCard.cardHeading'))
-  const instructions = LANGUAGES.map((language) => LOCALES[language].t('qrCard.cardInstruction'))
   return [
     `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${CARD_WIDTH} ${CARD_HEIGHT}"><g ${fontAttributes}>`,
     `<rect width="${CARD_WIDTH}" height="${CARD_HEIGHT}" rx="20" fill="${primary}"/>`,
     `<rect x="6" y="${HEADER_HEIGHT}" width="${CARD_WIDTH - 12}" height="288" rx="14" fill="${surface}"/>`,
-    ...headings.map((heading, index) => renderText(heading, 31 + index * 25, 17, onPrimary)),
+    ...HEADINGS.map((heading, index) => renderText(heading, 31 + index * 25, 17, onPrimary)),
     renderCode(url),
-    renderText(instructions.join(' · '), 372, 13, text),
+    renderText(INSTRUCTION, 372, 13, text),
     renderText('Car Value Navigator', 402, 11, onPrimary),
     '</g></svg>',
   ].join('')

@@ -103,7 +103,7 @@ describe('the deadline form', () => {
 
   it.each([
     ['Gas cylinder', 'DeadlineForm'],
-    ['Oil change', 'Paywall'],
+    ['Oil', 'Paywall'],
   ])('leads a free user who selects %s to %s', async (label, expected) => {
     await openNewForm()
 

@@ -84,8 +84,34 @@ describe('the QR card', () => {
     await pressButton(/QR card/)
 
     await pressButton(/Pause card/)
+    await pressButton('Pause')
 
     expect(backend.card.isActive).toBe(false)
+  })
+
+  it('warns before a pause that needs a subscription to undo', async () => {
+    await renderAfter(endSubscription)
+    await openScreen('QrCard')
+
+    await pressButton(/Pause card/)
+
+    expect(screen.getByText(/resuming the card needs a subscription/)).toBeOnTheScreen()
+  })
+
+  it('lists its recent notices', async () => {
+    await renderAfter(({ backend }) => backend.storeNotice('lightsOn'))
+
+    await openScreen('QrCard')
+
+    expect(screen.getByText('Recent notices')).toBeOnTheScreen()
+  })
+
+  it('shows when it was saved while offline', async () => {
+    await renderAfter(({ fakes }) => fakes.connectivity.setOnline(false))
+
+    await openScreen('QrCard')
+
+    expect(screen.getByText(/^No connection. Showing the copy saved today/)).toBeOnTheScreen()
   })
 
   it('needs a subscription to be replaced', async () => {
