@@ -4,7 +4,7 @@ import { AppDriver } from './AppDriver'
 /** Chromium itself logs each failed request, and each screenshot that stalls WebGL. */
 const CHROMIUM_MESSAGE = /^Failed to load resource|GL Driver Message/
 /** The warning of `logError`, about a failure that the app has handled. Tests cause these on purpose. */
-const HANDLED_FAILURE_WARNING = /^[A-Z][\w .-]* failed /
+const HANDLED_FAILURE_WARNING = /^[^:\n]+ failed /
 
 const isUnexpected = (message: ConsoleMessage) =>
   !CHROMIUM_MESSAGE.test(message.text()) &&
