@@ -5,11 +5,35 @@ const PRIUS_VALUE = /^17.500.₾$/
 
 const openFirstVehicle = (app: AppDriver) => app.openScreen('VehicleDetail', { vehicleId: app.vehicleIds[0] })
 
+const updateFirstVehicle = (app: AppDriver, changes: object) =>
+  app.page.evaluate((vehicleChanges) => {
+    const { vehicles, updateVehicle } = testHandle.runtime.stores.garage.getState()
+    return updateVehicle(vehicles[0].id, { ...vehicles[0], ...vehicleChanges })
+  }, changes)
+
+const searchGarage = async (app: AppDriver, query: string) => {
+  await app.startApp({ subscription: 'active', vehicleCount: 11 })
+  await app.openTab('Garage')
+  await app.pressButton('Search the garage')
+  await app.page.getByRole('searchbox').fill(query)
+}
+
 defineScene('home-empty', (app) => app.startApp())
 
 defineScene('home', async (app) => {
   await app.startApp({ vehicleCount: 1 })
   await app.getText(PRIUS_VALUE).waitFor()
+})
+
+defineScene('home-loading', async (app) => {
+  await app.page.route('**/valuation/batch', () => undefined)
+  await app.startApp({ subscription: 'active', vehicleCount: 1 })
+})
+
+defineScene('home-not-enough', async (app, t) => {
+  await app.startApp({ vehicleCount: 1 })
+  await updateFirstVehicle(app, { make: 'Land Rover', model: 'Range Rover Sport Autobiography', bodyType: 'suv' })
+  await app.getText(t('valuation.notEnough')).waitFor()
 })
 
 defineScene('home-storage-warning', async (app) => {
@@ -28,6 +52,11 @@ defineScene('garage', async (app, t) => {
   await app.getText(PRIUS_VALUE).first().waitFor()
 })
 
+defineScene('garage-offline', async (app, t) => {
+  await app.startApp({ vehicleCount: 1, isOnline: false })
+  await app.openTab(t('garage.title'))
+})
+
 defineScene('garage-read-only', async (app, t) => {
   await app.startApp({ subscription: 'active', vehicleCount: 3 })
   await app.getText(PRIUS_VALUE).waitFor()
@@ -43,12 +72,9 @@ defineScene('garage-200-expired', async (app, t) => {
   await app.setControls('billing', { subscription: 'expired' })
 })
 
-defineScene('garage-search', async (app, t) => {
-  await app.startApp({ subscription: 'active', vehicleCount: 20 })
-  await app.openTab(t('garage.title'))
-  await app.pressButton(t('garage.search'))
-  await app.page.getByRole('searchbox').fill('ford')
-})
+defineScene('garage-search', (app) => searchGarage(app, 'prius'))
+
+defineScene('garage-search-empty', (app) => searchGarage(app, 'tesla'))
 
 defineScene('garage-picker', async (app, t) => {
   await app.startApp({ subscription: 'active', vehicleCount: 20 })
@@ -101,10 +127,7 @@ defineScene('vehicle-detail-error', async (app, t) => {
 
 defineScene('vehicle-detail-not-enough', async (app, t) => {
   await app.startApp({ vehicleCount: 1 })
-  await app.page.evaluate(() => {
-    const { vehicles, updateVehicle } = testHandle.runtime.stores.garage.getState()
-    return updateVehicle(vehicles[0].id, { ...vehicles[0], year: 1970 })
-  })
+  await updateFirstVehicle(app, { year: 1970 })
   await openFirstVehicle(app)
   await app.getText(t('valuation.viewModelListings')).waitFor()
 })

@@ -27,7 +27,13 @@ const ArtworkRow = ({ bodyType, paint, maxArtworkWidth, children }: ArtworkRowPr
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between', gap: SPACING.sm },
+  row: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
   texts: { flexShrink: 1 },
   artwork: { flex: 1, minWidth: 100, aspectRatio: 300 / 110 },
 })

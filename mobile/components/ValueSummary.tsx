@@ -5,7 +5,6 @@ import type { Vehicle } from '@/domain/vehicle/vehicle'
 import { useLocale } from '@/hooks/useLocale'
 import { useNow } from '@/hooks/useNow'
 import { useValuation } from '@/hooks/useValuation'
-import { joinCaption } from '@/lang/locale'
 import AppText from './AppText'
 import Skeleton from './states/Skeleton'
 
@@ -53,10 +52,10 @@ const ValueSummary = ({ vehicle, isHero }: ValueSummaryProps): ReactElement => {
         </AppText>
       )}
       <AppText variant="caption" color={captionColor}>
-        {joinCaption(
-          t('valuation.listingCount', { count: listingCount, formattedCount: formatNumber(listingCount) }),
-          formatRecentTime(computedAt, now),
-        )}
+        {t('valuation.listingCount', { count: listingCount, formattedCount: formatNumber(listingCount) })}
+      </AppText>
+      <AppText variant="caption" color={captionColor}>
+        {formatRecentTime(computedAt, now)}
       </AppText>
     </View>
   )

@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import AppText from '@/components/AppText'
+import ActionButton from '@/components/ActionButton'
 import SearchField from '@/components/forms/SearchField'
 import IconButton from '@/components/IconButton'
 import CardList from '@/components/layout/CardList'
 import ScreenFrame from '@/components/layout/ScreenFrame'
-import ScrollScreen from '@/components/layout/ScrollScreen'
-import EmptyGarageCard from '@/components/states/EmptyGarageCard'
+import StateCard from '@/components/states/StateCard'
 import SwipeToDelete from '@/components/SwipeToDelete'
 import { SPACING } from '@/config/theme.config'
 import { useStores } from '@/context/RuntimeContext'
@@ -17,7 +16,9 @@ import { useLocale } from '@/hooks/useLocale'
 import { useVehicles } from '@/hooks/useVehicles'
 import { refreshGarageValues } from '@/stores/workflows/refreshGarageValues'
 import DeleteVehicleDialog from './DeleteVehicleDialog'
+import EmptyGarageScreen from './EmptyGarageScreen'
 import GarageSummary from './GarageSummary'
+import GarageTotal from './GarageTotal'
 import VehicleCard from './VehicleCard'
 
 const GarageScreen = (): ReactElement => {
@@ -30,14 +31,16 @@ const GarageScreen = (): ReactElement => {
   const [vehicleToDelete, setVehicleToDelete] = useState<Vehicle | null>(null)
 
   if (vehicles.length === 0) {
-    return (
-      <ScrollScreen title={t('garage.title')}>
-        <EmptyGarageCard />
-      </ScrollScreen>
-    )
+    return <EmptyGarageScreen />
   }
 
   const matchingVehicles = searchVehicles(vehicles, query ?? '')
+  const searchHeader =
+    matchingVehicles.length > 0 ? (
+      <GarageTotal vehicles={matchingVehicles} />
+    ) : (
+      <StateCard icon="car-search-outline" title={t('garage.noMatchTitle')} message={t('garage.noMatchMessage')} />
+    )
   const actions = (
     <>
       {query !== null && (
@@ -62,12 +65,10 @@ const GarageScreen = (): ReactElement => {
         key={query}
         data={matchingVehicles}
         keyExtractor={({ id }) => id}
-        header={query === null && <GarageSummary />}
+        header={query === null ? <GarageSummary /> : searchHeader}
         footer={
-          matchingVehicles.length === 0 && (
-            <AppText color="textSecondary" isCentered>
-              {t('common.noMatches')}
-            </AppText>
+          query === null && (
+            <ActionButton variant="outlined" icon="plus" label={t('garage.addAnother')} onPress={addVehicle} />
           )
         }
         renderCard={(vehicle) => (

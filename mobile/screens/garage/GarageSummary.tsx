@@ -1,47 +1,35 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { useStore } from 'zustand'
-import AppText from '@/components/AppText'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import ChoiceChip from '@/components/ChoiceChip'
 import ReadOnlyBanner from '@/components/states/ReadOnlyBanner'
 import { SPACING } from '@/config/theme.config'
-import { useStores } from '@/context/RuntimeContext'
 import { getVehicleAccess } from '@/domain/entitlement/access'
-import { getGarageValue } from '@/domain/valuation/valuation'
 import { useAccess } from '@/hooks/useAccess'
 import { useLocale } from '@/hooks/useLocale'
 import { usePaidFeatureLink } from '@/hooks/usePaidFeatureLink'
 import { useVehicles } from '@/hooks/useVehicles'
-import { joinCaption } from '@/lang/locale'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
+import GarageTotal from './GarageTotal'
+
+/** In a narrower window, only the market's name fits beside the total. */
+const MIN_FULL_LABEL_WIDTH = 375
 
 const GarageSummary = (): ReactElement => {
-  const { t, formatGel } = useLocale()
+  const { t } = useLocale()
+  const { width, fontScale } = useWindowDimensions()
   const navigation = useAppNavigation()
   const { accessContext } = useAccess()
   const vehicles = useVehicles()
-  const valuations = useStore(useStores().valuation, (state) => state.valuations)
   const marketLink = usePaidFeatureLink('marketSearch', () => navigation.navigate('Market'))
-  const { totalGel, unvaluedCount } = getGarageValue(vehicles, valuations)
 
   return (
     <>
       <View style={styles.row}>
-        <View style={styles.total}>
-          <AppText variant="caption" color="textSecondary">
-            {joinCaption(t('garage.vehicleCount', { count: vehicles.length }), t('garage.totalValue'))}
-          </AppText>
-          <AppText variant="figure">{totalGel > 0 ? formatGel(totalGel) : '—'}</AppText>
-          {unvaluedCount > 0 && (
-            <AppText variant="caption" color="textSecondary">
-              {t('garage.unvaluedCount', { count: unvaluedCount })}
-            </AppText>
-          )}
-        </View>
+        <GarageTotal vehicles={vehicles} />
         <ChoiceChip
           isSelected
           icon={marketLink.isLocked ? 'lock' : 'car-search-outline'}
-          label={t('garage.searchMarket')}
+          label={t(width / fontScale < MIN_FULL_LABEL_WIDTH ? 'market.title' : 'garage.searchMarket')}
           onPress={marketLink.onPress}
         />
       </View>
@@ -60,7 +48,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
-  total: { flexShrink: 1 },
 })
 
 export default GarageSummary

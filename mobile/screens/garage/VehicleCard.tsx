@@ -9,10 +9,11 @@ import ValueSummary from '@/components/ValueSummary'
 import type { VehiclePaint } from '@/components/vehicleArtwork/paints'
 import { SPACING } from '@/config/theme.config'
 import { getVehicleAccess } from '@/domain/entitlement/access'
-import { getVehicleName, type Vehicle } from '@/domain/vehicle/vehicle'
+import { getIdentifier, getVehicleName, type Vehicle } from '@/domain/vehicle/vehicle'
 import { useAccess } from '@/hooks/useAccess'
 import { useLocale } from '@/hooks/useLocale'
 import { useMileageUnit } from '@/hooks/useMileageUnit'
+import { useVehicles } from '@/hooks/useVehicles'
 import { formatVehicleSummary } from '@/lang/formatVehicle'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import DueDeadlineChip from '../deadlines/DueDeadlineChip'
@@ -34,22 +35,32 @@ const VehicleCard = ({ vehicle }: VehicleCardProps): ReactElement => {
   const navigation = useAppNavigation()
   const { accessContext } = useAccess()
   const mileageUnit = useMileageUnit()
+  const otherVehicles = useVehicles().filter(({ id }) => id !== vehicle.id)
+  const isNameShared = otherVehicles.some(({ make, model }) => make === vehicle.make && model === vehicle.model)
+  const identifier = getIdentifier(vehicle)
 
   return (
     <Card onPress={() => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id })} style={styles.card}>
-      <View style={styles.header}>
-        <View style={styles.names}>
-          <AppText variant="subheading">{getVehicleName(vehicle)}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {formatVehicleSummary(locale, vehicle, mileageUnit)}
+      <View style={styles.fullWidth}>
+        <View style={styles.header}>
+          <AppText variant="subheading" style={styles.name}>
+            {getVehicleName(vehicle)}
           </AppText>
-        </View>
-        <View style={styles.marks}>
-          <DueDeadlineChip vehicle={vehicle} />
-          {vehicle.isPrimary && <StatusChip tone="primary" icon="star" label={locale.t('garage.primary')} />}
+          {vehicle.isPrimary && otherVehicles.length > 0 && (
+            <StatusChip tone="primary" icon="star" label={locale.t('garage.primary')} />
+          )}
           {getVehicleAccess(accessContext, vehicle) === 'readOnly' && <LockMark />}
         </View>
+        <AppText variant="caption" color="textSecondary">
+          {formatVehicleSummary(locale, vehicle, mileageUnit)}
+        </AppText>
+        {identifier !== null && isNameShared && (
+          <AppText variant="caption" color="textSecondary">
+            {identifier}
+          </AppText>
+        )}
       </View>
+      <DueDeadlineChip vehicle={vehicle} />
       <ArtworkRow bodyType={vehicle.bodyType} paint={getPaint(vehicle)} maxArtworkWidth={160}>
         <ValueSummary vehicle={vehicle} />
       </ArtworkRow>
@@ -58,16 +69,10 @@ const VehicleCard = ({ vehicle }: VehicleCardProps): ReactElement => {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-start',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-  },
-  names: { maxWidth: '100%' },
-  marks: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  card: { alignItems: 'flex-start', gap: SPACING.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  name: { flex: 1 },
+  fullWidth: { alignSelf: 'stretch' },
 })
 
 export default VehicleCard

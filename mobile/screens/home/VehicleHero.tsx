@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: RADIUS.sheet,
     overflow: 'hidden',
   },
-  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingBottom: OVERLAP + SPACING.lg },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: OVERLAP + SPACING.lg },
   header: { flexDirection: 'row', alignItems: 'center' },
   names: { flex: 1 },
 })

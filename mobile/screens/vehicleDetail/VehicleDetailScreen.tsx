@@ -36,13 +36,9 @@ const VehicleDetailScreen = ({ navigation, route }: ScreenProps<'VehicleDetail'>
       title={getVehicleName(vehicle)}
       actions={<IconButton icon="pencil-outline" label={t('common.edit')} color="onAppBar" onPress={editVehicle} />}
     >
-      {access === 'readOnly' && (
-        <>
-          <ReadOnlyBanner feature="extraVehicles" />
-          <MakePrimaryCard vehicleId={vehicle.id} />
-        </>
-      )}
+      {access === 'readOnly' && <ReadOnlyBanner feature="extraVehicles" />}
       <ValueSection vehicle={vehicle} />
+      {access === 'readOnly' && <MakePrimaryCard vehicleId={vehicle.id} />}
       <VehicleDeadlinesSection vehicle={vehicle} />
       <RecordsSection vehicle={vehicle} />
       <VehicleDetailsSection vehicle={vehicle} />

@@ -131,6 +131,41 @@ describe('vehicle form', () => {
   })
 })
 
+describe('garage', () => {
+  const SECOND_PRIUS = { ...PRIUS, vin: null, frameNo: 'ZVW30-1234567' }
+  const FIT = { ...PRIUS, vin: null, frameNo: 'GE6-1234567', make: 'Honda', model: 'Fit' }
+
+  const openGarage = async () => {
+    await renderApp({ isSubscribed: true, vehicles: [PRIUS, SECOND_PRIUS, FIT] })
+    await openScreen('Tabs', { screen: 'Garage' })
+  }
+
+  const searchGarage = async (query) => {
+    await openGarage()
+    await pressButton('Search the garage')
+    await typeText('Search the garage', query)
+  }
+
+  it('shows the identifier only on cars that share a model', async () => {
+    await openGarage()
+
+    expect(screen.getByText('ZVW30-1234567')).toBeOnTheScreen()
+    expect(screen.queryByText('GE6-1234567')).not.toBeOnTheScreen()
+  })
+
+  it('totals the values of the search results', async () => {
+    await searchGarage('prius')
+
+    expect(screen.getByText('35,000 ₾')).toBeOnTheScreen()
+  })
+
+  it('says what can be searched when nothing matches', async () => {
+    await searchGarage('tesla')
+
+    expect(screen.getByText('Search by make, model, year or part of the VIN.')).toBeOnTheScreen()
+  })
+})
+
 describe('vehicle picker', () => {
   it('finds one of many cars of a model by the end of its frame number', async () => {
     const vehicles = Array.from({ length: 8 }, (_, index) => ({ ...PRIUS, vin: null, frameNo: `ZVW30-123456${index}` }))

@@ -50,12 +50,38 @@ describe('customs', () => {
   })
 })
 
+describe('wallet', () => {
+  it('fills in a preset budget on a tap', async () => {
+    await openSubscribed('Wallet')
+
+    await pressButton(/^30,000/)
+
+    expect(screen.getByDisplayValue('30,000')).toBeOnTheScreen()
+  })
+
+  it('reopens with the last budget', async () => {
+    const { fakes, stores } = await renderApp({ isSubscribed: true })
+    fakes.server.setHandler('GET /wallet/local', () => ({ body: [] }))
+    await actAndFlush(() => stores.wallet.getState().searchModels({ source: 'local', budgetGel: 25_000 }))
+
+    await openScreen('Wallet')
+
+    expect(screen.getByDisplayValue('25,000')).toBeOnTheScreen()
+  })
+})
+
 describe('auction history', () => {
-  const openHistory = (records) => {
+  const openHistory = (records, vin = PRIUS.vin) => {
     const fakes = createFakes()
-    fakes.server.setHandler(`GET /auction/${PRIUS.vin}`, () => ({ body: records }))
-    return openSubscribed('AuctionHistory', { vin: PRIUS.vin }, fakes)
+    fakes.server.setHandler(`GET /auction/${vin}`, () => ({ body: records }))
+    return openSubscribed('AuctionHistory', { vin }, fakes)
   }
+
+  it('names a car that is not in the garage from its VIN', async () => {
+    await openHistory([], '4T1BF1FK7GU500001')
+
+    expect(screen.getByText('Toyota Camry 2016')).toBeOnTheScreen()
+  })
 
   it('does not present no records as no damage', async () => {
     await openHistory([])
