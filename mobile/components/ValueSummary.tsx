@@ -5,6 +5,7 @@ import type { Vehicle } from '@/domain/vehicle/vehicle'
 import { useLocale } from '@/hooks/useLocale'
 import { useNow } from '@/hooks/useNow'
 import { useValuation } from '@/hooks/useValuation'
+import { formatListingCount } from '@/lang/formatListingCount'
 import AppText from './AppText'
 import Skeleton from './states/Skeleton'
 
@@ -16,7 +17,8 @@ interface ValueSummaryProps {
 
 /** A vehicle's value with its listing count and time, or the reason why it has none. */
 const ValueSummary = ({ vehicle, isHero }: ValueSummaryProps): ReactElement => {
-  const { t, formatGel, formatNumber, formatRecentTime } = useLocale()
+  const locale = useLocale()
+  const { t, formatGel, formatRecentTime } = locale
   const now = useNow()
   const { valuation, status } = useValuation(vehicle)
   const color = isHero ? 'onAppBar' : 'text'
@@ -52,7 +54,7 @@ const ValueSummary = ({ vehicle, isHero }: ValueSummaryProps): ReactElement => {
         </AppText>
       )}
       <AppText variant="caption" color={captionColor}>
-        {t('valuation.listingCount', { count: listingCount, formattedCount: formatNumber(listingCount) })}
+        {formatListingCount(locale, listingCount)}
       </AppText>
       <AppText variant="caption" color={captionColor}>
         {formatRecentTime(computedAt, now)}

@@ -120,7 +120,7 @@ export const auction = defineMessages({
     tile: 'Аукционы',
     check: 'Проверить историю',
     recentChecks: 'Прошлые проверки',
-    rowHint: 'Повреждения по данным аукционов США',
+    rowHint: 'Повреждения и продажи в США',
     incomplete: 'история неполная',
     recordCount: { one: '%{count} запись', few: '%{count} записи', other: '%{count} записей' },
     introTitle: 'Была ли машина на аукционе в США?',

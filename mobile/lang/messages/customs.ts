@@ -45,7 +45,7 @@ export const customs = defineMessages({
   },
   ka: {
     title: 'განბაჟება',
-    rowHint: 'აქციზი, გადასახადი და მოსაკრებლები',
+    rowHint: 'აქციზი და სხვა გადასახადები',
     total: 'სავარაუდო ჯამი',
     excise: 'აქციზი',
     duty: 'იმპორტის გადასახადი',

@@ -30,7 +30,9 @@ export const vehicle = defineMessages({
     suv: 'SUV',
     van: 'Van',
     pickup: 'Pickup',
+    leftShort: 'Left',
     left: 'Left-hand drive',
+    rightShort: 'Right',
     right: 'Right-hand drive',
   },
   ka: {
@@ -62,7 +64,9 @@ export const vehicle = defineMessages({
     suv: 'ჯიპი',
     van: 'მინივენი',
     pickup: 'პიკაპი',
+    leftShort: 'მარცხენა',
     left: 'მარცხენა საჭე',
+    rightShort: 'მარჯვენა',
     right: 'მარჯვენა საჭე',
   },
   ru: {
@@ -94,7 +98,9 @@ export const vehicle = defineMessages({
     suv: 'Внедорожник',
     van: 'Минивэн',
     pickup: 'Пикап',
+    leftShort: 'Левый',
     left: 'Левый руль',
+    rightShort: 'Правый',
     right: 'Правый руль',
   },
 })

@@ -16,6 +16,9 @@ export const useDeletionMessage = (vehicleId: string): string => {
     { key: 'garage.deletedQrCard', count: useStore(qrCards, (state) => countRecords(state.cards)) },
   ] as const
   const lines = items.filter(({ count }) => count > 0).map(({ key, count }) => t(key, { count }))
+  if (lines.length === 0) {
+    return t('garage.deleteWithoutRecordsMessage')
+  }
   const list = [t('garage.deletedValueHistory'), ...lines].map((line) => `•  ${line}`).join('\n')
   return t('garage.deleteMessage', { list })
 }

@@ -5,6 +5,7 @@ import Card from '@/components/Card'
 import { SPACING } from '@/config/theme.config'
 import { useColors } from '@/hooks/useColors'
 import { useLocale } from '@/hooks/useLocale'
+import { formatListingCount } from '@/lang/formatListingCount'
 import type { ListingSummary } from '@/services/generated/types.gen'
 
 interface PriceHistogramProps {
@@ -24,16 +25,15 @@ const getMedianBinIndex = ({ medianGel, histogram }: ListingSummary): number | n
 
 const PriceHistogram = ({ summary }: PriceHistogramProps): ReactElement => {
   const colors = useColors()
-  const { t, formatGel, formatNumber } = useLocale()
+  const locale = useLocale()
+  const { t, formatGel } = locale
   const { listingCount, medianGel, histogram } = summary
   const medianBinIndex = getMedianBinIndex(summary)
 
   return (
     <Card>
       <View style={styles.row}>
-        <AppText variant="bodyStrong">
-          {t('valuation.listingCount', { count: listingCount, formattedCount: formatNumber(listingCount) })}
-        </AppText>
+        <AppText variant="bodyStrong">{formatListingCount(locale, listingCount)}</AppText>
         {medianGel !== null && (
           <AppText variant="caption" color="textSecondary">
             {t('market.median', { amount: formatGel(medianGel) })}

@@ -13,6 +13,8 @@ import { useColors } from '@/hooks/useColors'
 import { useLocale } from '@/hooks/useLocale'
 import { useNow } from '@/hooks/useNow'
 import { usePaidFeatureLink } from '@/hooks/usePaidFeatureLink'
+import { formatListingCount } from '@/lang/formatListingCount'
+import { formatEngine } from '@/lang/formatVehicle'
 import { joinCaption } from '@/lang/locale'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import PriceSpread from './PriceSpread'
@@ -27,7 +29,8 @@ interface ValueCardProps {
 
 const ValueCard = ({ vehicle, valuation, isRefreshing, onRefresh }: ValueCardProps): ReactElement => {
   const colors = useColors()
-  const { t, formatDate, formatGel, formatRecentTime } = useLocale()
+  const locale = useLocale()
+  const { t, formatDate, formatGel, formatRecentTime } = locale
   const navigation = useAppNavigation()
   const change = useValueChange(vehicle, valuation)
   const { medianGel, listingCount } = valuation
@@ -39,15 +42,15 @@ const ValueCard = ({ vehicle, valuation, isRefreshing, onRefresh }: ValueCardPro
 
   return (
     <Card style={styles.card}>
-      <AppText variant="caption" color="textSecondary">
-        {t('valuation.marketValue')}
+      <AppText variant="caption" color="textSecondary" style={styles.label}>
+        {joinCaption(t('valuation.marketValue'), vehicle.year, formatEngine(locale, vehicle.engineCc, vehicle.fuel))}
       </AppText>
       {medianGel === null ? (
         <View style={styles.notEnough}>
           <AppText variant="title">{t('valuation.notEnough')}</AppText>
-          <AppText color="textSecondary">{t('valuation.notEnoughMessage', { count: listingCount })}</AppText>
+          <AppText color="textSecondary">{t('valuation.notEnoughMessage')}</AppText>
           <AppText variant="caption" color="textSecondary">
-            {computedAt}
+            {joinCaption(formatListingCount(locale, listingCount), computedAt)}
           </AppText>
         </View>
       ) : (
@@ -88,6 +91,7 @@ const ValueCard = ({ vehicle, valuation, isRefreshing, onRefresh }: ValueCardPro
 
 const styles = StyleSheet.create({
   card: { paddingBottom: 0 },
+  label: { marginRight: TOUCH_TARGET - SPACING.md },
   figureRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md, marginBottom: 2 },
   notEnough: { gap: SPACING.xs, marginTop: SPACING.sm, marginBottom: SPACING.md },
   refresh: {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import Banner from '@/components/Banner'
+import SectionHeader from '@/components/SectionHeader'
 import FailureCard from '@/components/states/FailureCard'
 import Skeleton from '@/components/states/Skeleton'
 import SkeletonCard from '@/components/states/SkeletonCard'
@@ -59,14 +60,21 @@ const ValueSection = ({ vehicle }: ValueSectionProps): ReactElement | null => {
     return null
   }
   if (isFailureStatus(status)) {
-    return <FailureCard status={status} offlineMessage={t('valuation.offlineMessage')} onRetry={refreshValue} />
+    return (
+      <>
+        <SectionHeader title={t('valuation.marketValue')} />
+        <FailureCard status={status} offlineMessage={t('valuation.offlineMessage')} onRetry={refreshValue} />
+      </>
+    )
   }
   return (
     <SkeletonCard>
       <Skeleton width="30%" />
       <Skeleton width="50%" height={36} />
       <Skeleton width="70%" />
-      <Skeleton height={64} />
+      <Skeleton height={84} />
+      <Skeleton width="85%" />
+      <Skeleton width="45%" height={24} />
     </SkeletonCard>
   )
 }

@@ -27,7 +27,7 @@ const VehicleDetailsSection = ({ vehicle }: VehicleDetailsSectionProps): ReactEl
           <DetailRow label={t('vehicle.mileage')} value={formatMileage(vehicle.mileage, vehicle.mileageUnit)} />
         )}
         <DetailRow label={t('vehicle.bodyType')} value={t(`vehicle.${vehicle.bodyType}`)} />
-        <DetailRow label={t('vehicle.steeringSide')} value={t(`vehicle.${vehicle.steeringSide}`)} />
+        <DetailRow label={t('vehicle.steeringSide')} value={t(`vehicle.${vehicle.steeringSide}Short`)} />
       </ListCard>
     </>
   )

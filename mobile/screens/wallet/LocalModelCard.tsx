@@ -9,6 +9,7 @@ import TextButton from '@/components/TextButton'
 import { SPACING } from '@/config/theme.config'
 import { getVehicleName } from '@/domain/vehicle/vehicle'
 import { useLocale } from '@/hooks/useLocale'
+import { formatListingCount } from '@/lang/formatListingCount'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import type { LocalModel } from '@/services/generated/types.gen'
 
@@ -19,7 +20,8 @@ interface LocalModelCardProps {
 const COLLAPSED_YEAR_COUNT = 2
 
 const LocalModelCard = ({ model }: LocalModelCardProps): ReactElement => {
-  const { t, formatGel, formatNumber } = useLocale()
+  const locale = useLocale()
+  const { t, formatGel } = locale
   const navigation = useAppNavigation()
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [model])
   const visibleYears = isExpanded ? model.years : model.years.slice(0, COLLAPSED_YEAR_COUNT)
@@ -39,7 +41,7 @@ const LocalModelCard = ({ model }: LocalModelCardProps): ReactElement => {
         <ListRow
           key={year}
           title={String(year)}
-          subtitle={t('valuation.listingCount', { count: listingCount, formattedCount: formatNumber(listingCount) })}
+          subtitle={formatListingCount(locale, listingCount)}
           onPress={() => openListings(year)}
           trailing={
             <>
