@@ -28,13 +28,13 @@ const CostCard = ({ label, totalText, parts }: CostCardProps): ReactElement => {
           .filter(({ amount }) => amount > 0)
           .map((part) => (
             <View
-              key={part.label}
+              key={part.color}
               style={[styles.segment, { flexGrow: part.amount, backgroundColor: colors[part.color] }]}
             />
           ))}
       </View>
       {parts.map((part) => (
-        <CostRow key={part.label} {...part} />
+        <CostRow key={part.color} {...part} />
       ))}
     </Card>
   )

@@ -8,6 +8,7 @@ import Touchable from '../Touchable'
 
 export interface CostPart {
   label: string
+  /** Unique among a card's parts. */
   color: ColorName
   /** Sets the part's share of the bar. */
   amount: number

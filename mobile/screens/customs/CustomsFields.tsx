@@ -18,7 +18,6 @@ import { useLocale } from '@/hooks/useLocale'
 import { useVehicleOptions } from '@/hooks/useVehicleOptions'
 import { useVehicle, useVehicles } from '@/hooks/useVehicles'
 import { formatTetri } from '@/lang/formatMoney'
-import { joinCaption } from '@/lang/locale'
 import type { CustomsForm } from './useCustomsForm'
 
 interface CustomsFieldsProps {
@@ -78,7 +77,7 @@ const CustomsFields = ({ form }: CustomsFieldsProps): ReactElement => {
             label={t('customs.productionYear')}
             options={productionYearChoices.map(({ year, totalTetri }) => ({
               value: year,
-              label: joinCaption(year, formatTetri(locale, totalTetri)),
+              label: `${year}\n${formatTetri(locale, totalTetri)}`,
             }))}
             value={form.estimate.year}
             onChange={form.selectProductionYear}

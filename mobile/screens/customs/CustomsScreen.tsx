@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import ActionButton from '@/components/ActionButton'
 import AppText from '@/components/AppText'
 import CostCard from '@/components/costs/CostCard'
 import IconButton from '@/components/IconButton'
@@ -16,6 +15,7 @@ import type { ScreenProps } from '@/navigation/routeTypes'
 import CustomsFields from './CustomsFields'
 import CustomsWarnings from './CustomsWarnings'
 import { formatSharedEstimate, listExplainedParts } from './describeEstimate'
+import EstimateFooter from './EstimateFooter'
 import TotalByYearChart from './TotalByYearChart'
 import { useCustomsForm } from './useCustomsForm'
 
@@ -36,6 +36,7 @@ const CustomsScreen = ({ navigation, route }: ScreenProps<'Customs'>): ReactElem
     navigation.navigate('SavedEstimates')
   })
 
+  const totalText = isEngineValid ? formatTetri(locale, estimate.totalTetri) : NO_AMOUNT
   const parts = listExplainedParts(locale, estimate).map((part) =>
     isEngineValid ? part : { ...part, amountText: NO_AMOUNT },
   )
@@ -56,23 +57,20 @@ const CustomsScreen = ({ navigation, route }: ScreenProps<'Customs'>): ReactElem
       />
     </>
   )
+  const footer = (
+    <EstimateFooter
+      totalText={totalText}
+      canSave={isEngineValid}
+      isSaving={isSaving}
+      onSave={() => runWithAccess('customs', saveEstimate)}
+    />
+  )
 
   return (
-    <ScrollScreen title={t('customs.title')} actions={actions}>
-      <CostCard
-        label={t('customs.total')}
-        totalText={isEngineValid ? formatTetri(locale, estimate.totalTetri) : NO_AMOUNT}
-        parts={parts}
-      />
+    <ScrollScreen title={t('customs.title')} actions={actions} footer={footer}>
+      <CostCard label={t('customs.total')} totalText={totalText} parts={parts} />
       <CustomsWarnings estimate={estimate} />
       <CustomsFields form={form} />
-      <ActionButton
-        label={t('customs.save')}
-        icon="bookmark-outline"
-        isDisabled={!isEngineValid}
-        isBusy={isSaving}
-        onPress={() => runWithAccess('customs', saveEstimate)}
-      />
       {isEngineValid && <TotalByYearChart estimate={estimate} />}
       <AppText variant="caption" color="textSecondary">
         {t('customs.disclaimer', { date: formatDate(getRateTable(estimate.importDate).effectiveFrom) })}

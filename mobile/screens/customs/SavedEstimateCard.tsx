@@ -4,14 +4,17 @@ import AppText from '@/components/AppText'
 import DetailRow from '@/components/DetailRow'
 import IconButton from '@/components/IconButton'
 import ListCard from '@/components/ListCard'
+import ListRow from '@/components/ListRow'
 import { SPACING } from '@/config/theme.config'
 import type { SavedEstimate } from '@/domain/customs/estimateCustoms'
 import { getVehicleName } from '@/domain/vehicle/vehicle'
 import { useLocale } from '@/hooks/useLocale'
+import { usePaidFeatureLink } from '@/hooks/usePaidFeatureLink'
 import { useShareText } from '@/hooks/useShareText'
 import { useVehicle } from '@/hooks/useVehicles'
 import { formatTetri } from '@/lang/formatMoney'
 import { joinCaption } from '@/lang/locale'
+import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { describeEstimateVehicle, formatSharedEstimate, listEstimateParts } from './describeEstimate'
 
 interface SavedEstimateCardProps {
@@ -22,8 +25,10 @@ interface SavedEstimateCardProps {
 const SavedEstimateCard = ({ estimate, onDelete }: SavedEstimateCardProps): ReactElement => {
   const locale = useLocale()
   const { t, formatDate } = locale
+  const navigation = useAppNavigation()
   const shareText = useShareText()
   const vehicle = useVehicle(estimate.vehicleId)
+  const calculatorLink = usePaidFeatureLink('customs', () => navigation.navigate('Customs', { input: estimate }))
 
   return (
     <ListCard>
@@ -47,6 +52,7 @@ const SavedEstimateCard = ({ estimate, onDelete }: SavedEstimateCardProps): Reac
       {listEstimateParts(locale, estimate).map(({ label, amountText }) => (
         <DetailRow key={label} label={label} value={amountText} />
       ))}
+      <ListRow title={t('customs.recalculate')} {...calculatorLink} />
     </ListCard>
   )
 }

@@ -40,6 +40,16 @@ describe('customs', () => {
     expect(screen.getByRole('button', { name: 'Save estimate' })).toBeDisabled()
   })
 
+  it('reopens a saved estimate in the calculator', async () => {
+    await openSubscribed('Customs', AGE_SIX)
+    await typeText('Engine', '3500')
+    await pressButton('Save estimate')
+
+    await pressButton('Open in the calculator')
+
+    expect(screen.getByRole('button', { name: /Excise/ })).toHaveTextContent(/5,250/)
+  })
+
   it('keeps a saved estimate readable after expiry', async () => {
     const { fakes } = await openSubscribed('Customs', AGE_SIX)
     await pressButton('Save estimate')
