@@ -16,7 +16,7 @@ interface CostCardProps {
 const CostCard = ({ label, totalText, parts }: CostCardProps): ReactElement => {
   const colors = useColors()
   return (
-    <Card>
+    <Card style={styles.card}>
       <AppText variant="caption" color="textSecondary">
         {label}
       </AppText>
@@ -41,6 +41,7 @@ const CostCard = ({ label, totalText, parts }: CostCardProps): ReactElement => {
 }
 
 const styles = StyleSheet.create({
+  card: { paddingBottom: SPACING.sm },
   bar: { height: 10, flexDirection: 'row', gap: 3, marginVertical: SPACING.sm },
   segment: { minWidth: 10, borderRadius: 5 },
 })

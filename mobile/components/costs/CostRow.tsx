@@ -64,11 +64,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.sm,
   },
   dot: { width: 10, height: 10, borderRadius: 5 },
   label: { flex: 1 },
-  details: { gap: SPACING.xs, padding: SPACING.md, borderRadius: RADIUS.control },
+  details: { gap: SPACING.xs, marginBottom: SPACING.sm, padding: SPACING.md, borderRadius: RADIUS.control },
 })
 
 export default CostRow

@@ -9,6 +9,7 @@ import FieldRow from '@/components/forms/FieldRow'
 import FormChipGroup from '@/components/forms/FormChipGroup'
 import FormTextField from '@/components/forms/FormTextField'
 import ScrollScreen from '@/components/layout/ScrollScreen'
+import SectionHeader from '@/components/SectionHeader'
 import TextButton from '@/components/TextButton'
 import { useStores } from '@/context/RuntimeContext'
 import {
@@ -49,17 +50,14 @@ const AssumptionsScreen = ({ navigation }: ScreenProps<'ImportAssumptions'>): Re
       title={t('wallet.assumptions')}
       footer={<ActionButton label={t('common.save')} isBusy={isSaving} onPress={submitForm} />}
     >
-      <FieldRow>
-        <FormTextField
-          control={control}
-          name="usdRate"
-          label={t('wallet.usdRate')}
-          unit="₾"
-          keyboardType="decimal-pad"
-          errorMessage={t('wallet.invalidRate')}
-        />
-        <FormTextField {...costProps} name="repairUsd" label={t('wallet.repair')} />
-      </FieldRow>
+      <FormTextField
+        control={control}
+        name="usdRate"
+        label={t('wallet.usdRate')}
+        unit="₾"
+        keyboardType="decimal-pad"
+        errorMessage={t('wallet.invalidRate')}
+      />
       <FormChipGroup control={control} name="freightUsd" label={t('wallet.origin')} options={freightOptions} />
       <FieldRow>
         <FormTextField {...costProps} name="freightUsd" label={t('wallet.freight')} />
@@ -71,10 +69,12 @@ const AssumptionsScreen = ({ navigation }: ScreenProps<'ImportAssumptions'>): Re
           errorMessage={t('wallet.invalidDayCount')}
         />
       </FieldRow>
+      <SectionHeader title={t('wallet.afterArrival')} />
       <FieldRow>
         <FormTextField {...costProps} name="portUsd" label={t('wallet.port')} />
         <FormTextField {...costProps} name="brokerUsd" label={t('wallet.broker')} />
       </FieldRow>
+      <FormTextField {...costProps} name="repairUsd" label={t('wallet.repair')} />
       <AppText variant="caption" color="textSecondary">
         {t('wallet.defaults', defaultDates)}
       </AppText>

@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
 import AppText from '@/components/AppText'
 import TextField from '@/components/forms/TextField'
 import UnitToggle from '@/components/forms/UnitToggle'
+import { TEXT_STYLES } from '@/config/theme.config'
 import { MAX_BUDGET_GEL, MIN_BUDGET_GEL, type Currency } from '@/domain/wallet/budget'
 import { useLocale } from '@/hooks/useLocale'
 
@@ -30,6 +32,8 @@ const BudgetField = ({ budget: { text, currency }, budgetGel, usdRate, onChange 
       <TextField
         label={t('wallet.budget')}
         keyboardType="number-pad"
+        placeholder="0"
+        style={styles.amount}
         value={text}
         onChangeText={(nextText) => onChange({ text: nextText, currency })}
         onBlur={() => setWasBlurred(true)}
@@ -54,5 +58,9 @@ const BudgetField = ({ budget: { text, currency }, budgetGel, usdRate, onChange 
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  amount: { fontFamily: TEXT_STYLES.title.fontFamily, fontSize: TEXT_STYLES.title.fontSize },
+})
 
 export default BudgetField

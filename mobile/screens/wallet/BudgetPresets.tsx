@@ -26,6 +26,7 @@ const BudgetPresets = ({ currency, onSelect }: BudgetPresetsProps): ReactElement
           key={amount}
           label={currency === 'GEL' ? locale.formatGel(amount) : formatUsd(locale, amount)}
           onPress={() => onSelect({ text: locale.formatNumber(amount), currency })}
+          style={styles.preset}
         />
       ))}
     </View>
@@ -33,15 +34,8 @@ const BudgetPresets = ({ currency, onSelect }: BudgetPresetsProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  // The width holds two chips a row.
-  presets: {
-    maxWidth: 270,
-    alignSelf: 'center',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: SPACING.sm,
-  },
+  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  preset: { flexGrow: 1, minWidth: '40%', justifyContent: 'center' },
 })
 
 export default BudgetPresets

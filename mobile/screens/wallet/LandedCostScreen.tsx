@@ -21,6 +21,7 @@ import { joinCaption } from '@/lang/locale'
 import type { ScreenProps } from '@/navigation/routeTypes'
 import BidRows from './BidRows'
 import ImportTermsBanner from './ImportTermsBanner'
+import { useOpenListings } from './useOpenListings'
 
 const ITEM_COLORS: Record<LandedCostItem['name'], ColorName> = {
   bid: 'brand',
@@ -36,6 +37,7 @@ const LandedCostScreen = ({ navigation, route }: ScreenProps<'LandedCost'>): Rea
   const locale = useLocale()
   const { t, formatGel } = locale
   const { model, budgetGel } = route.params
+  const openListings = useOpenListings(model)
   const [variant, setVariant] = useState(model.variants[0])
   const assumptions = useStore(useStores().wallet, (state) => state.assumptions)
   const terms = getImportTerms(budgetGel, assumptions, useToday())
@@ -65,6 +67,9 @@ const LandedCostScreen = ({ navigation, route }: ScreenProps<'LandedCost'>): Rea
       />
       <ListCard>
         <BidRows variant={variant} highestBidUsd={highestBidUsd} />
+        {variant.localMedianGel !== null && (
+          <ListRow title={t('wallet.localListings')} onPress={() => openListings(variant.year)} />
+        )}
         <ListRow
           title={t('wallet.customsDetails')}
           onPress={() => navigation.navigate('Customs', { input: customs })}

@@ -10,8 +10,8 @@ import { SPACING } from '@/config/theme.config'
 import { getVehicleName } from '@/domain/vehicle/vehicle'
 import { useLocale } from '@/hooks/useLocale'
 import { formatListingCount } from '@/lang/formatListingCount'
-import { useAppNavigation } from '@/navigation/useAppNavigation'
 import type { LocalModel } from '@/services/generated/types.gen'
+import { useOpenListings } from './useOpenListings'
 
 interface LocalModelCardProps {
   model: LocalModel
@@ -22,15 +22,10 @@ const COLLAPSED_YEAR_COUNT = 2
 const LocalModelCard = ({ model }: LocalModelCardProps): ReactElement => {
   const locale = useLocale()
   const { t, formatGel } = locale
-  const navigation = useAppNavigation()
+  const openListings = useOpenListings(model)
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [model])
   const visibleYears = isExpanded ? model.years : model.years.slice(0, COLLAPSED_YEAR_COUNT)
   const hiddenCount = model.years.length - visibleYears.length
-
-  const openListings = (year: number): void =>
-    navigation.navigate('Market', {
-      filters: { make: model.make, model: model.model, yearFrom: year, yearTo: year, customsCleared: true },
-    })
 
   return (
     <ListCard>

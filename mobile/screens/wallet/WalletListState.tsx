@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 import FailureCard from '@/components/states/FailureCard'
+import Skeleton from '@/components/states/Skeleton'
 import SkeletonCard from '@/components/states/SkeletonCard'
 import StateCard from '@/components/states/StateCard'
 import VehicleArtwork from '@/components/vehicleArtwork/VehicleArtwork'
@@ -43,11 +44,18 @@ const WalletListState = ({
       </StateCard>
     )
   }
+  const modelSkeleton = (
+    <SkeletonCard>
+      <Skeleton width="50%" height={20} />
+      <Skeleton height={48} />
+      <Skeleton height={48} />
+    </SkeletonCard>
+  )
   return (
     <>
-      <SkeletonCard />
-      <SkeletonCard />
-      <SkeletonCard />
+      {modelSkeleton}
+      {modelSkeleton}
+      {modelSkeleton}
     </>
   )
 }

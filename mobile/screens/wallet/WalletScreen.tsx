@@ -41,7 +41,7 @@ const WalletScreen = ({ navigation }: ScreenProps<'Wallet'>): ReactElement => {
         value={source}
         onChange={setSource}
       />
-      {source === 'auction' && search.status === 'ready' && <ImportTermsBanner terms={search.terms} />}
+      {source === 'auction' && search.models.length > 0 && <ImportTermsBanner terms={search.terms} />}
     </>
   )
 
