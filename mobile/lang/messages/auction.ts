@@ -60,7 +60,7 @@ export const auction = defineMessages({
   ka: {
     title: 'აუქციონის ისტორია',
     tile: 'აუქციონი',
-    check: 'ისტორიის შემოწმება',
+    check: 'შემოწმება',
     recentChecks: 'წინა შემოწმებები',
     rowHint: 'დაზიანებები აშშ-ის აუქციონებიდან',
     incomplete: 'ისტორია არასრულია',

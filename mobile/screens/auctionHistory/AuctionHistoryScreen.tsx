@@ -14,6 +14,7 @@ import { useAccess } from '@/hooks/useAccess'
 import { useLocale } from '@/hooks/useLocale'
 import type { ScreenProps } from '@/navigation/routeTypes'
 import { isFailureStatus } from '@/stores/requestStatus'
+import HistoryHeader from './HistoryHeader'
 import HistoryReport from './HistoryReport'
 
 const AuctionHistoryScreen = ({ navigation, route }: ScreenProps<'AuctionHistory'>): ReactElement => {
@@ -48,6 +49,7 @@ const AuctionHistoryScreen = ({ navigation, route }: ScreenProps<'AuctionHistory
         )
       }
     >
+      <HistoryHeader vin={vin} fetchedAt={history?.fetchedAt} />
       {isReadOnly && <ReadOnlyBanner feature="auctionHistory" />}
       <Banner tone="warning" message={t('auction.incompleteNotice')} />
       {hasFailed &&
@@ -59,8 +61,9 @@ const AuctionHistoryScreen = ({ navigation, route }: ScreenProps<'AuctionHistory
       {history && <HistoryReport history={history} />}
       {!history && !hasFailed && (
         <SkeletonCard>
-          <Skeleton width="60%" height={20} />
           <Skeleton height={140} />
+          <Skeleton height={26} />
+          <Skeleton width="70%" />
         </SkeletonCard>
       )}
       {isConfirmingDeletion && (

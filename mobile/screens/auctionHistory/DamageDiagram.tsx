@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 import AppText from '@/components/AppText'
+import Card from '@/components/Card'
 import StatusChip from '@/components/StatusChip'
 import { GLASS_COLORS } from '@/components/vehicleArtwork/paints'
 import { SPACING, type ColorName } from '@/config/theme.config'
@@ -43,7 +44,7 @@ const DamageDiagram = ({ records }: DamageDiagramProps): ReactElement | null => 
   }
 
   return (
-    <View style={styles.diagram}>
+    <Card style={styles.diagram}>
       <View accessible role="img" aria-label={t('auction.diagram')}>
         <Svg width="100%" height={130} viewBox="0 0 300 130">
           <Path d={GLASS_PATH} fill={GLASS_COLORS.top} />
@@ -75,13 +76,13 @@ const DamageDiagram = ({ records }: DamageDiagramProps): ReactElement | null => 
       <AppText variant="caption" color="textSecondary" isCentered>
         {t('auction.diagramNote')}
       </AppText>
-    </View>
+    </Card>
   )
 }
 
 const styles = StyleSheet.create({
-  diagram: { gap: SPACING.sm, marginTop: SPACING.md },
-  ends: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: SPACING.md },
+  diagram: { gap: SPACING.sm },
+  ends: { flexDirection: 'row', justifyContent: 'space-between' },
   legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
 })
 
