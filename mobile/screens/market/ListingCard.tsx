@@ -10,6 +10,7 @@ import { getMedianDifferencePercent } from '@/domain/market/marketFilters'
 import { convertMileage } from '@/domain/vehicle/mileage'
 import { getVehicleName } from '@/domain/vehicle/vehicle'
 import { useAsyncAction } from '@/hooks/useAsyncAction'
+import { useIsLargeText } from '@/hooks/useIsLargeText'
 import { useLocale } from '@/hooks/useLocale'
 import { useMileageUnit } from '@/hooks/useMileageUnit'
 import { useNow } from '@/hooks/useNow'
@@ -21,10 +22,11 @@ import type { Listing } from '@/services/generated/types.gen'
 interface ListingCardProps {
   listing: Listing
   /** The median to compare the price with, if there is a comparable one. */
-  medianGel?: number | null
+  medianGel: number | null
+  showsMake: boolean
 }
 
-const listBadges = (t: Translate, { listing, medianGel }: ListingCardProps): StatusChipProps[] => {
+const listBadges = (t: Translate, listing: Listing, medianGel: number | null): StatusChipProps[] => {
   const badges: StatusChipProps[] = []
   const percent = medianGel ? getMedianDifferencePercent(listing.priceGel, medianGel) : null
   // A price before customs is not comparable, and must not look like a bargain.
@@ -41,14 +43,15 @@ const listBadges = (t: Translate, { listing, medianGel }: ListingCardProps): Sta
   return badges
 }
 
-const ListingCard = ({ listing, medianGel }: ListingCardProps): ReactElement => {
+const ListingCard = ({ listing, medianGel, showsMake }: ListingCardProps): ReactElement => {
   const locale = useLocale()
+  const isLargeText = useIsLargeText()
   const now = useNow()
   const { systemActions } = useDependencies()
   const mileageUnit = useMileageUnit()
   const [openUrl] = useAsyncAction(systemActions.openUrl, 'common.actionFailed')
   const { url, mileageKm } = listing
-  const badges = listBadges(locale.t, { listing, medianGel })
+  const badges = listBadges(locale.t, listing, medianGel)
   const caption = joinCaption(
     formatEngine(locale, listing.engineCc, listing.fuel),
     mileageKm !== null && locale.formatMileage(convertMileage(mileageKm, 'km', mileageUnit), mileageUnit),
@@ -57,8 +60,11 @@ const ListingCard = ({ listing, medianGel }: ListingCardProps): ReactElement => 
 
   return (
     <Card role="link" accessibilityHint={locale.t('market.openListing')} onPress={url ? () => openUrl(url) : undefined}>
-      <View style={styles.row}>
-        <AppText variant="subheading" style={styles.fill}>{`${getVehicleName(listing)} ${listing.year}`}</AppText>
+      <View style={!isLargeText && styles.row}>
+        <AppText
+          variant="subheading"
+          style={!isLargeText && styles.fill}
+        >{`${showsMake ? getVehicleName(listing) : listing.model} ${listing.year}`}</AppText>
         <AppText variant="heading">{locale.formatGel(listing.priceGel)}</AppText>
       </View>
       <View style={styles.row}>

@@ -8,9 +8,11 @@ import type { ListingSort, MarketFilters } from '@/domain/market/marketFilters'
 import { useLocale } from '@/hooks/useLocale'
 import type { ScreenProps } from '@/navigation/routeTypes'
 import FilterChips from './FilterChips'
+import { getComparableMedian } from './getComparableMedian'
 import ListingCard from './ListingCard'
 import MarketListState from './MarketListState'
 import PriceHistogram from './PriceHistogram'
+import SortButton from './SortButton'
 
 const NO_FILTERS: MarketFilters = {}
 
@@ -24,21 +26,27 @@ const MarketScreen = ({ navigation, route }: ScreenProps<'Market'>): ReactElemen
   useEffect(() => void runSearch(), [runSearch])
 
   const openFilters = (): void => navigation.navigate('MarketFilters', { filters })
-  // Across different models, the median says nothing about one listing's price.
-  const comparableMedianGel = filters.model ? summary?.medianGel : null
+  const comparableMedianGel = getComparableMedian(filters, summary)
 
   return (
     <ScreenFrame
       title={t('market.title')}
-      actions={<IconButton icon="tune-variant" label={t('market.filters')} color="onAppBar" onPress={openFilters} />}
+      actions={
+        <>
+          <SortButton sort={sort} onChange={setSort} />
+          <IconButton icon="tune-variant" label={t('market.filters')} color="onAppBar" onPress={openFilters} />
+        </>
+      }
     >
       <CardList
         data={listings}
         keyExtractor={({ id }) => id}
-        renderCard={(listing) => <ListingCard listing={listing} medianGel={comparableMedianGel} />}
+        renderCard={(listing) => (
+          <ListingCard listing={listing} medianGel={comparableMedianGel} showsMake={!filters.model} />
+        )}
         header={
           <>
-            <FilterChips filters={filters} sort={sort} onEditFilters={openFilters} onChangeSort={setSort} />
+            <FilterChips filters={filters} onEditFilters={openFilters} />
             {summary && summary.listingCount > 0 && <PriceHistogram summary={summary} />}
           </>
         }
