@@ -1,6 +1,8 @@
 import type { AppDriver } from '../support/AppDriver'
+import { addDeadline } from '../support/deadlines'
 import { defineScene } from '../support/defineScene'
 
+const DAY_MS = 86_400_000
 const PRIUS_VALUE = /^17.500.₾$/
 
 const openFirstVehicle = (app: AppDriver) => app.openScreen('VehicleDetail', { vehicleId: app.vehicleIds[0] })
@@ -47,7 +49,8 @@ defineScene('garage-empty', async (app, t) => {
 })
 
 defineScene('garage', async (app, t) => {
-  await app.startApp({ subscription: 'active', vehicleCount: 5 })
+  await app.startApp({ subscription: 'active', vehicleCount: 5, now: '2027-01-08T08:00:00Z' })
+  await addDeadline(app)
   await app.openTab(t('garage.title'))
   await app.getText(PRIUS_VALUE).first().waitFor()
 })
@@ -116,6 +119,21 @@ defineScene('vehicle-detail-offline', async (app) => {
   await app.getText(PRIUS_VALUE).waitFor()
   await app.setOnline(false)
   await openFirstVehicle(app)
+})
+
+defineScene('vehicle-detail-stale-change', async (app, t) => {
+  await app.startApp({ subscription: 'active', vehicleCount: 1 })
+  await app.getText(PRIUS_VALUE).waitFor()
+  await app.page.route('**/valuation/batch', async (route) => {
+    const { valuations } = await (await route.fetch()).json()
+    const computedAt = new Date(Date.now() + DAY_MS).toISOString()
+    await route.fulfill({
+      json: { valuations: [{ ...valuations[0], medianGel: 17_800, computedAt, isDataStale: true }] },
+    })
+  })
+  await openFirstVehicle(app)
+  await app.pressButton(t('valuation.refresh'))
+  await app.getText('+300').waitFor()
 })
 
 defineScene('vehicle-detail-error', async (app, t) => {

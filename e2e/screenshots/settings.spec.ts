@@ -5,6 +5,13 @@ defineScene('paywall', async (app) => {
   await app.openScreen('Paywall', { feature: 'extraVehicles' })
 })
 
+defineScene('paywall-loading', async (app, t) => {
+  await app.startApp()
+  await app.openScreen('Paywall', { feature: 'qrCard' })
+  await app.getButton(t('paywall.startTrial')).waitFor()
+  await app.page.evaluate(() => testHandle.runtime.stores.entitlement.setState({ plansStatus: 'loading' }))
+})
+
 defineScene('paywall-offline', async (app) => {
   await app.startApp({ isOnline: false })
   await app.openScreen('Paywall', { feature: 'marketSearch' })

@@ -42,7 +42,7 @@ export const legal = defineMessages({
     designText: 'FiraGO (SIL Open Font License). Material Design Icons (Apache License 2.0).',
   },
   ka: {
-    privacy: 'კონფიდენციალურობა',
+    privacy: 'პირადი მონაცემები',
     terms: 'პირობები',
     credits: 'მონაცემთა წყაროები',
     accountTitle: 'ანგარიშის გარეშე',

@@ -10,13 +10,14 @@ import MakeModelFields, { type MakeModel } from '@/components/forms/MakeModelFie
 import IconButton from '@/components/IconButton'
 import ScrollScreen from '@/components/layout/ScrollScreen'
 import { marketFilterFormSchema, toFilterFormValues } from '@/domain/market/marketFilterForm'
+import { STEERING_SIDES } from '@/domain/vehicle/vehicle'
 import { useLocale } from '@/hooks/useLocale'
 import { useVehicleOptions } from '@/hooks/useVehicleOptions'
 import type { ScreenProps } from '@/navigation/routeTypes'
 
 const MarketFiltersScreen = ({ navigation, route }: ScreenProps<'MarketFilters'>): ReactElement => {
   const { t } = useLocale()
-  const { years, fuels, steeringSides } = useVehicleOptions()
+  const { years, fuels } = useVehicleOptions()
   const { control, handleSubmit, reset, setValue } = useForm({
     resolver: zodResolver(marketFilterFormSchema),
     defaultValues: toFilterFormValues(route.params.filters),
@@ -26,9 +27,10 @@ const MarketFiltersScreen = ({ navigation, route }: ScreenProps<'MarketFilters'>
   const anyOption = { value: null, label: t('market.any') }
   const customsOptions = [
     anyOption,
-    { value: true, label: t('market.cleared') },
-    { value: false, label: t('market.notCleared') },
+    { value: true, label: t('market.clearedShort') },
+    { value: false, label: t('market.notClearedShort') },
   ]
+  const steeringOptions = [anyOption, ...STEERING_SIDES.map((value) => ({ value, label: t(`vehicle.${value}Short`) }))]
   const priceProps = { control, unit: '₾', keyboardType: 'number-pad', errorMessage: t('market.invalidPrice') } as const
   const engineProps = {
     control,
@@ -79,7 +81,7 @@ const MarketFiltersScreen = ({ navigation, route }: ScreenProps<'MarketFilters'>
         control={control}
         name="steeringSide"
         label={t('vehicle.steeringSide')}
-        options={[anyOption, ...steeringSides]}
+        options={steeringOptions}
       />
       <FormChipGroup control={control} name="fuel" label={t('vehicle.fuel')} options={[anyOption, ...fuels]} />
     </ScrollScreen>

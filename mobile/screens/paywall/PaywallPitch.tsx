@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import AppText from '@/components/AppText'
 import HeroBackground from '@/components/HeroBackground'
 import Icon, { type IconName } from '@/components/Icon'
@@ -21,9 +21,13 @@ const BENEFITS: { icon: IconName; textKey: MessageKey }[] = [
   { icon: 'qrcode', textKey: 'paywall.benefitDaily' },
 ]
 
+/** In a shorter window, the artwork would push the plans out of view. */
+const MIN_ARTWORK_WINDOW_HEIGHT = 740
+
 const PaywallPitch = ({ heading }: PaywallPitchProps): ReactElement => {
   const colors = useColors()
   const { t } = useLocale()
+  const { height, fontScale } = useWindowDimensions()
   return (
     <>
       <View style={[styles.hero, { backgroundColor: colors.appBar }]}>
@@ -31,9 +35,11 @@ const PaywallPitch = ({ heading }: PaywallPitchProps): ReactElement => {
         <AppText role="heading" variant="title" color="onAppBar" style={styles.heading}>
           {heading}
         </AppText>
-        <View style={styles.artwork}>
-          <VehicleArtwork bodyType="sedan" paint="white" width={210} />
-        </View>
+        {height / fontScale >= MIN_ARTWORK_WINDOW_HEIGHT && (
+          <View style={styles.artwork}>
+            <VehicleArtwork bodyType="sedan" paint="white" width={210} />
+          </View>
+        )}
       </View>
       <View style={styles.benefits}>
         {BENEFITS.map(({ icon, textKey }) => (
@@ -48,7 +54,7 @@ const PaywallPitch = ({ heading }: PaywallPitchProps): ReactElement => {
 }
 
 const styles = StyleSheet.create({
-  hero: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  hero: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   heading: { maxWidth: 300, fontSize: 26, lineHeight: 32 },
   artwork: { alignSelf: 'flex-end' },
   benefits: { gap: SPACING.md, padding: SPACING.lg },

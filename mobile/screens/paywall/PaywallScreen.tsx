@@ -10,6 +10,7 @@ import { SPACING } from '@/config/theme.config'
 import { useColors } from '@/hooks/useColors'
 import { useLocale } from '@/hooks/useLocale'
 import type { ScreenProps } from '@/navigation/routeTypes'
+import { describeOffer } from './describeOffer'
 import PaywallPitch from './PaywallPitch'
 import PlanPicker from './PlanPicker'
 import { useManageSubscription } from './useManageSubscription'
@@ -60,7 +61,7 @@ const PaywallScreen = ({ navigation, route }: ScreenProps<'Paywall'>): ReactElem
             onPress={() => paywall.purchasePlan(offer.plan)}
           />
           <AppText variant="caption" color="textSecondary" isCentered>
-            {t('paywall.renewal', { price: t(`paywall.${offer.plan}Price`, { price: offer.displayPrice }) })}
+            {t('paywall.renewal', { offer: describeOffer(t, offer) })}
           </AppText>
         </View>
       )}

@@ -11,6 +11,7 @@ import { getYearlySavingPercent } from '@/domain/entitlement/entitlement'
 import { useColors } from '@/hooks/useColors'
 import { useLocale } from '@/hooks/useLocale'
 import { isFailureStatus } from '@/stores/requestStatus'
+import { describeOffer } from './describeOffer'
 import type { PaywallControls } from './usePaywall'
 
 interface PlanPickerProps {
@@ -38,9 +39,9 @@ const PlanPicker = ({
   const monthlyPrice = offers.find(({ plan }) => plan === 'monthly')?.price ?? 0
   return (
     <View role="radiogroup" aria-label={t('settings.subscription')} style={styles.plans}>
-      {offers.map(({ plan, price, displayPrice, trialDayCount }) => {
+      {offers.map((offer) => {
+        const { plan, price } = offer
         const isSelected = plan === selectedOffer?.plan
-        const priceText = t(`paywall.${plan}Price`, { price: displayPrice })
         const savingPercent = plan === 'yearly' ? getYearlySavingPercent(price, monthlyPrice) : 0
         return (
           <Card
@@ -55,12 +56,16 @@ const PlanPicker = ({
               color={isSelected ? 'primary' : 'textSecondary'}
             />
             <View style={styles.texts}>
-              <AppText variant="bodyStrong">{t(`paywall.${plan}`)}</AppText>
+              <View style={styles.titleLine}>
+                <AppText variant="bodyStrong">{t(`paywall.${plan}`)}</AppText>
+                {savingPercent > 0 && (
+                  <StatusChip tone="success" label={t('paywall.saving', { percent: savingPercent })} />
+                )}
+              </View>
               <AppText variant="caption" color="textSecondary">
-                {trialDayCount ? t('paywall.trial', { count: trialDayCount, price: priceText }) : priceText}
+                {describeOffer(t, offer)}
               </AppText>
             </View>
-            {savingPercent > 0 && <StatusChip tone="success" label={t('paywall.saving', { percent: savingPercent })} />}
           </Card>
         )
       })}
@@ -72,6 +77,7 @@ const styles = StyleSheet.create({
   plans: { gap: SPACING.sm },
   plan: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, borderWidth: 2, paddingVertical: SPACING.md },
   texts: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 })
 
 export default PlanPicker
