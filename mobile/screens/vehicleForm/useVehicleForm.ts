@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { useState } from 'react'
 import { useForm, type UseFormReturn } from 'react-hook-form'
 import { Keyboard } from 'react-native'
+import { showToast } from '@/components/ToastHost'
 import { useDependencies, useStores } from '@/context/RuntimeContext'
 import type { DecodedVehicle } from '@/domain/vehicle/decodedVehicle'
 import { decodeIdentifier } from '@/domain/vehicle/identifier/decodeIdentifier'
@@ -10,6 +11,7 @@ import type { Vehicle, VehicleDetails } from '@/domain/vehicle/vehicle'
 import { createVehicleFormSchema, type VehicleFormValues } from '@/domain/vehicle/vehicleFormSchema'
 import { applyDecodedVehicle, createEmptyFormValues, toFormValues } from '@/domain/vehicle/vehicleFormValues'
 import { useAsyncAction } from '@/hooks/useAsyncAction'
+import { useLocale } from '@/hooks/useLocale'
 import { useNow } from '@/hooks/useNow'
 import { useVehicles } from '@/hooks/useVehicles'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
@@ -33,6 +35,7 @@ interface VehicleFormControls {
 
 /** `vehicle` is the one being edited, or undefined for a new one. */
 export const useVehicleForm = (vehicle: Vehicle | undefined): VehicleFormControls => {
+  const { t } = useLocale()
   const navigation = useAppNavigation()
   const { garage, settings } = useStores()
   const { loadVinTables } = useDependencies()
@@ -67,7 +70,9 @@ export const useVehicleForm = (vehicle: Vehicle | undefined): VehicleFormControl
       navigation.replace('VehicleDetail', { vehicleId: await garage.getState().addVehicle(details) })
     }
   }
-  const [saveVehicle, isSaving] = useAsyncAction(form.handleSubmit(storeVehicle))
+  // On a small phone, the field with the error can be scrolled out of view.
+  const reportInvalidFields = (): void => showToast('danger', t('vehicleForm.checkFields'))
+  const [saveVehicle, isSaving] = useAsyncAction(form.handleSubmit(storeVehicle, reportInvalidFields))
 
   return { form, decodeResult, decodeText, saveVehicle, isSaving }
 }

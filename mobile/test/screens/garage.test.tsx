@@ -70,6 +70,14 @@ describe('vehicle form', () => {
     expect(screen.getByDisplayValue('JTDKN3DU0E1000000')).toBeOnTheScreen()
   })
 
+  it('says why it does not save while the year is empty', async () => {
+    await openDecodedForm('NHW20-1234567')
+
+    await pressButton('Save vehicle')
+
+    expect(screen.getByText('Check the fields marked in red.')).toBeOnTheScreen()
+  })
+
   it('asks before discarding input', async () => {
     await openDecodedForm()
 
