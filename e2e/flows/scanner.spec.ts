@@ -11,7 +11,7 @@ test('acceptance 9: a free user sees a sample scan labelled Sample, and a real s
   await expect(app.getText(/^Sample$/)).toBeVisible()
   await expect(app.getButton('P0420')).toBeVisible()
   await app.pressButton('Back')
-  await expect(app.getText('Recent scans')).toBeHidden()
+  await expect(app.getText('Last scan')).toBeHidden()
   await app.pressButton('Scan a car')
 
   await expect(app.getText('Find out what the warning light means')).toBeVisible()

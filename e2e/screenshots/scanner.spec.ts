@@ -19,9 +19,9 @@ const compareListing = async (app: AppDriver, scenario: string, mileage: string)
   await app.pressButton(/^Compare$/)
 }
 
-const runSeveralScans = async (app: AppDriver) => {
+const storeScans = async (app: AppDriver, scenarios: string[]) => {
   await openScanner(app)
-  for (const scenario of ['misfire', 'usedCar', 'catalyst', 'healthy']) {
+  for (const scenario of scenarios) {
     await app.setControls('scanner', { scenario })
     await connectByWifi(app)
     await app.getText('Scan result').waitFor()
@@ -34,7 +34,7 @@ defineScene('scanner', async (app) => {
   await app.openTab('Scanner')
 })
 
-defineScene('scanner-recent-scans', runSeveralScans)
+defineScene('scanner-last-scan', (app) => storeScans(app, ['catalyst']))
 
 defineScene('scanner-connect-wifi', async (app) => {
   await openScanner(app)
@@ -70,9 +70,7 @@ defineScene('scanner-result-overheating', (app) => runScan(app, 'overheating'))
 defineScene('scanner-result-unreadable', (app) => runScan(app, 'noPids'))
 
 defineScene('scanner-result-read-only', async (app) => {
-  await runScan(app, 'japaneseMarket')
-  await app.getText('Scan result').waitFor()
-  await app.pressButton('Back')
+  await storeScans(app, ['japaneseMarket'])
   await app.setControls('billing', { subscription: 'expired' })
   await app.pressButton('Drive with care')
 })
@@ -103,7 +101,7 @@ defineScene('scanner-pre-purchase', (app) => compareListing(app, 'usedCar', '980
 defineScene('scanner-pre-purchase-no-odometer', (app) => compareListing(app, 'healthy', '45000'))
 
 defineScene('scanner-history', async (app) => {
-  await runSeveralScans(app)
+  await storeScans(app, ['misfire', 'usedCar', 'catalyst', 'healthy'])
   await app.pressButton('Show all')
 })
 

@@ -10,7 +10,12 @@ import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { scanCar } from '@/stores/workflows/scanCar'
 import ScanArtwork from './ScanArtwork'
 
-const ScannerHero = (): ReactElement => {
+interface ScannerHeroProps {
+  /** A subscriber who has scanned a car is no longer offered the sample. */
+  hasScans: boolean
+}
+
+const ScannerHero = ({ hasScans }: ScannerHeroProps): ReactElement => {
   const { t } = useLocale()
   const runtime = useRuntime()
   const navigation = useAppNavigation()
@@ -30,12 +35,14 @@ const ScannerHero = (): ReactElement => {
       message={t('scanner.heroMessage')}
       action={{ label: t('scanner.scanCar'), icon: isLocked ? 'lock' : 'engine', onPress }}
     >
-      <ActionButton
-        label={t('scanner.runSample')}
-        variant="outlined"
-        isBusy={isSampleRunning}
-        onPress={runSampleScan}
-      />
+      {(isLocked || !hasScans) && (
+        <ActionButton
+          label={t('scanner.runSample')}
+          variant="outlined"
+          isBusy={isSampleRunning}
+          onPress={runSampleScan}
+        />
+      )}
     </StateCard>
   )
 }

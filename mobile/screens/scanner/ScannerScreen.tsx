@@ -12,12 +12,10 @@ import ScannerHero from './ScannerHero'
 import ScanToolRow from './ScanToolRow'
 import { useScans } from './useScans'
 
-const RECENT_SCAN_COUNT = 3
-
 const ScannerScreen = (): ReactElement => {
   const { t } = useLocale()
   const navigation = useAppNavigation()
-  const recentScans = useScans().slice(0, RECENT_SCAN_COUNT)
+  const lastScan = useScans().at(0)
   const liveDataLink = usePaidFeatureLink('scanner', () =>
     navigation.navigate('ObdConnect', { nextScreen: 'LiveData' }),
   )
@@ -28,7 +26,18 @@ const ScannerScreen = (): ReactElement => {
 
   return (
     <ScrollScreen title={t('scanner.tab')}>
-      <ScannerHero />
+      <ScannerHero hasScans={lastScan !== undefined} />
+      {lastScan && (
+        <>
+          <SectionHeader
+            title={t('scanner.lastScan')}
+            action={{ label: t('common.showAll'), onPress: () => navigation.navigate('ScanHistory') }}
+          />
+          <ListCard>
+            <ScanRow scan={lastScan} />
+          </ListCard>
+        </>
+      )}
       <ListCard>
         <ScanToolRow tool="liveData" {...liveDataLink} />
         <ScanToolRow tool="prePurchase" {...prePurchaseLink} />
@@ -45,21 +54,7 @@ const ScannerScreen = (): ReactElement => {
           {...symptomsLink}
         />
       </ListCard>
-      {recentScans.length === 0 ? (
-        <Banner tone="neutral" message={t('scanner.adapterNote')} />
-      ) : (
-        <>
-          <SectionHeader
-            title={t('scanner.recentScans')}
-            action={{ label: t('common.showAll'), onPress: () => navigation.navigate('ScanHistory') }}
-          />
-          <ListCard>
-            {recentScans.map((scan) => (
-              <ScanRow key={scan.id} scan={scan} />
-            ))}
-          </ListCard>
-        </>
-      )}
+      {!lastScan && <Banner tone="neutral" message={t('scanner.adapterNote')} />}
     </ScrollScreen>
   )
 }

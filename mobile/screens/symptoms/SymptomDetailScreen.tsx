@@ -4,10 +4,11 @@ import ScrollScreen from '@/components/layout/ScrollScreen'
 import ListCard from '@/components/ListCard'
 import SectionHeader from '@/components/SectionHeader'
 import StateCard from '@/components/states/StateCard'
+import AdviceCard from '@/components/troubleCodes/AdviceCard'
 import RepairSections from '@/components/troubleCodes/RepairSections'
 import TextSection from '@/components/troubleCodes/TextSection'
 import TroubleCodeRow from '@/components/troubleCodes/TroubleCodeRow'
-import UrgencyCard from '@/components/troubleCodes/UrgencyCard'
+import { URGENCY_STYLES } from '@/components/troubleCodes/urgencyStyles'
 import { useLocale } from '@/hooks/useLocale'
 import type { ScreenProps } from '@/navigation/routeTypes'
 import { GROUP_ICONS } from './groupIcons'
@@ -20,7 +21,11 @@ const SymptomDetailScreen = ({ route }: ScreenProps<'SymptomDetail'>): ReactElem
   return (
     <ScrollScreen title={t(`symptoms.group_${group}`)}>
       <StateCard icon={GROUP_ICONS[group]} title={title[language]} message={occurrence[language]} />
-      <UrgencyCard urgency={urgency} title={t(`troubleCodes.urgencyTitle_${urgency}`)} message={advice[language]} />
+      <AdviceCard
+        {...URGENCY_STYLES[urgency]}
+        title={t(`troubleCodes.urgencyTitle_${urgency}`)}
+        message={advice[language]}
+      />
       <RepairSections causes={causes} mechanic={mechanic} locale={locale} />
       {relatedCodes.length > 0 ? (
         <>

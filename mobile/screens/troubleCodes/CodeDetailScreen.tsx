@@ -3,9 +3,10 @@ import AppText from '@/components/AppText'
 import IconButton from '@/components/IconButton'
 import LanguageControl from '@/components/LanguageControl'
 import ScrollScreen from '@/components/layout/ScrollScreen'
+import AdviceCard from '@/components/troubleCodes/AdviceCard'
 import RepairSections from '@/components/troubleCodes/RepairSections'
 import TextSection from '@/components/troubleCodes/TextSection'
-import UrgencyCard from '@/components/troubleCodes/UrgencyCard'
+import { URGENCY_STYLES } from '@/components/troubleCodes/urgencyStyles'
 import { useDependencies } from '@/context/RuntimeContext'
 import type { Language } from '@/domain/settings/settings'
 import { useLocale } from '@/hooks/useLocale'
@@ -36,8 +37,8 @@ const CodeDetailScreen = ({ route }: ScreenProps<'CodeDetail'>): ReactElement =>
       <LanguageControl value={language} onChange={setSelectedLanguage} />
       <CodeSummaryCard troubleCode={troubleCode} locale={locale} />
       {kind === 'standard' && (
-        <UrgencyCard
-          urgency={urgency}
+        <AdviceCard
+          {...URGENCY_STYLES[urgency]}
           title={t(stopReason ? 'troubleCodes.stopTitle' : `troubleCodes.urgencyTitle_${urgency}`)}
           message={t(stopReason ? `troubleCodes.stop_${stopReason}` : `troubleCodes.urgencyMessage_${urgency}`)}
         />

@@ -19,6 +19,7 @@ export const connect = defineMessages({
     connectTo: 'Connect to %{name}',
     searchAdapters: 'Find my adapter',
     searchOther: 'Find another adapter',
+    searchAgain: 'Search again',
     searching: 'Searching…',
     nearbyDevices: 'Choose your adapter',
     likelyAdapter: 'Looks like an adapter',
@@ -44,7 +45,7 @@ export const connect = defineMessages({
       'The iPhone did not let the app reach the adapter. Switch on Local Network in the app’s settings, and check that you have joined the adapter’s Wi-Fi.',
     failureTitle_notFound: 'No adapter found',
     failure_notFound:
-      'Check that its light is on and that no other app is using it. If it never appears, it may be a Classic Bluetooth adapter. Those and cables cannot work: you need Bluetooth LE or Wi-Fi.',
+      'Check that its light is on and that no other app is using it.\n\nIf it never appears, it may be a Classic Bluetooth adapter. Such adapters and cables do not work: you need Bluetooth LE or Wi-Fi.',
     failureTitle_wifiUnreachable: 'Not on the adapter’s Wi-Fi',
     failure_wifiUnreachable:
       'Join the adapter’s network in the phone’s settings, and stay on it although it has no internet.',
@@ -80,7 +81,8 @@ export const connect = defineMessages({
     connectTo: 'დაკავშირება: %{name}',
     searchAdapters: 'ადაპტერის ძებნა',
     searchOther: 'სხვა ადაპტერის ძებნა',
-    searching: 'მიმდინარეობს ძებნა…',
+    searchAgain: 'ხელახლა ძებნა',
+    searching: 'ვეძებთ…',
     nearbyDevices: 'აირჩიეთ ადაპტერი',
     likelyAdapter: 'ადაპტერს ჰგავს',
     signal_strong: 'ძლიერი სიგნალი',
@@ -105,7 +107,7 @@ export const connect = defineMessages({
       'iPhone აპს ადაპტერთან დაკავშირების ნებას არ რთავს. აპის პარამეტრებში ჩართეთ Local Network და შეამოწმეთ, რომ ადაპტერის Wi-Fi-ზე ხართ.',
     failureTitle_notFound: 'ადაპტერი ვერ მოიძებნა',
     failure_notFound:
-      'შეამოწმეთ, რომ მისი ნათურა ანთია და სხვა აპი არ იყენებს. თუ მაინც არ ჩანს, შეიძლება Classic Bluetooth ადაპტერი იყოს. ასეთი ადაპტერი და კაბელი არ იმუშავებს: საჭიროა Bluetooth LE ან Wi-Fi.',
+      'შეამოწმეთ, რომ მისი ნათურა ანთია და სხვა აპი არ იყენებს.\n\nთუ მაინც არ ჩანს, შეიძლება Classic Bluetooth ადაპტერი იყოს. ასეთი ადაპტერი და კაბელი არ იმუშავებს: საჭიროა Bluetooth LE ან Wi-Fi.',
     failureTitle_wifiUnreachable: 'ადაპტერის Wi-Fi-ზე არ ხართ',
     failure_wifiUnreachable:
       'პარამეტრებში დაუკავშირდით ადაპტერის ქსელს და ნუ გათიშავთ, მიუხედავად იმისა, რომ ინტერნეტი არ აქვს.',
@@ -141,6 +143,7 @@ export const connect = defineMessages({
     connectTo: 'Подключить %{name}',
     searchAdapters: 'Найти адаптер',
     searchOther: 'Найти другой адаптер',
+    searchAgain: 'Повторить поиск',
     searching: 'Идёт поиск…',
     nearbyDevices: 'Выберите адаптер',
     likelyAdapter: 'Похоже на адаптер',
@@ -166,7 +169,7 @@ export const connect = defineMessages({
       'iPhone закрыл приложению доступ к адаптеру. Включите «Локальную сеть» в настройках приложения и проверьте, что телефон в сети Wi-Fi адаптера.',
     failureTitle_notFound: 'Адаптер не найден',
     failure_notFound:
-      'Проверьте, что на нём горит индикатор и он не занят другим приложением. Если он так и не появится, возможно, это Classic Bluetooth. Такие адаптеры и кабели не работают: нужен Bluetooth LE или Wi-Fi.',
+      'Проверьте, что на нём горит индикатор и он не занят другим приложением.\n\nЕсли он так и не появится, возможно, это Classic Bluetooth. Такие адаптеры и кабели не работают: нужен Bluetooth LE или Wi-Fi.',
     failureTitle_wifiUnreachable: 'Нет связи с Wi-Fi адаптера',
     failure_wifiUnreachable: 'Подключитесь к сети адаптера в настройках и оставайтесь в ней, хотя интернета там нет.',
     failureTitle_refused: 'Адаптер отклонил подключение',

@@ -43,7 +43,7 @@ export const liveData = defineMessages({
   },
   ka: {
     liveData: 'მიმდინარე მონაცემები',
-    liveDataHint: 'ბრუნები, ტემპერატურა, საწვავის კორექცია',
+    liveDataHint: 'ბრუნები, ტემპერატურა, ძაბვა',
     liveDataWarning: 'საჭესთან ეკრანს ნუ უყურებთ.',
     noGaugesTitle: 'მონაცემები არ არის',
     noGaugesMessage: 'ეს მანქანა სტანდარტულ მაჩვენებლებს არ გადმოსცემს.',
@@ -78,12 +78,12 @@ export const liveData = defineMessages({
     'unit_km/h': 'კმ/სთ',
     'unit_g/s': 'გ/წმ',
     'unit_L/h': 'ლ/სთ',
-    unit_V: 'ვ',
+    unit_V: 'V',
     unit_min: 'წთ',
   },
   ru: {
     liveData: 'Текущие данные',
-    liveDataHint: 'Обороты, температура, коррекция топлива',
+    liveDataHint: 'Обороты, температура, напряжение',
     liveDataWarning: 'Не смотрите на экран за рулём.',
     noGaugesTitle: 'Нет текущих данных',
     noGaugesMessage: 'Эта машина не передаёт стандартных показателей.',

@@ -3,16 +3,19 @@ import { defineMessages } from '../../defineMessages'
 export const result = defineMessages({
   en: {
     resultTitle: 'Scan result',
+    reportTitle: 'Scan result',
     verdict_ok: 'OK to drive',
     verdict_caution: 'Drive with care',
     verdict_cautionWithStopAdvice: 'Caution',
     verdict_stop: 'Do not drive',
     verdict_none: 'Could not read the car',
     advice_noFault: 'The engine computer reports no fault.',
+    advice_afterClear: 'No fault is reported now. Scan again after a few days of driving.',
     advice_recentlyCleared:
       'No fault is reported now, but the car’s memory seems to have been reset recently. Scan again after a few days of driving.',
     advice_lightWithoutCode:
       'The engine light is on, but the car gave no code. Have it read with a workshop scanner soon, and stop if the light flashes.',
+    advice_cautionWithStopAdvice: 'The car has recorded a serious fault. Have it checked before you drive on.',
     advice_stop:
       'The engine light is on with a serious fault. Driving on may be unsafe or cause costly damage. Call a mechanic or a tow truck.',
     advice_incomplete:
@@ -21,6 +24,7 @@ export const result = defineMessages({
     lightOn: 'On',
     lightOff: 'Off',
     battery: 'Battery',
+    batteryTile: 'Battery',
     testsReady: 'Tests ready',
     countOfTotal: '%{done} of %{total}',
     notReported: 'Not reported by this car',
@@ -63,7 +67,7 @@ export const result = defineMessages({
     monitor_exhaustGasSensor: 'Exhaust gas sensors',
     monitor_pmFilter: 'Particulate filter',
     chooseVehicle: 'Which car is this?',
-    unattached: 'Not in the history of any of your cars',
+    unattached: 'Add the scan to one of your cars',
     attached: 'Saved in this car’s history',
     attachedVinMismatch: 'The VIN that was read differs from this car’s',
     notSaved: 'This scan could not be saved. Free some space on the phone.',
@@ -72,8 +76,8 @@ export const result = defineMessages({
     clearCodes: 'Clear codes',
     clearTitle: 'Clear the codes?',
     clearMessage:
-      'This switches off the light but repairs nothing. It also resets the self-tests, which need several days of driving to be ready for an inspection. Stop the engine and leave the ignition on.',
-    clearKeepsScan: 'This scan stays in the history.',
+      'This switches off the light but repairs nothing. It also resets the self-tests, which need several days of driving to be ready for an inspection.',
+    clearPreparation: 'Stop the engine and leave the ignition on. This scan stays in the history.',
     clearConfirm: 'Clear now',
     clearedNotice: 'The codes were cleared and the car was read again. A fault that is not repaired will return.',
     codesRemainNotice: 'A fault is still reported after clearing, so it needs a repair.',
@@ -83,25 +87,29 @@ export const result = defineMessages({
     shareLanguage: 'The mechanic’s language',
   },
   ka: {
-    resultTitle: 'სკანირების შედეგი',
+    resultTitle: 'შედეგი',
+    reportTitle: 'სკანირების შედეგი',
     verdict_ok: 'სიარული შეიძლება',
     verdict_caution: 'იარეთ ფრთხილად',
     verdict_cautionWithStopAdvice: 'ყურადღება',
-    verdict_stop: 'სიარული არ შეიძლება',
+    verdict_stop: 'სიარული არ\u00A0შეიძლება',
     verdict_none: 'მონაცემები ვერ წავიკითხეთ',
     advice_noFault: 'ძრავის კომპიუტერი გაუმართაობას არ აფიქსირებს.',
+    advice_afterClear: 'ახლა გაუმართაობა არ ფიქსირდება. რამდენიმე დღის სიარულის შემდეგ ისევ დაასკანერეთ.',
     advice_recentlyCleared:
       'ახლა გაუმართაობა არ ფიქსირდება, მაგრამ მანქანის მეხსიერება, როგორც ჩანს, ახლახან გასუფთავდა. რამდენიმე დღის სიარულის შემდეგ ისევ დაასკანერეთ.',
     advice_lightWithoutCode:
-      'ძრავის ნათურა ანთია, მაგრამ მანქანა კოდს არ აჩვენებს. მალე შეამოწმეთ სერვისის სკანერით, ხოლო თუ ნათურა აციმციმდა, გაჩერდით.',
+      '„ჩეკი“ ანთია, მაგრამ მანქანა კოდს არ აჩვენებს. მალე შეამოწმეთ სერვისის სკანერით, ხოლო თუ ნათურა აციმციმდა, გაჩერდით.',
+    advice_cautionWithStopAdvice: 'დაფიქსირდა სერიოზული გაუმართაობა. გზის გაგრძელებამდე მანქანა ხელოსანს აჩვენეთ.',
     advice_stop:
-      'ძრავის ნათურა ანთია და გაუმართაობა სერიოზულია. სიარული შეიძლება სახიფათო იყოს ან ძვირი დაგიჯდეთ. დაურეკეთ ხელოსანს ან ევაკუატორს.',
+      '„ჩეკი“ ანთია და გაუმართაობა სერიოზულია. სიარული შეიძლება სახიფათო იყოს ან ძვირი დაგიჯდეთ. დაურეკეთ ხელოსანს ან ევაკუატორს.',
     advice_incomplete:
       'პასუხების ნაწილი არ მოვიდა, ამიტომ დასკვნა არ არის. ეს არ ნიშნავს, რომ მანქანა გამართულია. ჩართეთ ანთება და ხელახლა დაასკანერეთ.',
     light: '„ჩეკი“',
     lightOn: 'ანთია',
     lightOff: 'არ ანთია',
     battery: 'აკუმულატორი',
+    batteryTile: 'ძაბვა',
     testsReady: 'ტესტები',
     countOfTotal: '%{done} / %{total}',
     notReported: 'ეს მანქანა არ გადმოსცემს',
@@ -144,7 +152,7 @@ export const result = defineMessages({
     monitor_exhaustGasSensor: 'გამონაბოლქვის სენსორები',
     monitor_pmFilter: 'ჭვარტლის ფილტრი',
     chooseVehicle: 'რომელი მანქანაა?',
-    unattached: 'თქვენი მანქანების ისტორიაში არ არის',
+    unattached: 'შეინახეთ თქვენი მანქანის ისტორიაში',
     attached: 'შენახულია ამ მანქანის ისტორიაში',
     attachedVinMismatch: 'წაკითხული VIN ამ მანქანისას არ ემთხვევა',
     notSaved: 'სკანირების შენახვა ვერ მოხერხდა. გაათავისუფლეთ ადგილი ტელეფონში.',
@@ -153,8 +161,8 @@ export const result = defineMessages({
     clearCodes: 'კოდების წაშლა',
     clearTitle: 'წაიშალოს კოდები?',
     clearMessage:
-      'ეს ნათურას ჩააქრობს, მაგრამ არაფერს შეაკეთებს. განულდება თვითშემოწმების ტესტებიც, რომლებსაც ტექდათვალიერებამდე რამდენიმე დღის სიარული სჭირდება. ჩააქრეთ ძრავა და ანთება ჩართული დატოვეთ.',
-    clearKeepsScan: 'ეს სკანირება ისტორიაში დარჩება.',
+      '„ჩეკი“ ჩაქრება, მაგრამ გაუმართაობა დარჩება. განულდება ტესტებიც, ამიტომ ტექდათვალიერების წინ რამდენიმე დღე სიარული მოგიწევთ.',
+    clearPreparation: 'ჩააქრეთ ძრავა და ანთება ჩართული დატოვეთ. ეს სკანირება ისტორიაში დარჩება.',
     clearConfirm: 'წაშლა',
     clearedNotice: 'კოდები წაიშალა და მანქანა ხელახლა დასკანერდა. შეკეთების გარეშე კოდი ისევ გამოჩნდება.',
     codesRemainNotice: 'გაუმართაობა წაშლის შემდეგაც ფიქსირდება, ამიტომ შეკეთება სჭირდება.',
@@ -164,17 +172,21 @@ export const result = defineMessages({
     shareLanguage: 'ხელოსნის ენა',
   },
   ru: {
-    resultTitle: 'Результат проверки',
+    resultTitle: 'Результат',
+    reportTitle: 'Результат проверки',
     verdict_ok: 'Можно ехать',
     verdict_caution: 'Поезжайте осторожно',
     verdict_cautionWithStopAdvice: 'Внимание',
     verdict_stop: 'Ехать нельзя',
     verdict_none: 'Не удалось прочитать данные',
     advice_noFault: 'Блок управления двигателем не сообщает о неисправностях.',
+    advice_afterClear: 'Сейчас ошибок нет. Повторите проверку через несколько дней езды.',
     advice_recentlyCleared:
       'Сейчас ошибок нет, но память машины, похоже, недавно сбрасывали. Повторите проверку через несколько дней езды.',
     advice_lightWithoutCode:
       '«Чек» горит, но машина не выдала код. Поскорее сделайте диагностику в сервисе, а если лампа замигает, остановитесь.',
+    advice_cautionWithStopAdvice:
+      'Обнаружена серьёзная неисправность. Прежде чем ехать дальше, покажите машину мастеру.',
     advice_stop:
       '«Чек» горит, и неисправность серьёзная. Езда может быть опасной или привести к дорогому ремонту. Вызовите мастера или эвакуатор.',
     advice_incomplete:
@@ -183,6 +195,7 @@ export const result = defineMessages({
     lightOn: 'Горит',
     lightOff: 'Не горит',
     battery: 'Аккумулятор',
+    batteryTile: 'АКБ',
     testsReady: 'Тесты',
     countOfTotal: '%{done} из %{total}',
     notReported: 'Машина не сообщает',
@@ -240,7 +253,7 @@ export const result = defineMessages({
     monitor_exhaustGasSensor: 'Датчики выхлопных газов',
     monitor_pmFilter: 'Сажевый фильтр',
     chooseVehicle: 'Какая это машина?',
-    unattached: 'Не входит в историю ваших машин',
+    unattached: 'Сохраните в историю своей машины',
     attached: 'Сохранено в истории этой машины',
     attachedVinMismatch: 'Считанный VIN не совпадает с VIN этой машины',
     notSaved: 'Проверку не удалось сохранить. Освободите место на телефоне.',
@@ -249,8 +262,8 @@ export const result = defineMessages({
     clearCodes: 'Сбросить коды',
     clearTitle: 'Сбросить коды?',
     clearMessage:
-      'Лампа погаснет, но неисправность останется. Сбросятся и тесты самодиагностики: до техосмотра нужно будет поездить несколько дней. Заглушите двигатель и оставьте зажигание включённым.',
-    clearKeepsScan: 'Эта проверка останется в истории.',
+      'Лампа погаснет, но неисправность останется. Сбросятся и тесты самодиагностики: до техосмотра нужно будет поездить несколько дней.',
+    clearPreparation: 'Заглушите двигатель и оставьте зажигание включённым. Эта проверка останется в истории.',
     clearConfirm: 'Сбросить',
     clearedNotice: 'Коды сброшены, машина проверена заново. Без ремонта ошибка появится снова.',
     codesRemainNotice: 'Ошибка осталась и после сброса, значит, нужен ремонт.',

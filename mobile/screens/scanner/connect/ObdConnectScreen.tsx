@@ -22,7 +22,7 @@ const getFooterAction = (controls: ObdConnectControls, t: Translate): ActionButt
     return { label: t('scanner.connect'), icon: 'wifi', onPress: wifiForm.handleSubmit(connectAdapter) }
   }
   if (search.isSearching || search.devices.length > 0) {
-    const label = t(search.isSearching ? 'scanner.searching' : 'scanner.searchOther')
+    const label = t(search.isSearching ? 'scanner.searching' : 'scanner.searchAgain')
     return { label, variant: 'outlined', isBusy: search.isSearching, onPress: search.searchDevices }
   }
   if (lastBleAdapter) {

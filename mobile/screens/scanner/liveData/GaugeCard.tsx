@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useStore } from 'zustand'
 import AppText from '@/components/AppText'
 import Card from '@/components/Card'
@@ -24,9 +24,12 @@ interface GaugeCardProps {
 
 /** The figure must stay inside the dial, which does not grow with the text size. */
 const MAX_VALUE_FONT_SCALE = 1.2
+/** Fits the longest Georgian word of a label, at the standard text size. */
+const MIN_CARD_WIDTH = 122
 
 const GaugeCard = ({ name, size }: GaugeCardProps): ReactElement => {
   const { t, formatNumber } = useLocale()
+  const { fontScale } = useWindowDimensions()
   const history = useStore(useStores().liveData, (state) => state.histories[name]) ?? []
   const { flexBasis, dialWidth, historyHeight, valueVariant } = SIZES[size]
   const value = history.at(-1)
@@ -35,7 +38,7 @@ const GaugeCard = ({ name, size }: GaugeCardProps): ReactElement => {
   const color = level === 'normal' ? 'brand' : 'danger'
 
   return (
-    <Card style={[styles.card, { flexBasis }]}>
+    <Card style={[styles.card, { flexBasis, minWidth: MIN_CARD_WIDTH * fontScale }]}>
       <AppText variant="captionStrong" color="textSecondary" isCentered style={styles.label}>
         {t(`scanner.gauge_${name}`)}
       </AppText>
@@ -50,8 +53,9 @@ const GaugeCard = ({ name, size }: GaugeCardProps): ReactElement => {
           </AppText>
         </View>
       </View>
-      <GaugeHistory fractions={fractions} height={historyHeight} color={color} />
-      {level !== 'normal' && (
+      {level === 'normal' ? (
+        <GaugeHistory fractions={fractions} height={historyHeight} />
+      ) : (
         <View style={styles.level}>
           <StatusChip tone="danger" icon="alert-outline" label={t(`scanner.level_${level}`)} />
         </View>
@@ -62,8 +66,8 @@ const GaugeCard = ({ name, size }: GaugeCardProps): ReactElement => {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.md },
-  label: { flexGrow: 1 },
-  level: { position: 'absolute', bottom: SPACING.md, alignSelf: 'center' },
+  label: { flexGrow: 1, marginHorizontal: -SPACING.sm },
+  level: { alignItems: 'center', marginHorizontal: -SPACING.sm },
   dial: { alignItems: 'center' },
   reading: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   value: { fontVariant: ['tabular-nums'] },

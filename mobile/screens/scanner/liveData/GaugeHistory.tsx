@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
-import type { ColorName } from '@/config/theme.config'
 import { useColors } from '@/hooks/useColors'
 import { useLayoutWidth } from '@/hooks/useLayoutWidth'
 
@@ -9,14 +8,13 @@ interface GaugeHistoryProps {
   /** Positions on the dial, oldest first. */
   fractions: number[]
   height: number
-  color: ColorName
 }
 
 /** The chart spans at least this much of the dial, so that a steady value does not look like a swing. */
 const MIN_SPAN = 0.2
 const STROKE_WIDTH = 2
 
-const GaugeHistory = ({ fractions, height, color }: GaugeHistoryProps): ReactElement => {
+const GaugeHistory = ({ fractions, height }: GaugeHistoryProps): ReactElement => {
   const colors = useColors()
   const [width, measureWidth] = useLayoutWidth()
   const minimum = Math.min(...fractions)
@@ -30,8 +28,8 @@ const GaugeHistory = ({ fractions, height, color }: GaugeHistoryProps): ReactEle
     <View aria-hidden onLayout={measureWidth} style={{ height }}>
       {width > 0 && fractions.length > 1 && (
         <Svg width={width} height={height}>
-          <Path d={`${linePath}V${height}H0Z`} fill={colors[color]} fillOpacity={0.12} />
-          <Path d={linePath} fill="none" stroke={colors[color]} strokeWidth={STROKE_WIDTH} strokeLinejoin="round" />
+          <Path d={`${linePath}V${height}H0Z`} fill={colors.brand} fillOpacity={0.12} />
+          <Path d={linePath} fill="none" stroke={colors.brand} strokeWidth={STROKE_WIDTH} strokeLinejoin="round" />
         </Svg>
       )}
     </View>

@@ -45,7 +45,7 @@ const OtherChecks = ({ scan }: OtherChecksProps): ReactElement => {
         {!permanentCodes?.length && (
           <ListRow
             {...(permanentCodes ? PASSED : UNKNOWN)}
-            title={t('scanner.permanentCodes')}
+            title={t(permanentCodes ? 'scanner.noPermanentCodesTitle' : 'scanner.permanentCodes')}
             subtitle={t(permanentCodes ? 'scanner.noPermanentCodes' : 'scanner.notReported')}
           />
         )}

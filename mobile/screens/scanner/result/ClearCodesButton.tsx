@@ -45,7 +45,7 @@ const ClearCodesButton = ({ scan, onCleared }: ClearCodesButtonProps): ReactElem
         isDestructive
         isVisible={isConfirming}
         title={t('scanner.clearTitle')}
-        message={`${t('scanner.clearMessage')}\n\n${t(scan.isSample ? 'scanner.sampleNotice' : 'scanner.clearKeepsScan')}`}
+        message={`${t('scanner.clearMessage')}\n\n${t(scan.isSample ? 'scanner.sampleNotice' : 'scanner.clearPreparation')}`}
         confirmLabel={t('scanner.clearConfirm')}
         isBusy={isClearing}
         onConfirm={clearCodes}

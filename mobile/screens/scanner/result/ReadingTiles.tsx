@@ -2,10 +2,13 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import AppText from '@/components/AppText'
 import Card from '@/components/Card'
+import DetailRow from '@/components/DetailRow'
 import Icon, { type IconName } from '@/components/Icon'
+import ListCard from '@/components/ListCard'
 import { SPACING, type Tone } from '@/config/theme.config'
 import type { Scan } from '@/domain/obd/scan'
 import { isBatteryHealthy } from '@/domain/obd/verdict/battery'
+import { useIsLargeText } from '@/hooks/useIsLargeText'
 import { useLocale } from '@/hooks/useLocale'
 import type { MessageKey } from '@/lang/i18n'
 import { formatLight, formatReadiness, formatVoltage } from './describeScan'
@@ -23,6 +26,7 @@ interface Tile {
 
 const ReadingTiles = ({ scan }: ReadingTilesProps): ReactElement => {
   const locale = useLocale()
+  const isLargeText = useIsLargeText()
   const tiles: Tile[] = [
     {
       labelKey: 'scanner.light',
@@ -31,7 +35,7 @@ const ReadingTiles = ({ scan }: ReadingTilesProps): ReactElement => {
       tone: scan.milOn ? 'warning' : 'success',
     },
     {
-      labelKey: 'scanner.battery',
+      labelKey: 'scanner.batteryTile',
       value: formatVoltage(scan, locale),
       icon: 'car-battery',
       tone: isBatteryHealthy(scan) ? 'success' : 'warning',
@@ -43,6 +47,16 @@ const ReadingTiles = ({ scan }: ReadingTilesProps): ReactElement => {
       tone: 'info',
     },
   ]
+
+  if (isLargeText) {
+    return (
+      <ListCard>
+        {tiles.map(({ labelKey, value }) => (
+          <DetailRow key={labelKey} label={locale.t(labelKey)} value={value ?? '—'} />
+        ))}
+      </ListCard>
+    )
+  }
 
   return (
     <View style={styles.row}>

@@ -55,7 +55,6 @@ const ScanResultScreen = ({ navigation, route }: ScreenProps<'ScanResult'>): Rea
 
   return (
     <ScrollScreen key={scanId} title={t('scanner.resultTitle')} actions={actions}>
-      <ScanReadOnlyBanner scan={scan} />
       <ScanNotices scan={scan} />
       <VerdictCard scan={scan} />
       {!scan.isComplete && <ActionButton label={t('scanner.scanAgain')} icon="refresh" onPress={rescanCar} />}
@@ -68,6 +67,7 @@ const ScanResultScreen = ({ navigation, route }: ScreenProps<'ScanResult'>): Rea
       {CODE_KINDS.map((kind) => (
         <CodeSection key={kind} kind={kind} codes={scan.codes[kind]} />
       ))}
+      <ScanReadOnlyBanner scan={scan} />
       <ScanActions scan={scan} onCleared={(nextScanId) => navigation.setParams({ scanId: nextScanId })} />
       <AppText variant="caption" color="textSecondary" isCentered>
         {t('scanner.disclaimer')}

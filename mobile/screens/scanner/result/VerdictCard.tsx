@@ -1,13 +1,7 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
-import AppText from '@/components/AppText'
-import Card from '@/components/Card'
-import Icon from '@/components/Icon'
-import UrgencyCard from '@/components/troubleCodes/UrgencyCard'
-import { SPACING } from '@/config/theme.config'
+import AdviceCard from '@/components/troubleCodes/AdviceCard'
 import type { Scan } from '@/domain/obd/scan'
 import { findMostUrgentCode, listStopReasons } from '@/domain/obd/verdict/verdict'
-import { useColors } from '@/hooks/useColors'
 import { useLocale } from '@/hooks/useLocale'
 import { useScanTroubleCodes } from '../useScans'
 import { getVerdictStyle } from '../verdictStyles'
@@ -19,7 +13,6 @@ interface VerdictCardProps {
 
 /** The verdict, below any code's advice to stop. */
 const VerdictCard = ({ scan }: VerdictCardProps): ReactElement => {
-  const colors = useColors()
   const { t } = useLocale()
   const troubleCodes = useScanTroubleCodes(scan)
   const mechanic = findMostUrgentCode(troubleCodes)?.mechanic
@@ -28,38 +21,23 @@ const VerdictCard = ({ scan }: VerdictCardProps): ReactElement => {
   return (
     <>
       {listStopReasons(troubleCodes).map((reason) => (
-        <UrgencyCard
+        <AdviceCard
           key={reason}
-          urgency="high"
+          tone="danger"
+          icon="alert-octagon"
           title={t('troubleCodes.stopTitle')}
           message={t(`troubleCodes.stop_${reason}`)}
         />
       ))}
-      <Card style={[styles.card, { backgroundColor: colors[`${tone}Tint`] }]}>
-        <View style={styles.row}>
-          <Icon name={icon} color={tone} size={40} />
-          <AppText role="heading" variant="title" color={tone} style={styles.text}>
-            {t(getVerdictTitleKey(scan, troubleCodes))}
-          </AppText>
-        </View>
-        <AppText>{t(getAdviceKey(scan, troubleCodes))}</AppText>
-        {mechanic && (
-          <View style={styles.row}>
-            <Icon name="account-wrench-outline" color={tone} size={20} />
-            <AppText variant="captionStrong" color={tone} style={styles.text}>
-              {`${t('troubleCodes.mechanic')}: ${t(`troubleCodes.mechanic_${mechanic}`)}`}
-            </AppText>
-          </View>
-        )}
-      </Card>
+      <AdviceCard
+        tone={tone}
+        icon={icon}
+        title={t(getVerdictTitleKey(scan, troubleCodes))}
+        message={t(getAdviceKey(scan, troubleCodes))}
+        mechanicName={mechanic && t(`troubleCodes.mechanic_${mechanic}`)}
+      />
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  card: { gap: SPACING.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  text: { flex: 1 },
-})
 
 export default VerdictCard

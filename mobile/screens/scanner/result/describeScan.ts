@@ -18,10 +18,14 @@ export const getVerdictTitleKey = ({ verdict }: Scan, troubleCodes: TroubleCode[
 export const getAdviceKey = (scan: Scan, troubleCodes: TroubleCode[]): MessageKey => {
   switch (scan.verdict) {
     case 'ok':
-      return scan.isAfterClear || findClearSigns(scan) === 'found'
-        ? 'scanner.advice_recentlyCleared'
-        : 'scanner.advice_noFault'
+      if (scan.isAfterClear) {
+        return 'scanner.advice_afterClear'
+      }
+      return findClearSigns(scan) === 'found' ? 'scanner.advice_recentlyCleared' : 'scanner.advice_noFault'
     case 'caution': {
+      if (listStopReasons(troubleCodes).length > 0) {
+        return 'scanner.advice_cautionWithStopAdvice'
+      }
       const urgency = findMostUrgentCode(troubleCodes)?.urgency
       return urgency ? `troubleCodes.urgencyMessage_${urgency}` : 'scanner.advice_lightWithoutCode'
     }
@@ -76,7 +80,7 @@ export const formatScanReport = (
   const paragraphs = [
     [scan.isSample && t('scanner.sampleNotice')],
     [
-      formatField('scanner.resultTitle', formatDate(scan.scannedAt, 'd MMMM yyyy, HH:mm')),
+      formatField('scanner.reportTitle', formatDate(scan.scannedAt, 'd MMMM yyyy, HH:mm')),
       formatField('vehicle.vehicle', vehicle && `${getVehicleName(vehicle)} ${vehicle.year}`),
       formatField('vehicle.vin', scan.vinRead),
       scan.odometerKm !== null && formatField('vehicle.mileage', formatMileage(scan.odometerKm, 'km')),
