@@ -8,6 +8,7 @@ import {
   type ValuationBatch,
   valuationBatchRequestSchema,
   valuationQuerySchema,
+  type ValuationVehicle,
 } from '@/schemas/valuationSchemas'
 import { parseRequest } from '@/utils/parseRequest'
 
