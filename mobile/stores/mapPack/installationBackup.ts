@@ -5,14 +5,9 @@ import { logError } from '@/utils/logError'
 
 export const BACKUP_FILE_NAME = 'installation.json'
 
-const escapeCharacter = (character: string): string => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`
-
-/** Escapes every character beyond ASCII, so that each is one byte. */
-const encodeJson = (value: unknown): Uint8Array<ArrayBuffer> =>
-  Uint8Array.from(JSON.stringify(value).replace(/[^ -~]/g, escapeCharacter), (character) => character.charCodeAt(0))
-
-const decodeJson = (bytes: Uint8Array): unknown =>
-  JSON.parse(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''))
+// Hermes and Expo provide these globals, but only the DOM library declares them.
+declare const TextEncoder: new () => { encode(text: string): Uint8Array<ArrayBuffer> }
+declare const TextDecoder: new () => { decode(bytes: Uint8Array): string }
 
 /** Returns null when the backup is missing or damaged. */
 export const readBackup = async (mapPackFiles: MapPackFiles): Promise<MapInstallation | null> => {
@@ -22,7 +17,7 @@ export const readBackup = async (mapPackFiles: MapPackFiles): Promise<MapInstall
   }
   const bytes = await mapPackFiles.readChunk(BACKUP_FILE_NAME, 0, sizeBytes)
   try {
-    return installationSchema.parse(decodeJson(bytes))
+    return installationSchema.parse(JSON.parse(new TextDecoder().decode(bytes)))
   } catch (error) {
     logError(`Parsing ${BACKUP_FILE_NAME}`, error)
     return null
@@ -39,7 +34,7 @@ export const deleteBackup = async (mapPackFiles: MapPackFiles): Promise<void> =>
 export const writeBackup = async (mapPackFiles: MapPackFiles, installation: MapInstallation): Promise<void> => {
   try {
     await deleteBackup(mapPackFiles)
-    await mapPackFiles.writeChunk(BACKUP_FILE_NAME, 0, encodeJson(installation))
+    await mapPackFiles.writeChunk(BACKUP_FILE_NAME, 0, new TextEncoder().encode(JSON.stringify(installation)))
   } catch (error) {
     logError(`Writing ${BACKUP_FILE_NAME}`, error)
   }
