@@ -4,7 +4,7 @@ import { countPositions, type TileFeature } from './TileFeature'
 
 type PositionLimits = Partial<Record<TileLayerName, number>>
 
-/** A position costs the archive about 2 bytes in a building, and 7 in other areas, which appear at more zooms. */
+/** A position costs the archive about 2 bytes in a building, and 7 to 15 in other areas, which appear at more zooms. */
 const POSITION_LIMITS: PositionLimits = { building: 2_500_000, landcover: 700_000, water: 300_000 }
 
 /** Counts the positions of the optional areas, to find those that fit the limit of their layer. */
