@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react'
 import { Keyboard, Platform, StyleSheet } from 'react-native'
 import { parseIdentifier } from '@/domain/vehicle/identifier/parseIdentifier'
+import { useIsLargeText } from '@/hooks/useIsLargeText'
 import { useLocale } from '@/hooks/useLocale'
 import Banner from '../Banner'
 import IconButton from '../IconButton'
@@ -34,6 +35,7 @@ const IdentifierInput = ({
   onSubmit,
 }: IdentifierInputProps): ReactElement => {
   const { t } = useLocale()
+  const isLargeText = useIsLargeText()
   const [isScanning, setIsScanning] = useState(false)
   const identifier = parseIdentifier(value)
   const suggestedVin = identifier.kind === 'invalid' ? identifier.suggestedVin : undefined
@@ -65,7 +67,7 @@ const IdentifierInput = ({
         autoCapitalize="characters"
         autoCorrect={false}
         maxLength={MAX_TEXT_LENGTH}
-        style={styles.input}
+        style={!isLargeText && styles.input}
         trailing={<IconButton icon="barcode-scan" label={t('vehicleForm.scanBarcode')} onPress={startScanning} />}
       />
       {suggestedVin !== undefined && (
