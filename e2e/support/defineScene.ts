@@ -17,6 +17,10 @@ const applyVariant = async (page: Page, { language, colorScheme, viewport }: Var
   await page.evaluate((changes) => testHandle.runtime.stores.settings.setState(changes), { language })
   await page.emulateMedia({ colorScheme })
   await page.setViewportSize(viewport)
+  // The page learns of both changes in its next frame, and renders them before it is idle again.
+  await page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 2000 }))),
+  )
   await page.waitForTimeout(ANIMATION_TIMEOUT_MS)
 }
 
