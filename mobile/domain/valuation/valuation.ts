@@ -52,7 +52,7 @@ export const getValueChange = (history: ValuePoint[]): ValueChange | null => {
   }
   const latest = history[history.length - 1]
   const cutoffMs = Date.parse(latest.computedAt) - CHANGE_PERIOD_MS
-  const baseline = history.findLast(({ computedAt }) => Date.parse(computedAt) <= cutoffMs) ?? history[0]
+  const baseline = history.filter(({ computedAt }) => Date.parse(computedAt) <= cutoffMs).at(-1) ?? history[0]
   const changeGel = Math.round(latest.medianGel - baseline.medianGel)
   return changeGel === 0 ? null : { changeGel, since: baseline.computedAt }
 }
