@@ -1,4 +1,7 @@
-import writeWorkbook from 'write-excel-file/node'
+import { writeFile } from 'node:fs/promises'
+
+// Its entry point for Node imports an ES module that Jest cannot load.
+import writeWorkbook from 'write-excel-file/universal'
 
 import { FIRST_YEAR, MONTH_HEADERS } from '@/importers/priceIndexWorkbook'
 
@@ -23,5 +26,6 @@ export const writePriceIndexWorkbook = async (
       ...items.map((item, index) => [index + 1, item, ...MONTH_HEADERS.map(getMonthlyIndex)]),
     ],
   }))
-  await writeWorkbook(sheets).toFile(file)
+  const workbook = await writeWorkbook(sheets).toBlob()
+  await writeFile(file, Buffer.from(await workbook.arrayBuffer()))
 }
