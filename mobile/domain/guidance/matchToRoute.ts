@@ -9,6 +9,9 @@ const OPPOSITE_COURSE_PENALTY_M = 40
 const PROGRESS_PENALTY_RATIO = 0.2
 const MAX_PROGRESS_PENALTY_M = 30
 
+/** A coarse pass finds a low cost first, which lets the exact pass skip most of a long window. */
+const SEGMENT_STRIDES = [16, 1]
+
 export interface RouteMatch {
   location: LatLon
   distanceM: number
@@ -49,20 +52,22 @@ export const matchToRoute = (
   const lastIndex = findSegmentIndex(line, window.endM)
   let bestMatch = matchSegment(firstIndex)
   let bestCost = getCost(bestMatch)
-  let skipUntilM = 0
-  for (let index = firstIndex + 1; index <= lastIndex; index++) {
-    const segmentEndM = line.distancesM[index + 1]
-    if (segmentEndM < skipUntilM) {
-      continue
+  for (const stride of SEGMENT_STRIDES) {
+    let skipUntilM = 0
+    for (let index = firstIndex + stride; index <= lastIndex; index += stride) {
+      const segmentEndM = line.distancesM[index + 1]
+      if (segmentEndM < skipUntilM) {
+        continue
+      }
+      const match = matchSegment(index)
+      const cost = getCost(match)
+      if (cost < bestCost) {
+        bestMatch = match
+        bestCost = cost
+      }
+      // The offset falls by at most a metre for each metre of route, so nothing before this point can cost less.
+      skipUntilM = segmentEndM + match.offsetM - bestCost
     }
-    const match = matchSegment(index)
-    const cost = getCost(match)
-    if (cost < bestCost) {
-      bestMatch = match
-      bestCost = cost
-    }
-    // The offset falls by at most a metre for each metre of route, so nothing before this point can cost less.
-    skipUntilM = segmentEndM + match.offsetM - bestCost
   }
   return bestMatch
 }
