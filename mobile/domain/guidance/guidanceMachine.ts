@@ -16,7 +16,6 @@ import { getReliableCourseDeg, type LocationFix } from './LocationFix'
 import { matchToRoute, type RouteMatch } from './matchToRoute'
 import { requestReroute } from './rerouting'
 import { listRoadAlerts } from './roadAlerts'
-import { getRouteBearingDeg } from './routeLookup'
 import { MAX_SPEED_MPS, updateTrack } from './track'
 
 const FIRST_FIX_TIMEOUT_MS = 30_000
@@ -80,8 +79,7 @@ const finishGuidance = (state: GuidanceState): GuidanceStep => ({
 const advanceWithFix = (previous: GuidanceState, fix: LocationFix): GuidanceStep => {
   const { timeMs } = previous
   const match = matchFix(previous, fix)
-  const routeBearingDeg = getRouteBearingDeg(previous.route.geometry, match.distanceM)
-  const deviation = updateDeviation(previous.deviation, fix, match, routeBearingDeg)
+  const deviation = updateDeviation(previous.deviation, fix, match)
   const located: GuidanceState = { ...previous, signal: 'good', fixTimeMs: timeMs, deviation }
   if (deviation.isConfirmed) {
     const isParking = previous.route.distanceM - previous.lastMatch.distanceM <= PARKING_DISTANCE_M

@@ -6,7 +6,6 @@ import { findSegmentIndex, getPointAtDistance, type MeasuredLine } from '../rout
 const CHAIN_DISTANCE_M = 100
 const CHAIN_TIME_S = 8
 const U_TURN_LENGTH_M = 15
-const BEARING_HALF_CHORD_M = 10
 
 export interface UpcomingManeuvers {
   maneuver: Maneuver
@@ -36,10 +35,6 @@ export const findSpan = <Span extends RouteSpan>(spans: Span[], distanceM: numbe
 /** The bearing of the chord between two distances along `line`. */
 export const getChordBearingDeg = (line: MeasuredLine, startM: number, endM: number): number =>
   getBearingDeg(getPointAtDistance(line, startM), getPointAtDistance(line, endM))
-
-/** The direction of `line` at `distanceM`, with its corners rounded. */
-export const getRouteBearingDeg = (line: MeasuredLine, distanceM: number): number =>
-  getChordBearingDeg(line, distanceM - BEARING_HALF_CHORD_M, distanceM + BEARING_HALF_CHORD_M)
 
 export const getRemainingDurationS = ({ geometry, durationS }: DrivingRoute, distanceM: number): number => {
   const { distancesM, durationsS } = geometry

@@ -9,12 +9,13 @@ import { isDanger, listWarningsAhead, type WarningType } from './roadAlerts'
 import {
   findSpan,
   findUpcomingManeuvers,
+  getChordBearingDeg,
   getRemainingDurationS,
-  getRouteBearingDeg,
   type UpcomingManeuvers,
 } from './routeLookup'
 
 const MAX_LANE_DISTANCE_M = 800
+const HEADING_HALF_CHORD_M = 10
 
 /** What the phone screen and the car screen show. */
 export interface TripProgress extends UpcomingManeuvers {
@@ -41,7 +42,11 @@ const getPose = ({
   deviation,
   track,
 }: GuidanceState): Pick<TripProgress, 'location' | 'headingDeg'> => {
-  const headingDeg = getRouteBearingDeg(route.geometry, distanceM)
+  const headingDeg = getChordBearingDeg(
+    route.geometry,
+    distanceM - HEADING_HALF_CHORD_M,
+    distanceM + HEADING_HALF_CHORD_M,
+  )
   return track && !deviation.isNearRoute
     ? { location: track.fix.location, headingDeg: getReliableCourseDeg(track.fix) ?? headingDeg }
     : { location: getPointAtDistance(route.geometry, distanceM), headingDeg }
