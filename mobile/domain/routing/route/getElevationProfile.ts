@@ -7,51 +7,42 @@ import type { TracedPath } from './tracePath'
 const MIN_SAMPLE_SPACING_M = 100
 const MAX_INTERVAL_COUNT = 256
 
-/** With a junction on one side only, the road counts as level. */
-const interpolateElevationM = (
-  previous: ElevationSample | null,
-  next: ElevationSample | null,
-  distanceM: number,
-): number | null => {
-  if (!previous || !next || previous.distanceM === next.distanceM) {
-    return (previous ?? next)?.elevationM ?? null
+/** The junctions that have an elevation, from the one before the route's start to the one after its end. */
+const listJunctions = (startElevationsM: Int16Array, { edges, edgeStartsM }: TracedPath): ElevationSample[] => {
+  const edgesFromJunctions = edges.concat(getOppositeEdge(edges[edges.length - 1]))
+  const junctions: ElevationSample[] = []
+  for (let index = 0; index < edgesFromJunctions.length; index++) {
+    const elevationM = startElevationsM[edgesFromJunctions[index]]
+    if (elevationM !== NO_ELEVATION) {
+      junctions.push({ distanceM: edgeStartsM[index], elevationM })
+    }
   }
-  const fraction = (distanceM - previous.distanceM) / (next.distanceM - previous.distanceM)
+  return junctions
+}
+
+/** Level beyond `next`. */
+const interpolateElevationM = (previous: ElevationSample, next: ElevationSample, distanceM: number): number => {
+  const lengthM = next.distanceM - previous.distanceM
+  const fraction = lengthM > 0 ? Math.min(1, (distanceM - previous.distanceM) / lengthM) : 0
   return Math.round(previous.elevationM + (next.elevationM - previous.elevationM) * fraction)
 }
 
-/** Interpolates between the route's junctions. Junction `index` is where edge `index` starts, or the last one ends. */
 export const getElevationProfile = ({ startElevationsM }: EdgeAnnotations, path: TracedPath): ElevationSample[] => {
-  if (startElevationsM.length === 0) {
+  const junctions = startElevationsM.length > 0 ? listJunctions(startElevationsM, path) : []
+  if (junctions.length === 0) {
     return []
-  }
-  const { edges, edgeStartsM } = path
-  const junctionEdges = edges.concat(getOppositeEdge(edges[edges.length - 1]))
-
-  /** The nearest junction with an elevation, from `startIndex` on in the direction of `step`. */
-  const findJunction = (startIndex: number, step: 1 | -1): ElevationSample | null => {
-    for (let index = startIndex; index >= 0 && index < junctionEdges.length; index += step) {
-      const elevationM = startElevationsM[junctionEdges[index]]
-      if (elevationM !== NO_ELEVATION) {
-        return { distanceM: edgeStartsM[index], elevationM }
-      }
-    }
-    return null
   }
 
   const intervalCount = Math.max(1, Math.min(MAX_INTERVAL_COUNT, Math.floor(path.distanceM / MIN_SAMPLE_SPACING_M)))
   const samples: ElevationSample[] = []
-  let nextIndex = 1
+  let nextIndex = 0
   for (let sampleIndex = 0; sampleIndex <= intervalCount; sampleIndex++) {
     const distanceM = path.distanceM * (sampleIndex / intervalCount)
-    while (nextIndex < edges.length && edgeStartsM[nextIndex] < distanceM) {
+    while (nextIndex < junctions.length - 1 && junctions[nextIndex].distanceM < distanceM) {
       nextIndex++
     }
-    const elevationM = interpolateElevationM(findJunction(nextIndex - 1, -1), findJunction(nextIndex, 1), distanceM)
-    if (elevationM === null) {
-      return []
-    }
-    samples.push({ distanceM, elevationM })
+    const previous = junctions[Math.max(0, nextIndex - 1)]
+    samples.push({ distanceM, elevationM: interpolateElevationM(previous, junctions[nextIndex], distanceM) })
   }
   return samples
 }
