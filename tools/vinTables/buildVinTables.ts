@@ -4,14 +4,7 @@ import type { VinManufacturer, VinModel, VinTables } from '../../mobile/domain/v
 import { convertPattern } from './convertPattern'
 import { getDisplayNames } from './displayNames'
 import { findModelBodyTypes } from './modelBodyTypes'
-import {
-  selectModels,
-  selectPatterns,
-  selectSchemaUsages,
-  selectSourceDate,
-  type SchemaUsage,
-  type VpicPattern,
-} from './vpicQueries'
+import { selectModels, selectPatterns, selectSchemaUsages, selectSourceDate, type VpicPattern } from './vpicQueries'
 
 /** Stands for a schema that its manufacturer has not closed. */
 const OPEN_YEAR_TO = 9999

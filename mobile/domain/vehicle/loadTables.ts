@@ -1,4 +1,4 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- an import would evaluate the tables at startup */
+/* eslint-disable @typescript-eslint/no-require-imports -- keeps the tables out of startup under any bundler */
 // Metro evaluates each table on the first call and caches it.
 import type { FrameTable } from './frameNumbers/frameTable'
 import type { VinFormat } from './typeCodes/vinFormat'
