@@ -26,6 +26,7 @@ h1 { font-size: 1.375rem; font-weight: 600; line-height: 1.3 }
 p { margin-top: 4px; color: var(--secondary); font-size: .9375rem }
 :focus-visible { outline: 2px solid; outline-offset: -4px }
 .car { display: block; width: 190px; margin: 4px auto }
+@media (max-height: 660px) { .car { display: none } }
 .icon { flex: none; width: 24px; height: 24px; fill: currentColor }
 .card { min-width: 0; margin-top: 14px; padding: 0 14px; border: 1px solid var(--outline); border-radius: 14px; background: var(--surface) }
 .badge { display: grid; flex: none; place-items: center; width: 40px; height: 40px; border-radius: 12px; background: var(--primary-tint); color: var(--primary) }
@@ -42,6 +43,7 @@ fieldset + .button { position: sticky; bottom: 12px }
 .status .badge { width: 72px; height: 72px; margin: 0 auto 12px; border-radius: 50% }
 .status .icon { width: 36px; height: 36px }
 .status p { margin-bottom: 16px }
+.status h1, .status p { text-wrap: balance }
 .success { background: var(--success-tint); color: var(--success) }
 .warning { background: var(--warning-tint); color: var(--warning) }
 .danger { background: var(--danger-tint); color: var(--danger) }
