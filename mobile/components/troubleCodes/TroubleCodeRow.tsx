@@ -9,21 +9,27 @@ interface TroubleCodeRowProps {
   code: string
 }
 
-/** A row of a ListCard that opens Code Detail. */
+/** A row of a ListCard that opens Code Detail. Only a standard code has a known urgency. */
 const TroubleCodeRow = ({ code }: TroubleCodeRowProps): ReactElement => {
   const { t, language } = useLocale()
   const navigation = useAppNavigation()
-  const { title, urgency } = useDependencies().loadTroubleCodeCatalog().describeCode(code)
+  const { kind, title, urgency } = useDependencies().loadTroubleCodeCatalog().describeCode(code)
   const { icon, tone } = URGENCY_STYLES[urgency]
+  const rowProps = {
+    title: code,
+    subtitle: title[language],
+    onPress: () => navigation.navigate('CodeDetail', { code }),
+  }
+  if (kind !== 'standard') {
+    return <ListRow {...rowProps} icon="help-circle-outline" tone="neutral" />
+  }
   return (
     <ListRow
-      title={code}
-      subtitle={title[language]}
+      {...rowProps}
       icon={icon}
       tone={tone}
       status={{ label: t(`troubleCodes.urgency_${urgency}`), tone }}
       trailing={false}
-      onPress={() => navigation.navigate('CodeDetail', { code })}
     />
   )
 }

@@ -46,6 +46,17 @@ describe('Sounds and symptoms', () => {
   })
 })
 
+describe('Code Lookup', () => {
+  it('lists a manufacturer code without an urgency', async () => {
+    await renderApp()
+    await openScreen('CodeLookup')
+
+    await typeText('Code or words', 'P1349')
+
+    expect(screen.getByRole('button', { name: /P1349/ })).not.toHaveTextContent(/Soon/)
+  })
+})
+
 describe('Code Detail', () => {
   it('advises stopping for an oil pressure code', async () => {
     await openCode('P0524')
