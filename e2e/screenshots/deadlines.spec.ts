@@ -56,7 +56,11 @@ defineScene('deadline', async (app) => {
 defineScene('deadline-scheduling-failed', async (app) => {
   const { inspectionId } = await startWithDeadlines(app)
   await app.openScreen('Deadline', { deadlineId: inspectionId })
-  await app.page.evaluate(() => testHandle.runtime.stores.reminders.setState({ hasFailed: true }))
+  await app.page.evaluate(() => {
+    const { dependencies, stores } = testHandle.runtime
+    dependencies.localNotifications.listScheduledNotifications = () => Promise.reject(new Error('Simulated failure'))
+    stores.reminders.setState({ hasFailed: true })
+  })
 })
 
 defineScene('deadline-done', async (app, t) => {

@@ -12,7 +12,7 @@ export const widgets = defineMessages({
     noVehicle: 'დაამატეთ მანქანა',
     noVehicleHint: 'ფასი და ვადები აქ გამოჩნდება',
     noDeadline: 'ვადები არ არის',
-    noDeadlineHint: 'შეეხეთ დასამატებლად',
+    noDeadlineHint: 'დაამატეთ თარიღი',
     noValue: 'ფასი უცნობია',
   },
   ru: {

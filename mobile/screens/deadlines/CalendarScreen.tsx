@@ -84,7 +84,7 @@ const CalendarScreen = (): ReactElement => {
       />
       {selectedDate !== null && (
         <SectionHeader
-          title={formatDateHeading(locale, selectedDate, 'EEEE, d MMMM')}
+          title={formatDateHeading(locale, selectedDate, 'd MMMM')}
           action={{ label: t('common.showAll'), onPress: () => setSelectedDate(null) }}
         />
       )}

@@ -22,7 +22,7 @@ interface DeadlineTypePickerProps {
 /** Two tiles share the first row and three the second. Each `minWidth` fits the longest Georgian word of its row. */
 const WIDE_TILE_COUNT = 2
 const WIDE_TILE = { flexBasis: '45%', minWidth: 134 } as const
-const NARROW_TILE = { flexBasis: '30%', minWidth: 90 } as const
+const NARROW_TILE = { flexBasis: '30%', minWidth: 76 } as const
 
 const TILE_LABEL_KEYS: Record<DeadlineType, MessageKey> = {
   inspection: 'deadlines.inspection',

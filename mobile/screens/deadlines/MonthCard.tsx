@@ -22,6 +22,9 @@ interface MonthCardProps {
   onSelectDate: (date: CalendarDate | null) => void
 }
 
+/** A column does not grow with the text size. */
+const MAX_WEEKDAY_FONT_SCALE = 1.1
+
 const MonthCard = ({ monthStart, selectedDate, onChangeMonth, onSelectDate }: MonthCardProps): ReactElement => {
   const locale = useLocale()
   const today = useToday()
@@ -71,7 +74,14 @@ const MonthCard = ({ monthStart, selectedDate, onChangeMonth, onSelectDate }: Mo
       </View>
       <View aria-hidden style={styles.row}>
         {weeks[0].map((date) => (
-          <AppText key={date} variant="caption" color="textSecondary" isCentered style={styles.column}>
+          <AppText
+            key={date}
+            variant="caption"
+            color="textSecondary"
+            isCentered
+            maxFontSizeMultiplier={MAX_WEEKDAY_FONT_SCALE}
+            style={styles.column}
+          >
             {formatDateHeading(locale, date, 'EEEEEE')}
           </AppText>
         ))}

@@ -66,7 +66,7 @@ const GaugeCard = ({ name, size }: GaugeCardProps): ReactElement => {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.md },
-  label: { flexGrow: 1, marginHorizontal: -SPACING.sm },
+  label: { flexGrow: 1, marginHorizontal: -SPACING.xs },
   level: { alignItems: 'center', marginHorizontal: -SPACING.sm },
   dial: { alignItems: 'center' },
   reading: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },

@@ -54,7 +54,12 @@ const ListingForm = ({ scan }: ListingFormProps): ReactElement => {
           onSubmit={compareListing}
         />
       )}
-      <ActionButton label={t('scanner.compare')} isBusy={isSaving} onPress={compareListing} />
+      <ActionButton
+        label={t('scanner.compare')}
+        isBusy={isSaving}
+        isDisabled={!formState.isDirty}
+        onPress={compareListing}
+      />
       <DiscardGuard hasUnsavedChanges={formState.isDirty && !scan.isSample} />
     </>
   )
