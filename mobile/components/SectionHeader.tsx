@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
     marginTop: -SPACING.xs,
     marginBottom: -SPACING.sm,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, paddingVertical: SPACING.sm },
 })
 
 export default SectionHeader

@@ -15,6 +15,9 @@ export interface AppBarProps {
   actions?: ReactNode
 }
 
+/** A larger title leaves no room for the actions beside a long Georgian word. */
+const MAX_TITLE_FONT_SCALE = 1.1
+
 const AppBar = ({ title, actions }: AppBarProps): ReactElement => {
   const colors = useColors()
   const { t } = useLocale()
@@ -33,6 +36,7 @@ const AppBar = ({ title, actions }: AppBarProps): ReactElement => {
           variant={isTabScreen ? 'title' : 'heading'}
           color="onAppBar"
           numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           style={styles.title}
         >
           {title}

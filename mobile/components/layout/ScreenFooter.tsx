@@ -11,11 +11,15 @@ interface ScreenFooterProps {
 const ScreenFooter = ({ children }: ScreenFooterProps): ReactElement => {
   const colors = useColors()
   const paddingBottom = useBottomInset() + SPACING.md
-  return <View style={[styles.footer, { backgroundColor: colors.background, paddingBottom }]}>{children}</View>
+  return (
+    <View style={[styles.footer, { backgroundColor: colors.background, borderColor: colors.outline, paddingBottom }]}>
+      {children}
+    </View>
+  )
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, borderTopWidth: 1 },
 })
 
 export default ScreenFooter
