@@ -17,7 +17,7 @@ test('acceptance 4: the reminder of an inspection due in 7 days fires that day a
     .toMatchObject({ scheduled: [{ fireAt: '2027-01-08T06:00:00.000Z' }], delivered: [] })
   await app.setControls('clock', { offsetMs: Date.parse('2027-01-08T10:00:00+04:00') - Date.now() })
 
-  await expect(app.getText(/Inspection in 7.days\sToyota Prius.· 15 January/)).toBeVisible()
+  await expect(app.getText(/Inspection in 7.days\sToyota Prius.· 15.January/)).toBeVisible()
 })
 
 test('a swipe across the calendar shows the next month', async ({ app, page }) => {

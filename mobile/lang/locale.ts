@@ -56,14 +56,14 @@ const createLocale = (language: Language): Locale => {
     `${formatNumber(value, fractionDigitCount)}\u00A0${unit}`
 
   const formatDate: Locale['formatDate'] = (date, pattern = 'd MMMM yyyy') =>
-    format(toDate(date), pattern, { locale: DATE_LOCALES[language] })
+    format(toDate(date), pattern.replace('d MMMM', 'd\u00A0MMMM'), { locale: DATE_LOCALES[language] })
 
   const formatRecentDay: Locale['formatRecentDay'] = (date, now) => {
     const dayCount = differenceInCalendarDays(now, toDate(date))
     if (dayCount === 0 || dayCount === 1) {
       return t(dayCount === 0 ? 'common.today' : 'common.yesterday')
     }
-    return formatDate(date, isSameYear(toDate(date), now) ? 'd\u00A0MMMM' : 'd\u00A0MMMM yyyy')
+    return formatDate(date, isSameYear(toDate(date), now) ? 'd MMMM' : 'd MMMM yyyy')
   }
 
   return {

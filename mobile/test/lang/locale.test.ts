@@ -53,7 +53,7 @@ describe('formatGel', () => {
 
 describe('dates', () => {
   it('formats a calendar date in Georgian', () => {
-    expect(ka.formatDate('2027-01-15')).toBe('15 იანვარი 2027')
+    expect(ka.formatDate('2027-01-15')).toBe('15\u00A0იანვარი 2027')
   })
 
   it.each([

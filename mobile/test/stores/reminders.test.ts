@@ -40,7 +40,7 @@ describe('the reminder schedule', () => {
     expect(await notifications.listScheduledNotifications()).toMatchObject([
       {
         title: 'Inspection in 7\u00A0days',
-        body: 'Toyota Prius\u00A0· 15 January',
+        body: 'Toyota Prius\u00A0· 15\u00A0January',
         fireAt: '2027-01-08T06:00:00.000Z',
         url: `carvalue://deadline/${deadlineId}`,
       },

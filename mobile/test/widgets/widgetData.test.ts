@@ -22,7 +22,7 @@ describe('buildWidgetData', () => {
   it('ends a timeline with the due date and no countdown', () => {
     expect(buildWidgetData(WIDGET_SOURCE, 2).NextDeadlineWidget.at(-1)).toMatchObject({
       date: '2027-01-10',
-      content: { countdown: '', caption: '15 January\u00A0· Prius' },
+      content: { countdown: '', caption: '15\u00A0January\u00A0· Prius' },
     })
   })
 
