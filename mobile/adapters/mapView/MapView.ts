@@ -1,4 +1,5 @@
 import type {
+  FillLayerSpecification,
   LineLayerSpecification,
   StyleSpecification,
   SymbolLayerSpecification,
@@ -62,7 +63,7 @@ export interface CameraMove {
   easing: 'linear' | 'ease'
 }
 
-export type OverlayLayer = LineLayerSpecification | SymbolLayerSpecification
+export type OverlayLayer = FillLayerSpecification | LineLayerSpecification | SymbolLayerSpecification
 
 /** A GeoJSON source that changes while the style stays. */
 export interface MapOverlay {

@@ -13,7 +13,7 @@ interface LaneArrowsProps {
   color: ColorName
 }
 
-const ARROW_SIZE = 36
+const ARROW_SIZE = 44
 
 /** The arrows painted on each lane. Those that the route follows are solid. */
 const LaneArrows = ({ lanes, color }: LaneArrowsProps): ReactElement => {
@@ -46,7 +46,7 @@ const LaneArrows = ({ lanes, color }: LaneArrowsProps): ReactElement => {
 
 const styles = StyleSheet.create({
   lanes: { flexDirection: 'row', justifyContent: 'center' },
-  lane: { width: ARROW_SIZE + SPACING.lg, flexShrink: 1 },
+  lane: { width: ARROW_SIZE + SPACING.sm, flexShrink: 1 },
 })
 
 export default LaneArrows

@@ -13,12 +13,15 @@ import {
 } from '@/domain/mapStyle/overlayFeatures'
 import { createMarkerLayers, createPositionLayers, createRouteLayers } from '@/domain/mapStyle/overlayLayers'
 import type { MapPalette } from '@/domain/mapStyle/palettes'
-import type { DrivingRoute } from '@/domain/routing/DrivingRoute'
+import { createTurnArrowFeatures, createTurnArrowLayers } from '@/domain/mapStyle/turnArrow'
+import type { DrivingRoute, Maneuver } from '@/domain/routing/DrivingRoute'
 
 export interface MapContent {
   route?: DrivingRoute | null
   /** The route is grey up to this distance. */
   drivenDistanceM?: number
+  /** Drawn as an arrow on the route. */
+  nextManeuver?: Maneuver
   markers?: readonly MapMarker[]
   position?: MapPosition | null
   /** Called with an index into `markers`. Memoize it with `useCallback`. */
@@ -26,13 +29,14 @@ export interface MapContent {
 }
 
 export const useMapOverlays = (
-  { route, drivenDistanceM = 0, markers, position, onPressMarker }: MapContent,
+  { route, drivenDistanceM = 0, nextManeuver, markers, position, onPressMarker }: MapContent,
   palette: MapPalette,
 ): MapOverlay[] => {
   const layers = useMemo(
     () => ({
       route: createRouteLayers('route', palette),
       routeSection: createRouteLayers('route-section', palette),
+      turnArrow: createTurnArrowLayers('turn-arrow'),
       markers: createMarkerLayers('markers'),
       position: createPositionLayers('position'),
     }),
@@ -43,6 +47,7 @@ export const useMapOverlays = (
   const sectionStartM = getSectionStartM(drivenDistanceM)
   const otherSections = useMemo(() => createOtherSectionFeatures(line, sectionStartM), [line, sectionStartM])
   const currentSection = useMemo(() => createCurrentSectionFeatures(line, drivenDistanceM), [line, drivenDistanceM])
+  const turnArrow = useMemo(() => createTurnArrowFeatures(route, nextManeuver), [route, nextManeuver])
   const markerFeatures = useMemo(() => createMarkerFeatures(markers), [markers])
   const positionFeatures = useMemo(() => createPositionFeatures(position), [position])
   const handleMarkerPress = useMemo(
@@ -58,6 +63,7 @@ export const useMapOverlays = (
       layers: layers.routeSection,
       beforeLayerId: ROAD_NUMBER_LAYER_ID,
     },
+    { sourceId: 'turn-arrow', data: turnArrow, layers: layers.turnArrow },
     { sourceId: 'markers', data: markerFeatures, layers: layers.markers, onPressFeature: handleMarkerPress },
     { sourceId: 'position', data: positionFeatures, layers: layers.position },
   ]

@@ -22,9 +22,14 @@ export interface MapPosition {
  */
 const SECTION_LENGTH_M = 2000
 
-const collectFeatures = (features: Feature[]): FeatureCollection => ({ type: 'FeatureCollection', features })
+export const collectFeatures = (features: Feature[]): FeatureCollection => ({ type: 'FeatureCollection', features })
 
-const createLine = (line: MeasuredLine | undefined, startM: number, endM: number, isDriven: boolean): Feature[] => {
+export const createLine = (
+  line: MeasuredLine | undefined,
+  startM: number,
+  endM: number,
+  isDriven: boolean,
+): Feature[] => {
   if (!line || startM >= Math.min(endM, line.distancesM[line.distancesM.length - 1])) {
     return []
   }

@@ -65,6 +65,7 @@ const GuidanceMap = ({ mode, progress, ...mapOptions }: GuidanceMapProps): React
       camera={getCamera()}
       route={route}
       drivenDistanceM={guidance?.distanceM}
+      nextManeuver={progress?.maneuver}
       markers={markers}
       position={
         progress

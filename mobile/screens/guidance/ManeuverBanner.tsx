@@ -67,12 +67,12 @@ const ManeuverBanner = ({ guidance, progress }: ManeuverBannerProps): ReactEleme
         </View>
       </View>
       {lanes.length > 0 && (
-        <View style={styles.strip}>
+        <View style={styles.lanes}>
           <LaneArrows lanes={lanes} color="onGuidanceBanner" />
         </View>
       )}
       {chainedManeuver && (
-        <View style={[styles.strip, styles.chained, { borderColor: colors.guidanceBanner }]}>
+        <View style={[styles.chained, { borderColor: colors.guidanceBanner }]}>
           <AppText variant="subheading" color="onGuidanceBanner">
             {locale.t('guidance.thenLabel')}
           </AppText>
@@ -95,8 +95,15 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
   },
   texts: { flex: 1 },
-  strip: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-  chained: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, borderTopWidth: 1 },
+  lanes: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  chained: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: 1,
+  },
 })
 
 export default ManeuverBanner
