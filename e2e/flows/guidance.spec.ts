@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test'
 import { getManeuverClip } from '../../mobile/domain/voice/sentences'
 import { formatInstruction } from '../../mobile/lang/formatManeuver'
 import { LOCALES } from '../../mobile/lang/locale'
+import type { AppDriver } from '../support/AppDriver'
 import { NOW } from '../support/clock'
 import { searchFor } from '../support/destinations'
 import { expect, test } from '../support/fixtures'
@@ -32,11 +33,8 @@ const recordInstructions = (page: Page) =>
     return instructions
   })
 
-test('acceptance 6: offline and in English, Tbilisi to Batumi shows every instruction and speaks it in Georgian', async ({
-  app,
-  page,
-}) => {
-  test.setTimeout(2 * DRIVE_TIMEOUT_MS)
+/** Starts a subscriber's trip from Freedom Square with no connection, and returns its route. */
+const startOfflineTrip = async (app: AppDriver, townName: string) => {
   await disableMapRendering(app)
   await app.startApp({
     now: NOW,
@@ -45,16 +43,24 @@ test('acceptance 6: offline and in English, Tbilisi to Batumi shows every instru
   })
   await installMapPack(app)
   await app.setOnline(false)
-  await page.route(`http://localhost:${SERVER_PORT}/**`, (request) => request.abort())
+  await app.page.route(`http://localhost:${SERVER_PORT}/**`, (request) => request.abort())
   await app.openTab('Navigator')
-  await searchFor(app, 'Batumi')
+  await searchFor(app, townName)
   await app
-    .getButton(/^Batumi/)
+    .getButton(new RegExp(`^${townName}`))
     .first()
     .click()
   await app.pressButton(/^Start$/)
   await app.pressButton('Continue')
-  const { maneuvers } = await readRoute(app)
+  return readRoute(app)
+}
+
+test('acceptance 6: offline and in English, Tbilisi to Batumi shows every instruction and speaks it in Georgian', async ({
+  app,
+  page,
+}) => {
+  test.setTimeout(2 * DRIVE_TIMEOUT_MS)
+  const { maneuvers } = await startOfflineTrip(app, 'Batumi')
   const turns = maneuvers.slice(1, -1)
   const shownInstructions = await recordInstructions(page)
 
@@ -70,4 +76,15 @@ test('acceptance 6: offline and in English, Tbilisi to Batumi shows every instru
     removeRepetitions(expectedClips),
   )
   expect(playedClips).toEqual(expect.arrayContaining(['in2000', 'speedCamera', 'bridge', 'tunnel']))
+})
+
+test('an offline drive to Stepantsminda ends with the parking spot saved', async ({ app }) => {
+  test.setTimeout(2 * DRIVE_TIMEOUT_MS)
+  await startOfflineTrip(app, 'Stepantsminda')
+
+  await app.setControls('location', { speedFactor: 5000 })
+  await app.getButton('Save parking spot').click({ timeout: DRIVE_TIMEOUT_MS })
+  await app.pressButton('Add a note')
+
+  await expect(app.getText('The car is nearby')).toBeVisible()
 })

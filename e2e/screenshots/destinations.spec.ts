@@ -93,7 +93,7 @@ defineScene('navigator-link-missing-map', async (app, t) => {
 })
 
 defineScene('navigator-places-empty', async (app) => {
-  await app.startApp()
+  await openNavigator(app)
   await app.openScreen('Places')
 })
 

@@ -14,6 +14,8 @@ export const WORLD_SIZE = 512
 const MIN_VISIBLE_SIZE = 160
 /** Leaves room for a pin at any edge of the bounds. */
 const FIT_MARGIN = { horizontal: 24, vertical: 48 }
+/** A tall map also keeps the bounds clear of the buttons along its top and bottom. */
+const VERTICAL_MARGIN_RATIO = 0.18
 const MAX_FIT_ZOOM = 16.5
 export const MOVE_DURATION_MS = 600
 
@@ -31,9 +33,10 @@ const limitPaddings = (first: number, second: number, length: number): number[] 
 const fitBounds = (bounds: Bounds, size: MapSize): { center: LatLon; zoom: number } => {
   const northWest = toMercator({ lat: bounds.north, lon: bounds.west })
   const southEast = toMercator({ lat: bounds.south, lon: bounds.east })
+  const verticalMargin = Math.max(FIT_MARGIN.vertical, size.height * VERTICAL_MARGIN_RATIO)
   const worldSize = Math.min(
     Math.max(1, size.width - 2 * FIT_MARGIN.horizontal) / (southEast.x - northWest.x),
-    Math.max(1, size.height - 2 * FIT_MARGIN.vertical) / (southEast.y - northWest.y),
+    Math.max(1, size.height - 2 * verticalMargin) / (southEast.y - northWest.y),
   )
   return {
     center: fromMercator({ x: (northWest.x + southEast.x) / 2, y: (northWest.y + southEast.y) / 2 }),

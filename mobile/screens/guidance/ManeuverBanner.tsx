@@ -8,6 +8,7 @@ import { FLOATING_SHADOW, RADIUS, SPACING } from '@/config/theme.config'
 import type { GuidanceState } from '@/domain/guidance/GuidanceState'
 import type { TripProgress } from '@/domain/guidance/tripProgress'
 import { useColors } from '@/hooks/useColors'
+import { useIsLargeText } from '@/hooks/useIsLargeText'
 import { useLocale } from '@/hooks/useLocale'
 import { useTravelFormat } from '@/hooks/useTravelFormat'
 import { formatInstruction, formatRoadName } from '@/lang/formatManeuver'
@@ -24,7 +25,8 @@ const MIN_REGULAR_WIDTH = 360
 const ManeuverBanner = ({ guidance, progress }: ManeuverBannerProps): ReactElement => {
   const colors = useColors()
   const surface = useFloatingSurface()
-  const isCompact = useWindowDimensions().width < MIN_REGULAR_WIDTH
+  const isLargeText = useIsLargeText()
+  const isCompact = useWindowDimensions().width < MIN_REGULAR_WIDTH || isLargeText
   const locale = useLocale()
   const { formatRoundedDistance } = useTravelFormat()
   const { maneuver, chainedManeuver, maneuverDistanceM, lanes } = progress
@@ -34,7 +36,7 @@ const ManeuverBanner = ({ guidance, progress }: ManeuverBannerProps): ReactEleme
     const problem = guidance.signal === 'lost' ? 'lost' : 'offRoute'
     return (
       <View role="alert" style={[styles.banner, styles.main, surface]}>
-        <IconBadge icon={problem === 'lost' ? 'crosshairs-off' : 'map-marker-off'} tone="warning" />
+        {!isLargeText && <IconBadge icon={problem === 'lost' ? 'crosshairs-off' : 'map-marker-off'} tone="warning" />}
         <View style={styles.texts}>
           <AppText variant="heading">{locale.t(`guidance.${problem}`)}</AppText>
           <AppText color="textSecondary">{locale.t(`guidance.${problem}Message`)}</AppText>

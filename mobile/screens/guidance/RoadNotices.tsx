@@ -18,6 +18,9 @@ interface RoadNoticesProps {
   isForegroundOnly: boolean
 }
 
+/** The notice about the locked screen gives way to the map after this much of a route. */
+const SCREEN_NOTICE_DISTANCE_M = 1000
+
 const WARNING_ICONS: Record<WarningType, IconName> = {
   speedCamera: 'cctv',
   sectionStart: 'camera-timer',
@@ -55,7 +58,9 @@ const RoadNotices = ({
           label={t('guidance.altitude', { elevation: formatElevation(locale, altitudeM) })}
         />
       )}
-      {isForegroundOnly && <NoticePill icon="cellphone-lock" label={t('guidance.keepScreenOn')} />}
+      {isForegroundOnly && distanceM < SCREEN_NOTICE_DISTANCE_M && (
+        <NoticePill icon="cellphone-lock" label={t('guidance.keepScreenOn')} />
+      )}
     </View>
   )
 }

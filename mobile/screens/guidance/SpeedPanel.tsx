@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import AppText from '@/components/AppText'
-import { RADIUS, SPACING } from '@/config/theme.config'
+import { LIGHT_COLORS, RADIUS, SPACING } from '@/config/theme.config'
 import { isOverLimit } from '@/domain/guidance/averageSpeed'
 import type { TripProgress } from '@/domain/guidance/tripProgress'
 import { useColors } from '@/hooks/useColors'
@@ -59,7 +59,7 @@ const SpeedPanel = ({ progress: { speedKmh, speedLimit, section } }: SpeedPanelP
               surface,
               {
                 backgroundColor: colors.roadSign,
-                borderColor: speedLimit.isDefault ? colors.textSecondary : colors.roadSignBorder,
+                borderColor: speedLimit.isDefault ? LIGHT_COLORS.textSecondary : colors.roadSignBorder,
               },
             ]}
           >

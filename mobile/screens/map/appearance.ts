@@ -2,10 +2,13 @@ import type { IconName } from '@/components/Icon'
 import type { Tone } from '@/config/theme.config'
 import type { PlaceKind } from '@/domain/destinations/place'
 import type { MapCategory } from '@/domain/mapSearch/categories'
+import type { MapMarker } from '@/domain/mapStyle/overlayFeatures'
 
 export const STREET_ZOOM = 15
 
 export const PLACE_ICONS: Record<PlaceKind, IconName> = { home: 'home-variant', work: 'briefcase', custom: 'star' }
+
+export const PLACE_MARKERS: Record<PlaceKind, MapMarker['kind']> = { home: 'home', work: 'work', custom: 'saved' }
 
 export const CATEGORY_BADGES: Record<MapCategory, { icon: IconName; tone: Tone }> = {
   city: { icon: 'city-variant', tone: 'neutral' },

@@ -1,14 +1,15 @@
 import { useCallback, useMemo } from 'react'
+import { useStore } from 'zustand'
 import type { MapContent } from '@/components/map/useMapOverlays'
+import { useStores } from '@/context/RuntimeContext'
 import type { Destination } from '@/domain/destinations/destination'
 import type { LatLon } from '@/domain/geo/LatLon'
 import type { SearchResult } from '@/domain/mapSearch/MapSearch'
 import type { MapMarker } from '@/domain/mapStyle/overlayFeatures'
-import { useStore } from 'zustand'
-import { useStores } from '@/context/RuntimeContext'
 import { useLocale } from '@/hooks/useLocale'
 import { toPlaceDestination, toResultDestination } from '@/lang/formatDestination'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { PLACE_MARKERS } from '../appearance'
 
 type BrowserMarker = MapMarker & { destination?: Destination }
 
@@ -29,9 +30,7 @@ export const useBrowserMarkers = (
 
   const markers = useMemo(
     (): BrowserMarker[] => [
-      ...places.map((place) =>
-        createMarker(place.kind === 'custom' ? 'saved' : place.kind, toPlaceDestination(locale, place)),
-      ),
+      ...places.map((place) => createMarker(PLACE_MARKERS[place.kind], toPlaceDestination(locale, place))),
       ...(sites ?? []).map((site) => createMarker('result', toResultDestination(locale, site))),
       ...(pin ? [{ kind: 'destination', coordinate: pin } as const] : []),
     ],

@@ -1,21 +1,18 @@
 import { useMemo, useState, type ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
-import { StyleSheet } from 'react-native'
 import ActionButton from '@/components/ActionButton'
-import Card from '@/components/Card'
 import DiscardGuard from '@/components/forms/DiscardGuard'
 import FormChipGroup from '@/components/forms/FormChipGroup'
 import FormTextField from '@/components/forms/FormTextField'
 import PressableField from '@/components/forms/PressableField'
 import ScrollScreen from '@/components/layout/ScrollScreen'
-import OfflineMap from '@/components/map/OfflineMap'
 import DeleteDialog from '@/components/overlays/DeleteDialog'
 import { useStores } from '@/context/RuntimeContext'
 import { MAX_PLACE_LABEL_LENGTH, type PlaceFormValues } from '@/domain/destinations/place'
 import type { MapMarker } from '@/domain/mapStyle/overlayFeatures'
 import { useLocale } from '@/hooks/useLocale'
 import type { ScreenProps } from '@/navigation/routeTypes'
-import { STREET_ZOOM } from '../appearance'
+import MapCard from './MapCard'
 import { usePlaceForm } from './usePlaceForm'
 
 const PlaceFormScreen = ({ route, navigation }: ScreenProps<'PlaceForm'>): ReactElement => {
@@ -34,11 +31,7 @@ const PlaceFormScreen = ({ route, navigation }: ScreenProps<'PlaceForm'>): React
       title={t(place ? 'map.editPlace' : 'map.newPlace')}
       footer={<ActionButton label={t('map.savePlace')} isBusy={isSaving} onPress={savePlace} />}
     >
-      <Card style={styles.map}>
-        {coordinate && (
-          <OfflineMap camera={{ mode: 'center', center: coordinate, zoom: STREET_ZOOM }} markers={markers} />
-        )}
-      </Card>
+      <MapCard markers={markers} />
       <PressableField
         label={t('map.placeAddress')}
         text={location?.detail ?? ''}
@@ -84,9 +77,5 @@ const PlaceFormScreen = ({ route, navigation }: ScreenProps<'PlaceForm'>): React
     </ScrollScreen>
   )
 }
-
-const styles = StyleSheet.create({
-  map: { height: 190, overflow: 'hidden', pointerEvents: 'none' },
-})
 
 export default PlaceFormScreen
