@@ -73,7 +73,8 @@ defineScene('map-download-damaged', async (app, t) => {
   await installMapPack(app)
   await app.page.evaluate(async () => {
     const directory = await (await navigator.storage.getDirectory()).getDirectoryHandle('map-packs')
-    await directory.removeEntry((await directory.keys().next()).value)
+    const fileNames = await Array.fromAsync(directory.keys())
+    await directory.removeEntry(fileNames.find((fileName) => fileName.endsWith('features.pmtiles')))
   })
   await app.restartApp()
   await app.openTab('Navigator')

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react'
+import { useEffect, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import AppText from '@/components/AppText'
 import { RADIUS, SPACING } from '@/config/theme.config'
+import { useDependencies } from '@/context/RuntimeContext'
 import { useColors } from '@/hooks/useColors'
 import { useLocale } from '@/hooks/useLocale'
 import type { MapDownload } from '@/stores/mapPack/downloadSlice'
@@ -11,11 +12,17 @@ interface DownloadProgressProps {
   download: MapDownload
 }
 
+/** Keeps the screen on during the download, because the system suspends the app on a locked phone. */
 const DownloadProgress = ({ download }: DownloadProgressProps): ReactElement => {
   const colors = useColors()
   const locale = useLocale()
   const percent = getDownloadPercent(download)
-  const barColor = download.status === 'running' ? colors.primary : colors.textSecondary
+  const { keepScreenAwake } = useDependencies()
+  const isRunning = download.status === 'running'
+  const barColor = isRunning ? colors.primary : colors.textSecondary
+
+  useEffect(() => (isRunning ? keepScreenAwake() : undefined), [keepScreenAwake, isRunning])
+
   return (
     <View style={styles.progress}>
       <View

@@ -29,7 +29,7 @@ const getSummary = (
   if (download) {
     return {
       figure: `${getDownloadPercent(download)}%`,
-      message: t(download.status === 'running' ? 'mapPack.downloading' : 'mapPack.paused'),
+      message: t(download.status === 'running' ? 'mapPack.keepOpen' : 'mapPack.paused'),
     }
   }
   if (status === 'missing') {

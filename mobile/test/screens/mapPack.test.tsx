@@ -45,6 +45,15 @@ describe('download screen', () => {
     expect(stores.mapPack.getState().hasStreetNames).toBe(false)
   })
 
+  it('keeps the screen on while the download runs', async () => {
+    const { fakes } = await openMapScreen('MapDownload')
+    fakes.mapPackTransfer.fetchChunk.mockReturnValue(new Promise(() => undefined))
+
+    await pressButton('Download 2.0 MB')
+
+    expect(fakes.keepScreenAwake).toHaveBeenCalledTimes(1)
+  })
+
   it('says how much space to free', async () => {
     const { fakes } = await openMapScreen('MapDownload')
     fakes.mapPackFiles.getFreeBytes.mockResolvedValue(10_000_000)
