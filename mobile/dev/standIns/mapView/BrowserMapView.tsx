@@ -6,6 +6,7 @@ import { logError } from '@/utils/logError'
 import { loadMapLibre } from './loadMapLibre'
 
 const LONG_PRESS_DURATION_MS = 500
+const PRIMARY_BUTTON = 0
 const FADE_DURATION_MS = 300
 
 const getFadeDurationMs = (): number => (matchMedia('(prefers-reduced-motion: reduce)').matches ? 0 : FADE_DURATION_MS)
@@ -33,7 +34,7 @@ const addPressListeners = (map: MapLibreMap, getProps: () => MapViewProps): void
     }, LONG_PRESS_DURATION_MS)
   }
   map.on('click', ({ lngLat }) => isLongPress || getProps().onPress?.(fromPosition(lngLat.toArray())))
-  map.on('mousedown', startPress)
+  map.on('mousedown', (event) => event.originalEvent.button === PRIMARY_BUTTON && startPress(event))
   map.on('touchstart', startPress)
   for (const eventType of ['mouseup', 'touchend', 'touchmove', 'dragstart', 'remove'] as const) {
     map.on(eventType, () => clearTimeout(timer))
