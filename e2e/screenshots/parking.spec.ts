@@ -9,6 +9,7 @@ defineScene('parking', async (app) => {
   await saveParkingSpot(app)
   await app.setControls('location', { position: WALKER_POSITION, compassDeg: 145 })
   await app.setControls('clock', { offsetMs: 85 * 60_000 })
+  await app.getText('Ahead, to your right').waitFor()
 })
 
 defineScene('parking-read-only-no-compass', async (app) => {

@@ -10,6 +10,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction'
 import { useLocale } from '@/hooks/useLocale'
 import LocationDeniedCard from './LocationDeniedCard'
 import NoteField from './NoteField'
+import ParkingArtwork from './ParkingArtwork'
 import SignalBanner from './SignalBanner'
 
 interface NewSpotScreenProps {
@@ -41,7 +42,7 @@ const NewSpotScreen = ({ position, isLocationDenied }: NewSpotScreenProps): Reac
         <LocationDeniedCard />
       ) : (
         <>
-          <StateCard icon="parking" title={t('parking.emptyTitle')} message={t('parking.emptyMessage')} />
+          <StateCard artwork={<ParkingArtwork />} title={t('parking.emptyTitle')} message={t('parking.emptyMessage')} />
           <SignalBanner position={position} />
         </>
       )}
