@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test'
+import { getPointAtDistance } from '../../mobile/domain/routing/routeGeometry'
 import { getManeuverClip } from '../../mobile/domain/voice/sentences'
 import { formatInstruction } from '../../mobile/lang/formatManeuver'
 import { LOCALES } from '../../mobile/lang/locale'
@@ -79,11 +80,10 @@ test('acceptance 6: offline and in English, Tbilisi to Batumi shows every instru
 })
 
 test('an offline drive to Stepantsminda ends with the parking spot saved', async ({ app }) => {
-  test.setTimeout(2 * DRIVE_TIMEOUT_MS)
-  await startOfflineTrip(app, 'Stepantsminda')
+  const { geometry, distanceM } = await startOfflineTrip(app, 'Stepantsminda')
 
-  await app.setControls('location', { speedFactor: 5000 })
-  await app.getButton('Save parking spot').click({ timeout: DRIVE_TIMEOUT_MS })
+  await app.setControls('location', { position: getPointAtDistance(geometry, distanceM - 2000), speedFactor: 1000 })
+  await app.pressButton('Save parking spot')
   await app.pressButton('Add a note')
 
   await expect(app.getText('The car is nearby')).toBeVisible()

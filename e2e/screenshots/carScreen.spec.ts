@@ -19,7 +19,7 @@ defineScene('car-destinations', async (app) => {
 defineScene('car-search', async (app) => {
   await openNavigator(app)
   await connectCar(app)
-  await pressCarButtons(app, 'Zoom out', 'Drag left', 'Search')
+  await pressCarButtons(app, 'Zoom −', 'Drag left', 'Search')
   await waitForMap(app)
 })
 

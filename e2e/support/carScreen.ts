@@ -8,7 +8,7 @@ export const pressCarButtons = async (app: AppDriver, ...names: string[]) => {
   }
 }
 
-/** Connects the simulated car, and shows it at the top of the developer panel. */
+/** Connects the simulated car, and hides the rest of the developer panel. */
 export const connectCar = async (app: AppDriver) => {
   await app.page.evaluate(async () => {
     const { savePlace, addRecentDestination } = testHandle.runtime.stores.places.getState()
@@ -17,5 +17,7 @@ export const connectCar = async (app: AppDriver) => {
   })
   await app.setControls('car', { isConnected: true })
   await app.pressButton('Developer panel')
-  await app.page.addStyleTag({ content: 'div:has(~ [aria-label="Car screen"]) { display: none }' })
+  await app.page.addStyleTag({
+    content: 'div:has(~ [aria-label="Car screen"]), [aria-label="Car screen"] ~ div { display: none }',
+  })
 }

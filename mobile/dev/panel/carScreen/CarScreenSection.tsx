@@ -8,10 +8,10 @@ import PanelSection from '../PanelSection'
 import HeadUnit from './HeadUnit'
 import PageContent from './PageContent'
 
-const BACK_BUTTON: CarButton = { label: 'Back', command: { type: 'showMap' } }
+const BACK_BUTTON: CarButton = { label: 'Back to the map', command: { type: 'showMap' } }
 const MAP_BUTTONS: CarButton[] = [
-  { label: 'Zoom in', command: { type: 'zoomMap', zoomDelta: 1 } },
-  { label: 'Zoom out', command: { type: 'zoomMap', zoomDelta: -1 } },
+  { label: 'Zoom +', command: { type: 'zoomMap', zoomDelta: 1 } },
+  { label: 'Zoom −', command: { type: 'zoomMap', zoomDelta: -1 } },
   { label: 'Drag down', command: { type: 'dragMap', translation: { x: 0, y: 40 } } },
   { label: 'Drag left', command: { type: 'dragMap', translation: { x: -60, y: 0 } } },
 ]

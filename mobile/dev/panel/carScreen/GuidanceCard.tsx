@@ -5,6 +5,7 @@ import AppText from '@/components/AppText'
 import LaneArrows from '@/components/maneuver/LaneArrows'
 import ManeuverIcon from '@/components/maneuver/ManeuverIcon'
 import { LIGHT_COLORS, SPACING } from '@/config/theme.config'
+import type { TravelDistance } from '@/lang/formatTravel'
 import { joinCaption } from '@/lang/locale'
 
 interface GuidanceCardProps {
@@ -12,6 +13,9 @@ interface GuidanceCardProps {
 }
 
 const UNIT_SYMBOLS = { meters: 'm', kilometers: 'km', feet: 'ft', miles: 'mi' }
+
+/** A car writes the unit itself, in its own language. */
+const formatDistance = ({ value, unit }: TravelDistance): string => `${value} ${UNIT_SYMBOLS[unit]}`
 
 const GuidanceCard = ({ guidance: { banner, route } }: GuidanceCardProps): ReactElement => (
   <View style={styles.card}>
@@ -24,7 +28,7 @@ const GuidanceCard = ({ guidance: { banner, route } }: GuidanceCardProps): React
         <View style={styles.row}>
           <ManeuverIcon maneuver={banner.next.maneuver} color="onGuidanceBanner" />
           <AppText variant="title" color="onGuidanceBanner">
-            {banner.next.distance.value} {UNIT_SYMBOLS[banner.next.distance.unit]}
+            {formatDistance(banner.next.distance)}
           </AppText>
         </View>
         <AppText variant="captionStrong" color="onGuidanceBanner">
@@ -34,7 +38,7 @@ const GuidanceCard = ({ guidance: { banner, route } }: GuidanceCardProps): React
       </>
     )}
     <AppText variant="caption" color="onGuidanceBanner">
-      {joinCaption(route.arrivalTime, `${route.distance.value} ${UNIT_SYMBOLS[route.distance.unit]}`)}
+      {joinCaption(route.arrivalTime, formatDistance(route.distance))}
     </AppText>
   </View>
 )
