@@ -97,7 +97,7 @@ export const map = defineMessages({
     getStreetNames: 'ჩამოტვირთვა',
     readFailedMessage: 'რუკის წაკითხვა ვერ მოხერხდა. დაბრუნდით უკან და სცადეთ ხელახლა.',
     recent: 'ბოლო ადგილები',
-    clear: 'გასუფთავება',
+    clear: 'წაშლა',
     clearRecentTitle: 'წაიშალოს ბოლო ადგილები?',
     clearRecentMessage: 'შენახული ადგილები დარჩება.',
     nearestFirst: 'თქვენთან ახლოს',
