@@ -144,7 +144,7 @@ export const vehicleForm = defineMessages({
     scanNotVin: 'В этом штрихкоде нет VIN. Попробуйте другой на табличке.',
     torch: 'Фонарик',
     cameraDeniedTitle: 'Нет доступа к камере',
-    cameraDeniedMessage: 'Камера нужна, чтобы прочитать штрихкод VIN. Его можно ввести и вручную.',
+    cameraDeniedMessage: 'Камера нужна, чтобы считать штрихкод. VIN можно ввести и вручную.',
     cameraFailed: 'Камера не включилась. Введите VIN вручную.',
     builtInJP: 'Сделано в Японии',
     builtInKR: 'Сделано в Южной Корее',

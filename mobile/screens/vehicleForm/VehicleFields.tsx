@@ -36,7 +36,7 @@ const VehicleFields = ({ form: { control, setValue } }: VehicleFieldsProps): Rea
         make={make.field.value}
         model={model.field.value}
         makeError={make.fieldState.error && t('common.required')}
-        modelError={model.fieldState.error && t('common.required')}
+        modelError={model.fieldState.error && make.field.value !== '' ? t('common.required') : undefined}
         onChange={selectModel}
       />
       <FieldRow>
