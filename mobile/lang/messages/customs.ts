@@ -16,7 +16,7 @@ export const customs = defineMessages({
     registrationCertificate: 'Registration certificate',
     plate: 'Number plate',
     inspectionAct: 'Inspection act',
-    ageRate: 'The rate for a %{count}-year-old car.',
+    ageRate: 'The rate for a car aged %{count}.',
     hybridNote: 'A left-hand-drive hybrid of this age pays %{percent}% of it.',
     rightHandNote: 'Right-hand drive pays %{percent}% of it.',
     dutyNote: 'Duty grows by %{percent}% for each year of age, counting at least one.',

@@ -28,7 +28,7 @@ const CustomsScreen = ({ navigation, route }: ScreenProps<'Customs'>): ReactElem
   const { runWithAccess } = useAccess()
   const shareText = useShareText()
   const vehicle = useVehicle(route.params?.vehicleId)
-  const form = useCustomsForm(vehicle ?? route.params?.input, vehicle?.id ?? null)
+  const form = useCustomsForm(route.params?.input ?? vehicle, vehicle?.id ?? null)
   const { estimate, isEngineValid } = form
 
   const [saveEstimate, isSaving] = useAsyncAction(async () => {

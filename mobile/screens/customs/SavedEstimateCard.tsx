@@ -28,7 +28,9 @@ const SavedEstimateCard = ({ estimate, onDelete }: SavedEstimateCardProps): Reac
   const navigation = useAppNavigation()
   const shareText = useShareText()
   const vehicle = useVehicle(estimate.vehicleId)
-  const calculatorLink = usePaidFeatureLink('customs', () => navigation.navigate('Customs', { input: estimate }))
+  const calculatorLink = usePaidFeatureLink('customs', () =>
+    navigation.navigate('Customs', { input: estimate, vehicleId: vehicle?.id }),
+  )
 
   return (
     <ListCard>
