@@ -28,8 +28,9 @@ const ValueSummary = ({ vehicle, isHero }: ValueSummaryProps): ReactElement => {
     const skeletonColor = isHero ? 'appBarGlow' : 'surfaceMuted'
     return (
       <View style={styles.skeleton}>
-        <Skeleton width={110} height={isHero ? 36 : 24} color={skeletonColor} />
-        <Skeleton width={130} color={skeletonColor} />
+        <Skeleton width={isHero ? 130 : 90} height={isHero ? 38 : 25} color={skeletonColor} />
+        <Skeleton width={90} height={12} color={skeletonColor} />
+        <Skeleton width={70} height={12} color={skeletonColor} />
       </View>
     )
   }

@@ -25,7 +25,7 @@ export const valuation = defineMessages({
     median: 'მედიანა',
     listingCount: '%{formattedCount} განცხადება',
     medianOf: '%{count} განცხადების მედიანა',
-    middleHalf: 'განცხადებების ნახევარი ამ შუალედშია: %{from} – %{to}.',
+    middleHalf: 'განცხადებების ნახევარი ამ შუალედშია: %{from}\u00A0–\u00A0%{to}.',
     change: '%{amount} (%{date} – დღემდე)',
     viewListings: 'განცხადებების ნახვა',
     viewModelListings: 'ამ მოდელის ყველა განცხადება',

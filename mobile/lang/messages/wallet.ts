@@ -83,7 +83,7 @@ export const wallet = defineMessages({
     variant: 'წელი და ძრავა',
     bid: 'ფსონი',
     auctionFees: 'აუქციონის მოსაკრებელი',
-    freight: 'გადაზიდვა ფოთამდე',
+    freight: 'გადაზიდვა',
     port: 'პორტის ხარჯი',
     broker: 'ბროკერი',
     customs: 'განბაჟება',

@@ -15,13 +15,17 @@ const GarageTotal = ({ vehicles }: GarageTotalProps): ReactElement => {
   const { t, formatGel } = useLocale()
   const valuations = useStore(useStores().valuation, (state) => state.valuations)
   const { totalGel, unvaluedCount } = getGarageValue(vehicles, valuations)
+  const countText = t('garage.vehicleCount', { count: vehicles.length })
 
+  if (unvaluedCount === vehicles.length) {
+    return <AppText variant="title">{countText}</AppText>
+  }
   return (
     <View style={styles.total}>
       <AppText variant="caption" color="textSecondary">
-        {t('garage.totalValue', { vehicles: t('garage.vehicleCount', { count: vehicles.length }) })}
+        {t('garage.totalValue', { vehicles: countText })}
       </AppText>
-      <AppText variant="figure">{totalGel > 0 ? formatGel(totalGel) : '—'}</AppText>
+      <AppText variant="figure">{formatGel(totalGel)}</AppText>
       {unvaluedCount > 0 && (
         <AppText variant="caption" color="textSecondary">
           {t('garage.unvaluedCount', { count: unvaluedCount })}

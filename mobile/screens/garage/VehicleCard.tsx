@@ -70,8 +70,8 @@ const VehicleCard = ({ vehicle }: VehicleCardProps): ReactElement => {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'flex-start', gap: SPACING.sm },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  name: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  name: { flexGrow: 1, flexBasis: '55%' },
   fullWidth: { alignSelf: 'stretch' },
 })
 

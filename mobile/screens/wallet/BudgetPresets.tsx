@@ -25,7 +25,7 @@ const BudgetPresets = ({ currency, onSelect }: BudgetPresetsProps): ReactElement
         <ChoiceChip
           key={amount}
           label={currency === 'GEL' ? locale.formatGel(amount) : formatUsd(locale, amount)}
-          onPress={() => onSelect({ text: locale.formatNumber(amount), currency })}
+          onPress={() => onSelect({ text: String(amount), currency })}
           style={styles.preset}
         />
       ))}

@@ -20,12 +20,12 @@ import WalletListState from './WalletListState'
 const SOURCES: WalletQuery['source'][] = ['local', 'auction']
 
 const WalletScreen = ({ navigation }: ScreenProps<'Wallet'>): ReactElement => {
-  const { t, formatNumber } = useLocale()
+  const { t } = useLocale()
   const { wallet } = useStores()
   const usdRate = useStore(wallet, (state) => state.assumptions.usdRate)
   const lastQuery = useStore(wallet, (state) => state.query)
   const [budget, setBudget] = useState<TypedBudget>({
-    text: lastQuery ? formatNumber(lastQuery.budgetGel) : '',
+    text: String(lastQuery?.budgetGel ?? ''),
     currency: 'GEL',
   })
   const [source, setSource] = useState(lastQuery?.source ?? SOURCES[0])

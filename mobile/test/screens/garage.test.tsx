@@ -161,6 +161,16 @@ describe('garage', () => {
     expect(screen.queryByText('GE6-1234567')).not.toBeOnTheScreen()
   })
 
+  it('shows only the count while no vehicle has a value', async () => {
+    const fakes = createFakes()
+    fakes.connectivity.setOnline(false)
+    await renderApp({ fakes, vehicles: [PRIUS] })
+
+    await openScreen('Tabs', { screen: 'Garage' })
+
+    expect(screen.getByText('1 vehicle')).toBeOnTheScreen()
+  })
+
   it('totals the values of the search results', async () => {
     await searchGarage('prius')
 

@@ -50,6 +50,16 @@ describe('customs', () => {
     expect(screen.getByRole('button', { name: /Excise/ })).toHaveTextContent(/5,250/)
   })
 
+  it('keeps the vehicle of a reopened estimate', async () => {
+    const { vehicleIds } = await renderApp({ isSubscribed: true, vehicles: [PRIUS] })
+    await openScreen('Customs', { vehicleId: vehicleIds[0] })
+    await pressButton('Save estimate')
+
+    await pressButton('Open in the calculator')
+
+    expect(screen.getByRole('heading', { name: 'Toyota Prius' })).toBeOnTheScreen()
+  })
+
   it('keeps a saved estimate readable after expiry', async () => {
     const { fakes } = await openSubscribed('Customs', AGE_SIX)
     await pressButton('Save estimate')
@@ -66,7 +76,7 @@ describe('wallet', () => {
 
     await pressButton(/^30,000/)
 
-    expect(screen.getByDisplayValue('30,000')).toBeOnTheScreen()
+    expect(screen.getByDisplayValue('30000')).toBeOnTheScreen()
   })
 
   it('reopens with the last budget', async () => {
@@ -76,7 +86,7 @@ describe('wallet', () => {
 
     await openScreen('Wallet')
 
-    expect(screen.getByDisplayValue('25,000')).toBeOnTheScreen()
+    expect(screen.getByDisplayValue('25000')).toBeOnTheScreen()
   })
 })
 
