@@ -1,5 +1,6 @@
 import type { AppDriver, StartOptions } from '../support/AppDriver'
 import { defineScene } from '../support/defineScene'
+import { expect } from '../support/fixtures'
 
 const openForm = async (app: AppDriver, options?: StartOptions) => {
   await app.startApp(options)
@@ -34,6 +35,10 @@ defineScene('vehicle-form-errors', async (app, t) => {
   await app.getField(t('vehicleForm.identifier')).fill('JTDKN3DUOE1000000')
   await app.selectOption(t('vehicleForm.enterDetails'))
   await app.pressButton(t('vehicleForm.save'))
+  // A toast keeps the language that it was shown in.
+  const toast = app.page.getByText('Check before saving')
+  await expect(toast).toBeInViewport()
+  await expect(toast).not.toBeInViewport()
 })
 
 defineScene('vehicle-form-make-picker', async (app, t) => {

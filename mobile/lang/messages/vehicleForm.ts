@@ -7,7 +7,7 @@ export const vehicleForm = defineMessages({
     enterDetails: 'Enter details',
     decode: 'Decode',
     save: 'Save vehicle',
-    checkFields: 'Check the fields marked in red.',
+    checkFields: 'Check before saving: %{fields}',
     hintTitle: 'Where to find it',
     hintMessage:
       'On the registration certificate, under the windscreen or on the driver’s door pillar. A car from Japan has a frame number such as NHW20-1234567.',
@@ -63,7 +63,7 @@ export const vehicleForm = defineMessages({
     enterDetails: 'ხელით შეყვანა',
     decode: 'გაშიფვრა',
     save: 'მანქანის შენახვა',
-    checkFields: 'შეამოწმეთ წითლად მონიშნული ველები.',
+    checkFields: 'შენახვამდე შეამოწმეთ: %{fields}',
     hintTitle: 'სად წერია',
     hintMessage:
       'ტექპასპორტში, საქარე მინის ქვეშ ან მძღოლის კარის დგარზე. იაპონიიდან ჩამოყვანილ მანქანას აქვს ძარის ნომერი, მაგალითად NHW20-1234567.',
@@ -119,7 +119,7 @@ export const vehicleForm = defineMessages({
     enterDetails: 'Ввести вручную',
     decode: 'Расшифровать',
     save: 'Сохранить машину',
-    checkFields: 'Проверьте поля, отмеченные красным.',
+    checkFields: 'Перед сохранением проверьте: %{fields}',
     hintTitle: 'Где найти номер',
     hintMessage:
       'В техпаспорте, под лобовым стеклом или на стойке водительской двери. У машины из Японии есть номер кузова, например NHW20-1234567.',

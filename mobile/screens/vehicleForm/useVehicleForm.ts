@@ -15,6 +15,7 @@ import { useLocale } from '@/hooks/useLocale'
 import { useNow } from '@/hooks/useNow'
 import { useVehicles } from '@/hooks/useVehicles'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
+import { describeInvalidFields } from './describeInvalidFields'
 
 export type VehicleForm = UseFormReturn<VehicleFormValues, unknown, VehicleDetails>
 
@@ -70,9 +71,9 @@ export const useVehicleForm = (vehicle: Vehicle | undefined): VehicleFormControl
       navigation.replace('VehicleDetail', { vehicleId: await garage.getState().addVehicle(details) })
     }
   }
-  // On a small phone, the field with the error can be scrolled out of view.
-  const reportInvalidFields = (): void => showToast('danger', t('vehicleForm.checkFields'))
-  const [saveVehicle, isSaving] = useAsyncAction(form.handleSubmit(storeVehicle, reportInvalidFields))
+  const [saveVehicle, isSaving] = useAsyncAction(
+    form.handleSubmit(storeVehicle, (errors) => showToast('danger', describeInvalidFields(t, errors))),
+  )
 
   return { form, decodeResult, decodeText, saveVehicle, isSaving }
 }

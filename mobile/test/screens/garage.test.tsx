@@ -70,12 +70,12 @@ describe('vehicle form', () => {
     expect(screen.getByDisplayValue('JTDKN3DU0E1000000')).toBeOnTheScreen()
   })
 
-  it('says why it does not save while the year is empty', async () => {
+  it('names the field that prevents saving', async () => {
     await openDecodedForm('NHW20-1234567')
 
     await pressButton('Save vehicle')
 
-    expect(screen.getByText('Check the fields marked in red.')).toBeOnTheScreen()
+    expect(screen.getByText('Check before saving: Year')).toBeOnTheScreen()
   })
 
   it('asks before discarding input', async () => {
