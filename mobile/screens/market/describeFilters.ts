@@ -20,7 +20,7 @@ const formatRange = (
   return from === to ? formatBound(from) : `${formatBound(from)}–${formatBound(to)}`
 }
 
-/** Labels each filter that is set. Make, year and price always have a label, which invites setting them. */
+/** Labels each filter that is set, then those of make, year and price that are not, to invite setting them. */
 export const describeFilters = ({ t, formatGel, formatNumber }: Locale, filters: MarketFilters): FilterLabel[] => {
   const name = [filters.make, filters.model].filter(Boolean).join(' ')
   const years = formatRange(filters.yearFrom, filters.yearTo, String)
@@ -33,10 +33,11 @@ export const describeFilters = ({ t, formatGel, formatNumber }: Locale, filters:
     filters.steeringSide && t(`vehicle.${filters.steeringSide}`),
   ]
 
-  return [
+  const labels = [
     { label: name || t('market.makeAndModel'), isSet: name !== '' },
     { label: years ?? t('vehicle.year'), isSet: years !== null },
     { label: prices ?? t('market.price'), isSet: prices !== null },
     ...otherLabels.flatMap((label) => (label ? { label, isSet: true } : [])),
   ]
+  return [...labels.filter(({ isSet }) => isSet), ...labels.filter(({ isSet }) => !isSet)]
 }

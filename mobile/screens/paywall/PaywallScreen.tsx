@@ -36,19 +36,24 @@ const PaywallScreen = ({ navigation, route }: ScreenProps<'Paywall'>): ReactElem
           <AppText variant="caption" color="textSecondary" isCentered>
             {t('paywall.dataIsKept')}
           </AppText>
-          <View style={styles.links}>
-            <TextButton label={t('paywall.restore')} isDisabled={isBusy} onPress={paywall.restorePurchases} />
-            <TextButton label={t('paywall.manage')} onPress={manageSubscription} />
-            <TextButton
-              label={t('legal.terms')}
-              color="textSecondary"
-              onPress={() => navigation.navigate('Legal', { page: 'terms' })}
-            />
-            <TextButton
-              label={t('legal.privacy')}
-              color="textSecondary"
-              onPress={() => navigation.navigate('Legal', { page: 'privacy' })}
-            />
+          <View>
+            <View style={styles.links}>
+              <TextButton label={t('paywall.restore')} isDisabled={isBusy} onPress={paywall.restorePurchases} />
+              <TextButton label={t('paywall.manage')} onPress={manageSubscription} />
+            </View>
+            <View style={styles.links}>
+              {' '}
+              <TextButton
+                label={t('legal.terms')}
+                color="textSecondary"
+                onPress={() => navigation.navigate('Legal', { page: 'terms' })}
+              />
+              <TextButton
+                label={t('legal.privacy')}
+                color="textSecondary"
+                onPress={() => navigation.navigate('Legal', { page: 'privacy' })}
+              />
+            </View>
           </View>
         </View>
       </ScrollView>
