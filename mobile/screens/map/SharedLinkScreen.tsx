@@ -1,6 +1,5 @@
 import { StackActions, useIsFocused } from '@react-navigation/native'
 import { useCallback, useEffect, type ReactElement } from 'react'
-import Banner from '@/components/Banner'
 import ScrollScreen from '@/components/layout/ScrollScreen'
 import Skeleton from '@/components/states/Skeleton'
 import SkeletonCard from '@/components/states/SkeletonCard'
@@ -12,6 +11,7 @@ import type { RootStackParams, ScreenProps } from '@/navigation/routeTypes'
 import type { MapPackState } from '@/stores/mapPack/mapPackStore'
 import { resolveSharedText } from '@/stores/workflows/resolveSharedText'
 import MissingMapScreen from './MissingMapScreen'
+import ReadFailureBanner from './ReadFailureBanner'
 import { useIsMapReady, useMapPackQuery } from './useMapPackQuery'
 
 /** Shows while a shared text is resolved, and then gives way to the route preview or to search. */
@@ -41,7 +41,7 @@ const SharedLinkScreen = ({ route, navigation }: ScreenProps<'SharedLink'>): Rea
     },
     [runtime, text, locale],
   )
-  const { status, value: replaceAction } = useMapPackQuery(createReplaceAction)
+  const { status, value: replaceAction, retryQuery } = useMapPackQuery(createReplaceAction)
 
   useEffect(() => {
     if (replaceAction && isFocused) {
@@ -55,7 +55,7 @@ const SharedLinkScreen = ({ route, navigation }: ScreenProps<'SharedLink'>): Rea
   return (
     <ScrollScreen title={locale.t('map.openingLink')}>
       {status === 'failed' ? (
-        <Banner tone="danger" message={locale.t('map.readFailedMessage')} />
+        <ReadFailureBanner onRetry={retryQuery} />
       ) : (
         <SkeletonCard>
           <Skeleton height={220} />

@@ -5,11 +5,17 @@ import type { MapPackState } from '@/stores/mapPack/mapPackStore'
 
 type MapPackQuery<Value> = (pack: MapPackState) => Promise<Value>
 
-export interface QueryState<Value> {
+interface QueryResult<Value> {
   status: 'loading' | 'ready' | 'failed'
   /** While a changed query loads, this is the value of the previous one. */
   value: Value | null
 }
+
+export interface QueryState<Value> extends QueryResult<Value> {
+  retryQuery: () => void
+}
+
+const NO_RESULT = { status: 'loading', value: null } as const
 
 export const useIsMapReady = (): boolean => useStore(useStores().mapPack, ({ status }) => status === 'ready')
 
@@ -17,14 +23,12 @@ export const useIsMapReady = (): boolean => useStore(useStores().mapPack, ({ sta
 export const useMapPackQuery = <Value>(query: MapPackQuery<Value>): QueryState<Value> => {
   const { mapPack } = useStores()
   const installation = useStore(mapPack, ({ status, installed }) => (status === 'ready' ? installed : null))
-  const [answer, setAnswer] = useState<QueryState<Value> & { query?: MapPackQuery<Value> }>({
-    status: 'loading',
-    value: null,
-  })
+  const [answer, setAnswer] = useState<QueryResult<Value> & { query?: MapPackQuery<Value> }>(NO_RESULT)
+  const [retryCount, setRetryCount] = useState(0)
 
   useEffect(() => {
     let isCurrent = true
-    const runQuery = async (): Promise<QueryState<Value>> => {
+    const runQuery = async (): Promise<QueryResult<Value>> => {
       try {
         return { status: 'ready', value: await query(mapPack.getState()) }
       } catch (error) {
@@ -38,7 +42,12 @@ export const useMapPackQuery = <Value>(query: MapPackQuery<Value>): QueryState<V
     return () => {
       isCurrent = false
     }
-  }, [mapPack, installation, query])
+  }, [mapPack, installation, query, retryCount])
 
-  return { status: answer.query === query ? answer.status : 'loading', value: answer.value }
+  const retryQuery = (): void => {
+    setAnswer(NO_RESULT)
+    setRetryCount(retryCount + 1)
+  }
+
+  return { status: answer.query === query ? answer.status : 'loading', value: answer.value, retryQuery }
 }

@@ -21,6 +21,9 @@ const renderNavigator = async ({ permission = 'granted', hasStreetNames = true, 
 const sendFix = (fakes, position = POSITION) => actAndFlush(() => fakes.locationProvider.sendFix(position))
 const getMapProps = () => screen.getByTestId('map').props
 const shareText = (fakes, text) => actAndFlush(() => fakes.shareTarget.shareText(text))
+const throwReadError = () => {
+  throw new Error('Out of memory')
+}
 
 describe('Navigator tab', () => {
   it('opens the route to a search result and lists it as recent', async () => {
@@ -68,6 +71,30 @@ describe('Navigator tab', () => {
     await pressButton('Open phone settings')
 
     expect(fakes.systemActions.openAppSettings).toHaveBeenCalledTimes(1)
+  })
+
+  it('searches again after a failed read', async () => {
+    const { fakes } = await renderNavigator()
+    await pressButton('Where to?')
+    const searchText = jest.spyOn(fakes.mapSearch, 'searchText').mockImplementation(throwReadError)
+    await typeText('Where to?', 'bat')
+    searchText.mockRestore()
+
+    await pressButton('Try again')
+
+    expect(screen.getByRole('button', { name: /^Batumi/ })).toBeOnTheScreen()
+  })
+
+  it('builds the route again after a failed read', async () => {
+    const { fakes } = await renderNavigator()
+    const findRoute = jest.spyOn(fakes.router, 'findRoute').mockImplementation(throwReadError)
+    await openScreen('RoutePreview', { destination: GORI })
+    await sendFix(fakes)
+    findRoute.mockRestore()
+
+    await pressButton('Try again')
+
+    expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen()
   })
 
   it('prompts for the download when search finds the pack damaged', async () => {

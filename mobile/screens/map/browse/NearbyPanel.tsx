@@ -6,6 +6,7 @@ import { useLocale } from '@/hooks/useLocale'
 import { CATEGORY_BADGES } from '../appearance'
 import MapPanel from '../layout/MapPanel'
 import PanelHeader from '../layout/PanelHeader'
+import ReadFailureBanner from '../ReadFailureBanner'
 import ResultRow from '../ResultRow'
 import { useSelectLocation } from '../search/useSelectLocation'
 import type { QueryState } from '../useMapPackQuery'
@@ -20,7 +21,7 @@ interface NearbyPanelProps {
 const NearbyPanel = ({ category, sites, origin, onClose }: NearbyPanelProps): ReactElement => {
   const { t } = useLocale()
   const openRoute = useSelectLocation({ role: 'destination' })
-  const isEmpty = sites.status !== 'loading' && !sites.value?.length
+  const isEmpty = sites.status === 'ready' && !sites.value?.length
   return (
     <MapPanel
       header={
@@ -28,10 +29,11 @@ const NearbyPanel = ({ category, sites, origin, onClose }: NearbyPanelProps): Re
           {...CATEGORY_BADGES[category]}
           title={t(`mapCategories.${category}`)}
           subtitle={isEmpty ? null : t('map.nearestFirst')}
-          message={isEmpty ? t(sites.status === 'failed' ? 'map.readFailedMessage' : 'map.noNearbySites') : undefined}
+          message={isEmpty ? t('map.noNearbySites') : undefined}
           onClose={onClose}
         />
       }
+      footer={sites.status === 'failed' && <ReadFailureBanner onRetry={sites.retryQuery} />}
     >
       {sites.value?.map((result) => (
         <ResultRow key={result.id} result={result} origin={origin} hidesCategory onSelect={openRoute} />

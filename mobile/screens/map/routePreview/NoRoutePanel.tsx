@@ -8,8 +8,7 @@ import MapPanel from '../layout/MapPanel'
 import PanelHeader from '../layout/PanelHeader'
 
 interface NoRoutePanelProps {
-  /** Null when the router failed. */
-  noRoute: NoRoute | null
+  noRoute: NoRoute
   onChooseStart: () => void
 }
 
@@ -17,9 +16,9 @@ const NoRoutePanel = ({ noRoute, onChooseStart }: NoRoutePanelProps): ReactEleme
   const locale = useLocale()
   const { t } = locale
   const navigation = useAppNavigation()
-  const message = noRoute ? formatNoRouteReason(locale, noRoute) : t('map.readFailedMessage')
+  const message = formatNoRouteReason(locale, noRoute)
   const action =
-    noRoute?.endpoint === 'origin'
+    noRoute.endpoint === 'origin'
       ? { label: t('map.chooseStart'), onPress: onChooseStart }
       : {
           label: t('map.chooseDestination'),

@@ -10,6 +10,7 @@ import { useIsMapReady } from '../useMapPackQuery'
 import EndpointsCard from './EndpointsCard'
 import LoadingPanel from './LoadingPanel'
 import NoRoutePanel from './NoRoutePanel'
+import ReadFailurePanel from './ReadFailurePanel'
 import RoutePanel from './RoutePanel'
 import { useRoutePreview } from './useRoutePreview'
 
@@ -17,7 +18,7 @@ const RoutePreviewScreen = ({ route, navigation }: ScreenProps<'RoutePreview'>):
   const { destination, start } = route.params
   const { t } = useLocale()
   const isMapReady = useIsMapReady()
-  const { preview, mapOptions, resetCamera } = useRoutePreview(destination, start)
+  const { preview, mapOptions, resetCamera, retryQuery } = useRoutePreview(destination, start)
 
   const chooseStart = (): void => {
     resetCamera()
@@ -32,7 +33,7 @@ const RoutePreviewScreen = ({ route, navigation }: ScreenProps<'RoutePreview'>):
       case 'noRoute':
         return <NoRoutePanel noRoute={preview} onChooseStart={chooseStart} />
       case 'failed':
-        return <NoRoutePanel noRoute={null} onChooseStart={chooseStart} />
+        return <ReadFailurePanel onRetry={retryQuery} />
       case 'noOrigin':
         return (
           <NoPositionPanel>

@@ -23,6 +23,7 @@ interface RoutePreviewState {
   preview: Preview
   mapOptions: MapOptions
   resetCamera: () => void
+  retryQuery: () => void
 }
 
 /** Builds the route again when the car has moved, and each minute for the arrival time. */
@@ -48,7 +49,7 @@ export const useRoutePreview = (destination: Destination, start?: Destination): 
     },
     [origin, target, departureTimeMs, headingDeg],
   )
-  const { status, value } = useMapPackQuery(findRoute)
+  const { status, value, retryQuery } = useMapPackQuery(findRoute)
 
   const camera = useMemo((): MapCamera => {
     if (value?.status !== 'found') {
@@ -69,6 +70,7 @@ export const useRoutePreview = (destination: Destination, start?: Destination): 
   return {
     preview: value ?? { status: status === 'failed' ? 'failed' : 'loading' },
     resetCamera: () => setIsCameraFree(false),
+    retryQuery,
     mapOptions: {
       camera: isCameraFree ? null : camera,
       route: value?.status === 'found' ? value.route : undefined,

@@ -11,6 +11,7 @@ import { useLocale } from '@/hooks/useLocale'
 import { formatCoordinate } from '@/lang/formatDestination'
 import { useAppNavigation } from '@/navigation/useAppNavigation'
 import { runInBackground } from '@/utils/logError'
+import ReadFailureBanner from '../ReadFailureBanner'
 import ResultRow from '../ResultRow'
 import LinkFailureBanner from './LinkFailureBanner'
 import PointRow from './PointRow'
@@ -47,7 +48,7 @@ const SearchResults = ({ query, target, origin }: SearchResultsProps): ReactElem
     )
   }
   if (results.status === 'failed') {
-    return <Banner tone="danger" message={t('map.readFailedMessage')} />
+    return <ReadFailureBanner onRetry={results.retryQuery} />
   }
   return (
     <>
