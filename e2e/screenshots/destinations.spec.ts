@@ -114,6 +114,23 @@ defineScene('route-preview', async (app) => {
   await openPreview(app, STEPANTSMINDA, 'typical traffic')
 })
 
+defineScene('route-preview-loading', async (app) => {
+  await openNavigator(app)
+  await app.page.evaluate(() =>
+    testHandle.runtime.stores.mapPack.setState({ getRouter: () => new Promise(() => undefined) }),
+  )
+  await app.openScreen('RoutePreview', { destination: BATUMI })
+  await app.page.getByRole('progressbar').waitFor()
+})
+
+defineScene('route-preview-error', async (app, t) => {
+  await openNavigator(app)
+  await app.page.evaluate(() =>
+    testHandle.runtime.stores.mapPack.setState({ getRouter: () => Promise.reject(new Error('Out of memory')) }),
+  )
+  await openPreview(app, BATUMI, t('map.readFailed'))
+})
+
 defineScene('route-preview-steps', async (app) => {
   await openNavigator(app)
   await openPreview(app, BATUMI, 'typical traffic')

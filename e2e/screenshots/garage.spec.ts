@@ -28,7 +28,7 @@ defineScene('home', async (app) => {
 })
 
 defineScene('home-loading', async (app) => {
-  await app.page.route('**/valuation/batch', () => undefined)
+  await app.stallRequests('**/valuation/batch')
   await app.startApp({ subscription: 'active', vehicleCount: 1 })
 })
 
@@ -109,7 +109,7 @@ defineScene('vehicle-detail', async (app) => {
 })
 
 defineScene('vehicle-detail-loading', async (app) => {
-  await app.page.route('**/valuation/batch', () => undefined)
+  await app.stallRequests('**/valuation/batch')
   await app.startApp({ vehicleCount: 1 })
   await openFirstVehicle(app)
 })

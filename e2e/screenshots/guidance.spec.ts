@@ -59,6 +59,16 @@ defineScene('guidance-no-signal', async (app) => {
   await waitForMap(app)
 })
 
+defineScene('guidance-off-route', async (app, t) => {
+  await startGuidance(app)
+  await app.page.evaluate(() => {
+    const { trip } = testHandle.runtime.stores
+    testHandle.getControls('location').setState({ pauseAtM: 0 })
+    trip.setState({ guidance: { ...trip.getState().guidance, status: 'offRoute' } })
+  })
+  await app.getText(t('guidance.offRoute')).waitFor()
+})
+
 defineScene('guidance-arrival', async (app) => {
   const { maneuvers } = await startGuidance(app)
   await app.setControls('location', { position: maneuvers.at(-2).location, speedFactor: 1000 })

@@ -50,7 +50,7 @@ defineScene('wallet-auction', (app) => searchWallet(app, 'US auction'))
 defineScene('wallet-empty', (app) => searchWallet(app, 'US auction', '5000'))
 
 defineScene('wallet-loading', async (app) => {
-  await app.page.route('**/wallet/local?*', () => undefined)
+  await app.stallRequests('**/wallet/local?*')
   await openSubscribed(app, 'Wallet')
   await app.pressButton('30,000')
 })
@@ -75,7 +75,7 @@ defineScene('price-history', async (app) => {
 })
 
 defineScene('price-history-loading', async (app) => {
-  await app.page.route('**/index', () => undefined)
+  await app.stallRequests('**/index')
   await openSubscribed(app, 'PriceHistory')
 })
 
@@ -96,7 +96,7 @@ defineScene('auction-lookup-read-only', async (app) => {
 })
 
 defineScene('auction-history-loading', async (app) => {
-  await app.page.route(`**/auction/${DEMO_VIN}`, () => undefined)
+  await app.stallRequests(`**/auction/${DEMO_VIN}`)
   await openSubscribed(app, 'AuctionHistory', { vin: DEMO_VIN })
 })
 

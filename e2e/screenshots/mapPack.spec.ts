@@ -20,7 +20,7 @@ defineScene('map-download-offline', async (app) => {
 })
 
 defineScene('map-download-loading', async (app) => {
-  await app.page.route('**/manifest.json', () => undefined)
+  await app.stallRequests('**/manifest.json')
   await app.startApp()
   await app.openScreen('MapDownload')
 })

@@ -23,7 +23,7 @@ defineScene('market-valuation-pool', async (app, t) => {
 })
 
 defineScene('market-loading', async (app) => {
-  await app.page.route('**/listings?*', () => undefined)
+  await app.stallRequests('**/listings?*')
   await openMarket(app, {})
 })
 

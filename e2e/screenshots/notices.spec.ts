@@ -39,7 +39,7 @@ defineScene('notices', async (app) => {
 })
 
 defineScene('notices-loading', async (app) => {
-  await app.page.route('**/notices*', () => undefined)
+  await app.stallRequests('**/notices*')
   await app.startApp()
   await app.openScreen('Notices')
 })

@@ -48,6 +48,14 @@ export class AppDriver {
     await this.page.waitForFunction(() => globalThis.testHandle?.navigationRef.isReady())
   }
 
+  /** Leaves each request to `urlPattern` pending, without a timeout. Call it before `startApp`. */
+  async stallRequests(urlPattern: string) {
+    await this.page.route(urlPattern, () => undefined)
+    await this.page.addInitScript(() =>
+      Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set: () => undefined }),
+    )
+  }
+
   setControls(name: string, changes: object) {
     return this.page.evaluate((values) => testHandle.getControls(values.name).setState(values.changes), {
       name,
