@@ -11,6 +11,7 @@ import {
   type RequestSubscriptionPropsByPlatforms,
 } from 'expo-iap'
 import { Platform } from 'react-native'
+import { waitForDelay } from '@/utils/waitForDelay'
 import type { PurchaseResult } from './Billing'
 import { PRODUCT_IDS, selectAndroidOffers } from './storeProducts'
 
@@ -57,7 +58,7 @@ const runPurchaseFlow = async (request: RequestSubscriptionPropsByPlatforms): Pr
       return purchase
     }
     if (!emittedError) {
-      await new Promise<void>((resolve) => setTimeout(resolve, ERROR_EVENT_TIMEOUT_MS))
+      await waitForDelay(ERROR_EVENT_TIMEOUT_MS)
     }
     throw emittedError ?? new Error('requestPurchase returned no purchase and emitted no error')
   } finally {
