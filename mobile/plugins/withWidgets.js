@@ -38,6 +38,7 @@ const toAndroidWidget = ({ name, isWide, hasCountdown }) => ({
   name,
   label: `@string/${name}`,
   description: getDescription(name),
+  previewImage: require.resolve(`../assets/widgetPreviews/${name}.png`),
   minWidth: isWide ? '250dp' : '110dp',
   minHeight: '110dp',
   targetCellWidth: isWide ? 4 : 2,

@@ -85,6 +85,10 @@ describe('the files that prebuild writes', () => {
     expect(readProjectFile('android/app/src/main/res/values/strings.xml')).toContain(`<string name="${name}">`)
   })
 
+  it.each(WIDGET_NAMES)('include the Android preview picture of %s', (name) => {
+    expect(readProjectFile(`android/app/src/main/res/drawable/${name.toLowerCase()}_preview.png`)).toMatch(/^.PNG/)
+  })
+
   it.each(['nextdeadlinewidget', 'calendarwidget'])('make Android update %s every 30 minutes', (name) => {
     const provider = readProjectFile(`android/app/src/main/res/xml/widgetprovider_${name}.xml`)
 
