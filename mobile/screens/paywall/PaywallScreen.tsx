@@ -5,6 +5,7 @@ import ActionButton from '@/components/ActionButton'
 import AppText from '@/components/AppText'
 import Banner from '@/components/Banner'
 import IconButton from '@/components/IconButton'
+import ScreenFooter from '@/components/layout/ScreenFooter'
 import TextButton from '@/components/TextButton'
 import { SPACING } from '@/config/theme.config'
 import { useColors } from '@/hooks/useColors'
@@ -25,11 +26,11 @@ const PaywallScreen = ({ navigation, route }: ScreenProps<'Paywall'>): ReactElem
   const { selectedOffer: offer, isBusy } = paywall
 
   return (
-    <View style={[styles.screen, { backgroundColor: colors.background, paddingBottom: insets.bottom }]}>
+    <View style={[styles.screen, { backgroundColor: colors.background }]}>
       <View style={[styles.bar, { backgroundColor: colors.appBar, paddingTop: insets.top }]}>
         <IconButton icon="close" label={t('common.close')} color="onAppBar" onPress={navigation.goBack} />
       </View>
-      <ScrollView>
+      <ScrollView contentContainerStyle={!offer && { paddingBottom: insets.bottom }}>
         <PaywallPitch heading={t(`paywall.${route.params?.feature ?? 'general'}`)} />
         <View style={styles.content}>
           <PlanPicker paywall={paywall} />
@@ -58,7 +59,7 @@ const PaywallScreen = ({ navigation, route }: ScreenProps<'Paywall'>): ReactElem
         </View>
       </ScrollView>
       {offer && (
-        <View style={styles.footer}>
+        <ScreenFooter>
           {paywall.isPending && <Banner tone="info" icon="clock-outline" message={t('paywall.pending')} />}
           <ActionButton
             label={t(offer.trialDayCount ? 'paywall.startTrial' : 'common.subscribe')}
@@ -68,7 +69,7 @@ const PaywallScreen = ({ navigation, route }: ScreenProps<'Paywall'>): ReactElem
           <AppText variant="caption" color="textSecondary" isCentered>
             {t('paywall.renewal', { offer: describeOffer(t, offer) })}
           </AppText>
-        </View>
+        </ScreenFooter>
       )}
     </View>
   )
@@ -79,7 +80,6 @@ const styles = StyleSheet.create({
   bar: { paddingHorizontal: 6 },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACING.xl },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 })
 
 export default PaywallScreen
