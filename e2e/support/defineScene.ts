@@ -13,14 +13,18 @@ const OUTPUT_DIRECTORY = join(__dirname, '../output/screenshots')
 const ANIMATION_TIMEOUT_MS = 500
 const HIDE_PANEL_HANDLE = 'button[aria-label="Developer panel"] { display: none }'
 
-const applyVariant = async (page: Page, { language, colorScheme, viewport }: Variant) => {
-  await page.evaluate((changes) => testHandle.runtime.stores.settings.setState(changes), { language })
-  await page.emulateMedia({ colorScheme })
-  await page.setViewportSize(viewport)
-  // The page learns of both changes in its next frame, and renders them before it is idle again.
-  await page.evaluate(
+const waitForRender = (page: Page) =>
+  page.evaluate(
     () => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 2000 }))),
   )
+
+const applyVariant = async (page: Page, { language, colorScheme, viewport }: Variant) => {
+  // The theme changes alone and first: a render that overlaps it can make the page miss the change event.
+  await page.emulateMedia({ colorScheme })
+  await waitForRender(page)
+  await page.evaluate((changes) => testHandle.runtime.stores.settings.setState(changes), { language })
+  await page.setViewportSize(viewport)
+  await waitForRender(page)
   await page.waitForTimeout(ANIMATION_TIMEOUT_MS)
 }
 
