@@ -13,6 +13,8 @@ export const getBackendScriptArguments = (scriptName: string, scriptArguments: s
 export const runBackendScript = (scriptName: string, scriptArguments: string[] = []): void => {
   const { status, signal } = spawnSync(process.execPath, getBackendScriptArguments(scriptName, scriptArguments), {
     cwd: ROOT_DIRECTORY,
+    // `tsx --tsconfig` exports this variable, which would replace the server's own tsconfig.
+    env: { ...process.env, TSX_TSCONFIG_PATH: undefined },
     stdio: 'inherit',
   })
   if (status !== 0) {
